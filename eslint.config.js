@@ -60,6 +60,7 @@ module.exports = defineConfig([
     },
   },
   { files: ["**/*.js"], languageOptions: { globals: globals.node } },
+  { files: ["tests/**/*.js"], languageOptions: { globals: globals.jest } },
   {
     files: ["src/**", "dev/**/*.{ts,tsx}", "scripts/**/*.ts", "index.ts"],
     ignores: ["**/__tests__/**"],

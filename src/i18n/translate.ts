@@ -1,0 +1,83 @@
+import { I18n } from "i18n-js";
+
+import { articleBodyStrings } from "./strings/article-body";
+import {
+  commonStrings,
+  sectionStrings,
+  statusStrings,
+  tabStrings,
+  timeStrings,
+} from "./strings/common";
+import { mapStrings } from "./strings/map";
+import { opinionStrings } from "./strings/opinion";
+import { pushStrings } from "./strings/push";
+import {
+  articleStrings,
+  breakingStrings,
+  downloadStrings,
+  feedStrings,
+  savedStrings,
+} from "./strings/reading";
+import { searchStrings } from "./strings/search";
+import { servicesStrings } from "./strings/services";
+import { settingsStrings } from "./strings/settings";
+import { verifyStrings } from "./strings/verify";
+import { videoStrings } from "./strings/video";
+
+const ARABIC_STRINGS = {
+  article: articleStrings,
+  articleBody: articleBodyStrings,
+  breaking: breakingStrings,
+  common: commonStrings,
+  download: downloadStrings,
+  feed: feedStrings,
+  map: mapStrings,
+  opinion: opinionStrings,
+  push: pushStrings,
+  saved: savedStrings,
+  search: searchStrings,
+  sections: sectionStrings,
+  services: servicesStrings,
+  settings: settingsStrings,
+  status: statusStrings,
+  tabs: tabStrings,
+  time: timeStrings,
+  verify: verifyStrings,
+  video: videoStrings,
+};
+
+/** Dotted paths of the strings in Tree. A set of plural forms is one string. */
+type KeyPaths<Tree> = {
+  [Key in keyof Tree & string]: Tree[Key] extends string | { other: string }
+    ? Key
+    : `${Key}.${KeyPaths<Tree[Key]>}`;
+}[keyof Tree & string];
+
+export type TranslationKey = KeyPaths<typeof ARABIC_STRINGS>;
+
+/** The CLDR cardinal plural rule for Arabic. */
+function getPluralCategory(count: number): string {
+  const remainder = count % 100;
+  if (count === 0) return "zero";
+  if (count === 1) return "one";
+  if (count === 2) return "two";
+  if (remainder >= 3 && remainder <= 10) return "few";
+  return remainder >= 11 ? "many" : "other";
+}
+
+const i18n = new I18n(
+  { ar: ARABIC_STRINGS },
+  { locale: "ar", defaultLocale: "ar" },
+);
+i18n.pluralization.register("ar", (_, count) => [
+  getPluralCategory(count),
+  "other",
+]);
+
+/** Returns the string at key. `values.count` selects its plural form. */
+export function translate(
+  key: TranslationKey,
+  values?: Record<string, string | number>,
+): string {
+  return i18n.t(key, values);
+}

@@ -1,0 +1,46 @@
+import type {
+  NavigatorScreenParams,
+  RouteProp,
+} from "@react-navigation/native";
+
+import type { Section } from "./sections";
+
+export type TabRoutes = {
+  Home: { section?: Section } | undefined;
+  Map: undefined;
+  Opinion: undefined;
+  Video: undefined;
+  Services: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Article: { articleId: string };
+  Search: { query?: string } | undefined;
+  SavedArticles: undefined;
+  Settings: undefined;
+  About: undefined;
+  RegionArticles: { kind: "state" | "country"; code: string };
+  ControlMap: undefined;
+  VideoPlayer: { videoId: string };
+  Currency: undefined;
+  PrayerTimes: undefined;
+  Weather: undefined;
+  Matches: undefined;
+  DateConverter: undefined;
+  Bban: undefined;
+  Verify: undefined;
+};
+
+type Routes = StackRoutes & TabRoutes;
+
+export interface ScreenProps<RouteName extends keyof Routes> {
+  route: RouteProp<Routes, RouteName>;
+}
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging types useNavigation().
+    interface RootParamList extends StackRoutes {}
+  }
+}
