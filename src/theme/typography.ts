@@ -54,6 +54,7 @@ const TYPE_SCALE = {
   display: { fontFamily: sansBold, fontSize: 32, lineHeight: 52 },
   value: { fontFamily: sansBold, fontSize: 20, lineHeight: 33 },
   label: { fontFamily: sansBold, fontSize: 15, lineHeight: 25 },
+  input: { fontFamily: sans, fontSize: 16, lineHeight: 28 },
   body: { fontFamily: sans, fontSize: 14, lineHeight: 24 },
   bodyBold: { fontFamily: sansBold, fontSize: 14, lineHeight: 24 },
   caption: { fontFamily: sans, fontSize: 12, lineHeight: 20 },

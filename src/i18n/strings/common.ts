@@ -4,6 +4,8 @@ export const commonStrings = {
   back: "رجوع",
   cancel: "إلغاء",
   close: "إغلاق",
+  chooseState: "اختر ولايتك",
+  searchStates: "ابحث عن ولاية",
   copy: "نسخ",
   copied: "تم النسخ",
   copyFailed: "تعذّر النسخ",

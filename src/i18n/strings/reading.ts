@@ -5,7 +5,7 @@ export const feedStrings = {
   refresh: "تحديث",
   shareHint: "اضغط مطولًا للمشاركة",
   read: "مقروء",
-  unavailableOffline: "يحتاج إلى اتصال",
+  unavailable: "يحتاج إلى اتصال",
 };
 
 export const breakingStrings = {

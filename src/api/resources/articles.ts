@@ -1,0 +1,84 @@
+import { z } from "zod/v3";
+
+import { MINUTE_MS } from "@/lib/durations";
+import { type Section, SECTIONS } from "@/lib/sections";
+
+import {
+  datetimeSchema,
+  httpUrlSchema,
+  idSchema,
+  makeOptional,
+  regionCodeSchema,
+  textSchema,
+} from "../field-schemas";
+import { parsePage } from "../parse-page";
+import type { Page, Resource } from "../resource";
+
+export const ARTICLES_PATH = "/articles";
+
+export const articleSummarySchema = z.object({
+  id: idSchema,
+  title: textSchema,
+  section: z.enum(SECTIONS),
+  publishedAt: datetimeSchema,
+  canonicalUrl: httpUrlSchema,
+  excerpt: makeOptional(textSchema),
+  imageUrl: makeOptional(httpUrlSchema),
+  thumbnailUrl: makeOptional(httpUrlSchema),
+  authorName: makeOptional(textSchema),
+  writerId: makeOptional(idSchema),
+  stateCode: makeOptional(regionCodeSchema),
+  countryCode: makeOptional(regionCodeSchema),
+});
+
+export const articleSchema = articleSummarySchema.extend({
+  bodyHtml: z.string(),
+  imageCaption: makeOptional(textSchema),
+  tags: makeOptional(z.array(textSchema)),
+  related: makeOptional(z.array(articleSummarySchema)),
+});
+
+export type ArticleSummary = z.infer<typeof articleSummarySchema>;
+export type Article = z.infer<typeof articleSchema>;
+
+export interface ArticleFilter {
+  section?: Section;
+  stateCode?: string;
+  countryCode?: string;
+  writerId?: string;
+}
+
+export function createArticleListResource(
+  filter: ArticleFilter,
+): Resource<Page<ArticleSummary>> {
+  const { section, stateCode, countryCode, writerId } = filter;
+  return {
+    path: ARTICLES_PATH,
+    params: { section, stateCode, countryCode, writerId },
+    parse: (body, onInvalidRecord) =>
+      parsePage(articleSummarySchema, body, onInvalidRecord),
+    staleTimeMs: 2 * MINUTE_MS,
+  };
+}
+
+/** The latest articles. A server that ignores `include` sends summaries. */
+export const articlesWithBodyResource: Resource<
+  Page<Article | ArticleSummary>
+> = {
+  path: ARTICLES_PATH,
+  params: { include: "body" },
+  parse: (body, onInvalidRecord) =>
+    parsePage(articleSchema.partial({ bodyHtml: true }), body, onInvalidRecord),
+  staleTimeMs: 0,
+  isTransient: true,
+};
+
+/** Transient, because the article stores decide which articles are kept. */
+export function createArticleResource(articleId: string): Resource<Article> {
+  return {
+    path: `${ARTICLES_PATH}/${encodeURIComponent(articleId)}`,
+    parse: (body) => articleSchema.parse(body),
+    staleTimeMs: 10 * MINUTE_MS,
+    isTransient: true,
+  };
+}

@@ -1,0 +1,75 @@
+import { cx } from "class-variance-authority";
+import { LinearGradient } from "expo-linear-gradient";
+import { memo, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { ArticleSummary } from "@/api/resources/articles";
+import { RemoteImage } from "@/components/ui/remote-image";
+import { Text } from "@/components/ui/text";
+import { useArticleStatus } from "@/hooks/use-article-status";
+import { useImageSource } from "@/hooks/use-image-source";
+import { findState } from "@/regions/regions";
+import { ACCENT_BACKGROUND_CLASSES, SECTION_ACCENTS } from "@/theme/accents";
+import { useThemeColors } from "@/theme/theme-provider";
+
+import { ArticleLink } from "./article-link";
+import { ArticleMetadata } from "./article-metadata";
+
+interface FeaturedArticleCardProps {
+  article: ArticleSummary;
+  isOffline: boolean;
+}
+
+/** Dark enough behind the text for white to stay readable on a white image. */
+function ImageScrim(): ReactElement {
+  const { media } = useThemeColors();
+  return (
+    <LinearGradient
+      colors={[`${media}00`, `${media}B3`, `${media}EB`]}
+      locations={[0, 0.38, 1]}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+export const FeaturedArticleCard = memo(function FeaturedArticleCard({
+  article,
+  isOffline,
+}: FeaturedArticleCardProps): ReactElement {
+  const image = useImageSource(article.imageUrl);
+  const status = useArticleStatus(article.id, isOffline);
+  const accent = SECTION_ACCENTS[article.section];
+  const color = image ? "on-media" : (`on-${accent}` as const);
+
+  return (
+    <ArticleLink
+      article={article}
+      status={status}
+      className={cx(
+        "overflow-hidden rounded-card",
+        ACCENT_BACKGROUND_CLASSES[accent],
+      )}
+    >
+      {image && <RemoteImage source={image} className="absolute inset-0" />}
+      <View className={cx("justify-end", image && "min-h-60")}>
+        <View className={cx("gap-1 px-4 pb-3", image ? "pt-12" : "pt-4")}>
+          {image && <ImageScrim />}
+          <Text variant="featuredTitle" color={color} numberOfLines={4}>
+            {article.title}
+          </Text>
+          {!image && article.excerpt ? (
+            <Text variant="excerpt" color={color} numberOfLines={3}>
+              {article.excerpt}
+            </Text>
+          ) : null}
+          <ArticleMetadata
+            article={article}
+            status={status}
+            color={color}
+            regionName={findState(article.stateCode ?? "")?.nameAr}
+          />
+        </View>
+      </View>
+    </ArticleLink>
+  );
+});

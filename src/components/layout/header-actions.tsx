@@ -1,0 +1,41 @@
+import { useNavigation } from "@react-navigation/native";
+import Bookmark from "lucide-react-native/icons/bookmark";
+import Search from "lucide-react-native/icons/search";
+import Settings from "lucide-react-native/icons/settings";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { IconButton } from "@/components/ui/icon-button";
+import { translate } from "@/i18n/translate";
+
+export function HeaderActions({
+  hasSavedAction = false,
+}: {
+  hasSavedAction?: boolean;
+}): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <View className="flex-row rounded-full bg-primary px-0.5">
+      <IconButton
+        icon={Search}
+        color="on-primary"
+        label={translate("common.search")}
+        onPress={() => navigation.navigate("Search")}
+      />
+      {hasSavedAction && (
+        <IconButton
+          icon={Bookmark}
+          color="on-primary"
+          label={translate("saved.title")}
+          onPress={() => navigation.navigate("SavedArticles")}
+        />
+      )}
+      <IconButton
+        icon={Settings}
+        color="on-primary"
+        label={translate("common.settings")}
+        onPress={() => navigation.navigate("Settings")}
+      />
+    </View>
+  );
+}

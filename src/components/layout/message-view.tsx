@@ -1,0 +1,58 @@
+import type { LucideIcon } from "lucide-react-native";
+import type { ReactElement } from "react";
+import { ScrollView, View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { IconTile } from "@/components/ui/icon-tile";
+import { Text } from "@/components/ui/text";
+import type { Accent } from "@/theme/accents";
+
+import { useBottomPadding } from "./use-bottom-padding";
+
+interface MessageProps {
+  icon: LucideIcon;
+  accent?: Accent;
+  title: string;
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+/** An empty or failed state inside content that already scrolls. */
+export function Message({
+  icon,
+  accent = "blue",
+  title,
+  message,
+  action,
+}: MessageProps): ReactElement {
+  return (
+    <View className="grow items-center justify-center gap-2 px-6 py-8">
+      <IconTile icon={icon} accent={accent} size="large" />
+      <Text
+        role="heading"
+        variant="sectionTitle"
+        align="center"
+        className="mt-3 self-stretch"
+      >
+        {title}
+      </Text>
+      <Text color="muted" align="center" className="self-stretch">
+        {message}
+      </Text>
+      {action && <Button {...action} className="mt-3" />}
+    </View>
+  );
+}
+
+/** An empty or failed state that fills the rest of the screen. */
+export function MessageView(props: MessageProps): ReactElement {
+  const paddingBottom = useBottomPadding(true);
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ flexGrow: 1, paddingBottom }}
+    >
+      <Message {...props} />
+    </ScrollView>
+  );
+}

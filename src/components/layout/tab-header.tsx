@@ -1,0 +1,28 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { Text } from "@/components/ui/text";
+
+import { HeaderActions } from "./header-actions";
+
+export function TabHeader({
+  title,
+  subtitle,
+}: {
+  title: string;
+  subtitle: string;
+}): ReactElement {
+  return (
+    <View className="flex-row items-center gap-3 px-4 pb-2.5 pt-1.5">
+      <View className="flex-1">
+        <Text role="heading" variant="screenTitle">
+          {title}
+        </Text>
+        <Text variant="caption" color="muted">
+          {subtitle}
+        </Text>
+      </View>
+      <HeaderActions />
+    </View>
+  );
+}

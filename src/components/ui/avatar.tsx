@@ -1,0 +1,57 @@
+import { cx } from "class-variance-authority";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { useImageSource } from "@/hooks/use-image-source";
+import { type Accent, ACCENT_BACKGROUND_CLASSES } from "@/theme/accents";
+
+import { RemoteImage } from "./remote-image";
+import { Text } from "./text";
+
+const AVATAR_ACCENTS: Accent[] = ["violet", "amber", "teal", "green", "blue"];
+
+function selectAccent(name: string): Accent {
+  const codeSum = [...name].reduce(
+    (sum, letter) => sum + letter.charCodeAt(0),
+    0,
+  );
+  return AVATAR_ACCENTS[codeSum % AVATAR_ACCENTS.length]!;
+}
+
+/** Skips the definite article. An isolated haa would read as the digit five. */
+function getInitial(name: string): string {
+  const initial = name.replace(/^ال(?=\S)/, "").match(/\p{L}/u)?.[0] ?? "";
+  return initial === "ه" ? "هـ" : initial;
+}
+
+export function Avatar({
+  name,
+  imageUrl,
+}: {
+  name: string;
+  imageUrl?: string;
+}): ReactElement {
+  const source = useImageSource(imageUrl);
+  if (source)
+    return <RemoteImage source={source} className="h-11 w-11 rounded-full" />;
+
+  const accent = selectAccent(name);
+  return (
+    <View
+      aria-hidden
+      className={cx(
+        "h-11 w-11 items-center justify-center rounded-full",
+        ACCENT_BACKGROUND_CLASSES[accent],
+      )}
+    >
+      <Text
+        variant="label"
+        color={`on-${accent}`}
+        align="center"
+        allowFontScaling={false}
+      >
+        {getInitial(name)}
+      </Text>
+    </View>
+  );
+}

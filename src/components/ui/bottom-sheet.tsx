@@ -1,0 +1,88 @@
+import X from "lucide-react-native/icons/x";
+import type { ReactElement, ReactNode } from "react";
+import { Modal, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useIsMotionReduced } from "@/hooks/use-is-motion-reduced";
+import { translate } from "@/i18n/translate";
+import {
+  ThemeProvider,
+  useTextScale,
+  useThemeColorScheme,
+} from "@/theme/theme-provider";
+
+import { IconButton } from "./icon-button";
+import { Text } from "./text";
+
+interface BottomSheetProps {
+  title: string;
+  onClose: () => void;
+  /** Stays above the scrolling children, such as a search field. */
+  header?: ReactNode;
+  children: ReactNode;
+}
+
+/** Open while mounted. It holds focus and closes with Android's back button. */
+export function BottomSheet({
+  title,
+  onClose,
+  header,
+  children,
+}: BottomSheetProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const colorScheme = useThemeColorScheme();
+  const textScale = useTextScale();
+  const isMotionReduced = useIsMotionReduced();
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={isMotionReduced ? "none" : "fade"}
+      onRequestClose={onClose}
+    >
+      {/* A modal is a separate view root, so it needs the colour variables too. */}
+      <ThemeProvider colorScheme={colorScheme} textScale={textScale}>
+        <View
+          className="absolute inset-0 bg-scrim"
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        <KeyboardAvoidingView behavior="padding" style={styles.container}>
+          <View
+            aria-modal
+            onAccessibilityEscape={onClose}
+            className="shrink rounded-t-3xl bg-background"
+            style={{ marginTop: insets.top + 40 }}
+          >
+            <View className="flex-row items-center gap-2 pb-2 pe-3 ps-5 pt-3">
+              <Text role="heading" variant="sectionTitle" className="flex-1">
+                {title}
+              </Text>
+              <IconButton
+                icon={X}
+                label={translate("common.close")}
+                onPress={onClose}
+              />
+            </View>
+            {header ? <View className="px-4 pb-2.5">{header}</View> : null}
+            <ScrollView keyboardShouldPersistTaps="handled">
+              <View
+                className="gap-2.5 px-4"
+                style={{ paddingBottom: insets.bottom + 16 }}
+              >
+                {children}
+              </View>
+            </ScrollView>
+          </View>
+        </KeyboardAvoidingView>
+      </ThemeProvider>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
+});

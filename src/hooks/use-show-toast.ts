@@ -1,0 +1,17 @@
+import { useCallback } from "react";
+
+import type { Toast } from "@/stores/interface-store";
+
+import { useRuntime } from "./use-runtime";
+
+export function useShowToast(): (
+  message: string,
+  action?: Toast["action"],
+) => void {
+  const { interfaceState } = useRuntime();
+  return useCallback(
+    (message, action) =>
+      interfaceState.setState({ toast: { message, action } }),
+    [interfaceState],
+  );
+}

@@ -1,0 +1,14 @@
+export type TaskQueue = <Result>(
+  task: () => Promise<Result>,
+) => Promise<Result>;
+
+/** Returns a function that runs tasks one at a time, in call order. */
+export function createTaskQueue(): TaskQueue {
+  let lastTask: Promise<unknown> = Promise.resolve();
+  return (task) => {
+    const result = lastTask.then(task);
+    // The caller receives the rejection through result.
+    lastTask = result.catch(() => undefined);
+    return result;
+  };
+}

@@ -1,0 +1,3 @@
+export interface PushGateway {
+  dismissNotifications(): Promise<void>;
+}

@@ -1,0 +1,51 @@
+import type { UseQueryOptions } from "@tanstack/react-query";
+
+import { queryKeys } from "@/api/query-keys";
+import type { Resource } from "@/api/resource";
+import type { Fetched } from "@/storage/entry-store";
+
+import type { RuntimeCore } from "./runtime-core";
+
+export type CacheReader<Value> = () => Promise<Fetched<Value> | null>;
+
+export function createResourceQuery<Value>(
+  { contentApi }: RuntimeCore,
+  resource: Resource<Value>,
+): UseQueryOptions<Fetched<Value>> & { staleTime: number } {
+  return {
+    queryKey: queryKeys.resource(resource),
+    queryFn: ({ signal }) => contentApi.fetchResource(resource, signal),
+    staleTime: resource.staleTimeMs,
+  };
+}
+
+/** Copies the stored response into the query cache, unless that has one. */
+export async function restoreResource<Value>(
+  { clock, contentApi, queryClient }: RuntimeCore,
+  resource: Resource<Value>,
+  readCache: CacheReader<Value> = () => contentApi.readCachedResource(resource),
+): Promise<void> {
+  const queryKey = queryKeys.resource(resource);
+  if (queryClient.getQueryData(queryKey)) return;
+
+  const cached = await readCache();
+  if (!cached || queryClient.getQueryData(queryKey)) return;
+  // React Query measures age on the uncorrected clock. A response dated in the
+  // future, after a clock change, must not count as fresh.
+  const ageMs = Math.abs(clock.getCurrentTime() - cached.fetchedAt);
+  queryClient.setQueryData(
+    queryKey,
+    { value: cached.value, fetchedAt: cached.fetchedAt },
+    { updatedAt: Date.now() - ageMs },
+  );
+}
+
+/** Restores resource and, without waiting, requests it if it is stale. */
+export async function preloadResource<Value>(
+  core: RuntimeCore,
+  resource: Resource<Value>,
+  readCache?: CacheReader<Value>,
+): Promise<void> {
+  await restoreResource(core, resource, readCache);
+  void core.queryClient.prefetchQuery(createResourceQuery(core, resource));
+}

@@ -1,0 +1,53 @@
+import type { StoreApi } from "zustand/vanilla";
+
+import type { Dependencies } from "@/platform/dependencies";
+import { createRecordStorage } from "@/storage/record-storage";
+
+import { createInterfaceStore, type InterfaceState } from "./interface-store";
+import {
+  loadPushRegistrationStore,
+  type PushRegistrationStore,
+} from "./push-registration-store";
+import {
+  loadRecentSearchesStore,
+  type RecentSearchesStore,
+} from "./recent-searches-store";
+import { loadRuntimeCore, type RuntimeCore } from "./runtime-core";
+import { loadSettingsStore, type Settings } from "./settings-store";
+import {
+  createVerifyService,
+  type VerifyService,
+} from "./verify/verify-service";
+
+/** All in-memory state of one run of the app. Erasing data replaces it. */
+export interface Runtime extends RuntimeCore {
+  interfaceState: StoreApi<InterfaceState>;
+  pushRegistration: PushRegistrationStore;
+  recentSearches: RecentSearchesStore;
+  settings: StoreApi<Settings>;
+  verify: VerifyService;
+}
+
+/** Reads a fixed number of small records, whatever else is stored. */
+export async function loadRuntime(
+  dependencies: Dependencies,
+  signal: AbortSignal,
+): Promise<Runtime> {
+  const { keyValueStorage, logger } = dependencies;
+  const storage = createRecordStorage({ keyValueStorage, logger, signal });
+  const [core, pushRegistration, recentSearches, settings] = await Promise.all([
+    loadRuntimeCore(dependencies, storage, signal),
+    loadPushRegistrationStore(storage),
+    loadRecentSearchesStore(storage),
+    loadSettingsStore(storage),
+  ]);
+
+  return {
+    ...core,
+    interfaceState: createInterfaceStore(),
+    pushRegistration,
+    recentSearches,
+    settings,
+    verify: createVerifyService(core),
+  };
+}

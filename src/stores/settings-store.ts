@@ -1,0 +1,27 @@
+import { z } from "zod/v3";
+import type { StoreApi } from "zustand/vanilla";
+
+import { datetimeSchema, makeOptional } from "@/api/field-schemas";
+import type { RecordStorage } from "@/storage/record-storage";
+
+import { loadPersistedStore } from "./persisted-store";
+
+export const MIN_TEXT_SCALE = 0.85;
+export const MAX_TEXT_SCALE = 1.5;
+
+const settingsSchema = z.object({
+  theme: z.enum(["light", "dark", "system"]).catch("system"),
+  textScale: z.number().min(MIN_TEXT_SCALE).max(MAX_TEXT_SCALE).catch(1),
+  stateCode: z.string().catch("KH"),
+  isDataSaverEnabled: z.boolean().catch(false),
+  dismissedBreakingId: makeOptional(z.string()),
+  dismissedBreakingCreatedAt: makeOptional(datetimeSchema),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+export function loadSettingsStore(
+  storage: RecordStorage,
+): Promise<StoreApi<Settings>> {
+  return loadPersistedStore(storage, "settings", settingsSchema);
+}
