@@ -1,0 +1,18 @@
+// Expo transpiles this file only. tsx loads the TypeScript files that it imports.
+import "tsx/cjs";
+
+import type { ExpoConfig } from "expo/config";
+
+import { createBaseConfig } from "../app.config";
+
+export default {
+  ...createBaseConfig(".."),
+  platforms: ["android", "ios", "web"],
+  web: {
+    output: "single",
+    name: "المقرن",
+    lang: "ar",
+    dir: "rtl",
+    favicon: "../assets/brand/favicon.png",
+  },
+} satisfies ExpoConfig;
