@@ -1,0 +1,66 @@
+import { removeInvisibleMarks } from "../bidi";
+import { normalizeDigits } from "../normalize-digits";
+
+const MAX_URL_LENGTH = 4096;
+const WEB_PROTOCOLS = ["http:", "https:"];
+const LINK_PROTOCOLS = [...WEB_PROTOCOLS, "mailto:", "tel:"];
+
+export interface UrlContext {
+  /** The article's URL. Without it, relative URLs are dropped. */
+  baseUrl?: string;
+  /** The only origin whose images may load over plain HTTP. */
+  apiOrigin?: string;
+}
+
+// Expo installs a WHATWG URL on native, so results match Node's and a browser's.
+export function parseUrl(text: string, baseUrl?: string): URL | undefined {
+  try {
+    return new URL(text, baseUrl);
+  } catch {
+    return undefined;
+  }
+}
+
+function resolveUrl(
+  value: string | undefined,
+  { baseUrl }: UrlContext,
+  protocols: string[],
+): URL | undefined {
+  const text = removeInvisibleMarks(value ?? "").trim();
+  if (text === "" || text.length > MAX_URL_LENGTH) return undefined;
+
+  const url = parseUrl(
+    /^tel:/i.test(text)
+      ? normalizeDigits(text).replace(/\s/g, "")
+      : text.replace(/^www\./i, "https://$&"),
+    baseUrl,
+  );
+  // Credentials can disguise the host: https://trusted.example@other.example
+  if (!url || url.username || url.password) return undefined;
+  return protocols.includes(url.protocol) && url.href.length <= MAX_URL_LENGTH
+    ? url
+    : undefined;
+}
+
+export function resolveLinkUrl(
+  value: string | undefined,
+  context: UrlContext,
+): string | undefined {
+  return resolveUrl(value, context, LINK_PROTOCOLS)?.href;
+}
+
+export function resolveWebUrl(
+  value: string | undefined,
+  context: UrlContext,
+): URL | undefined {
+  return resolveUrl(value, context, WEB_PROTOCOLS);
+}
+
+export function resolveImageUrl(
+  value: string | undefined,
+  context: UrlContext,
+): string | undefined {
+  const url = resolveWebUrl(value, context);
+  if (url && url.origin !== context.apiOrigin) url.protocol = "https:";
+  return url?.href;
+}

@@ -1,0 +1,24 @@
+import { readBlocks } from "./article-html/read-blocks";
+import { parseUrl } from "./article-html/resolve-url";
+import { writeBlocks } from "./article-html/write-html";
+
+/**
+ * Rebuilds html from an allow-list, with one top-level element on each line.
+ *
+ * Relative URLs resolve against baseUrl. An http image is upgraded to https
+ * unless it shares the origin of apiBaseUrl. An embed becomes
+ * `<div data-embed="video|audio|gallery|page"><a href="…">…</a></div>`.
+ *
+ * @throws HtmlLimitError if html exceeds 1 MB or nests over 100 elements deep.
+ */
+export function sanitizeArticleHtml(
+  html: string,
+  baseUrl: string,
+  apiBaseUrl = "",
+): string {
+  const blocks = readBlocks(html, {
+    baseUrl: parseUrl(baseUrl)?.href,
+    apiOrigin: parseUrl(apiBaseUrl)?.origin,
+  });
+  return writeBlocks(blocks).join("\n");
+}
