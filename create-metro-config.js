@@ -12,7 +12,7 @@ function createMetroConfig(projectRoot) {
   });
   return withNativeWind(config, {
     input: path.join(__dirname, "src/theme/global.css"),
-    configPath: path.join(__dirname, "tailwind.config.ts"),
+    configPath: path.join(projectRoot, "tailwind.config.ts"),
     disableTypeScriptGeneration: true,
     inlineRem: 16,
   });

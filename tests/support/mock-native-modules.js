@@ -10,3 +10,28 @@ jest.mock(
 jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),
 );
+
+// FlashList measures native views. Here the viewport shows nine 100-high rows.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const viewport = { x: 0, y: 0, width: 390, height: 844 };
+  return {
+    ...jest.requireActual(
+      "@shopify/flash-list/dist/recyclerview/utils/measureLayout",
+    ),
+    measureParentSize: () => viewport,
+    measureFirstChildLayout: () => viewport,
+    measureItemLayout: () => ({ ...viewport, height: 100 }),
+  };
+});
+
+jest.mock("expo-clipboard", () => ({
+  setStringAsync: jest.fn(async () => true),
+}));
+jest.mock("expo-linking", () => ({
+  openURL: jest.fn(async () => true),
+  openSettings: jest.fn(async () => undefined),
+}));
+jest.mock("expo-crypto", () => ({
+  randomUUID: require("node:crypto").randomUUID,
+}));
+jest.mock("expo-video", () => require("./expo-video-mock"));

@@ -1,1 +1,20 @@
+// findBy* must wait in real time for the fake API's HTTP responses.
 process.env.RNTL_SKIP_AUTO_DETECT_FAKE_TIMERS = "true";
+
+const { configure } = require("@testing-library/react-native");
+
+configure({ asyncUtilTimeout: 20_000 });
+
+afterEach(() => jest.clearAllMocks());
+
+// Responses and timers update the app at any moment, as they do on a phone.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+// @react-navigation/stack causes this warning when it is imported.
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!String(message).startsWith("InteractionManager has been deprecated"))
+    printWarning(message, ...details);
+};

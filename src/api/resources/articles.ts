@@ -1,6 +1,6 @@
 import { z } from "zod/v3";
 
-import { MINUTE_MS } from "@/lib/durations";
+import { MINUTE_MS, SECOND_MS } from "@/lib/durations";
 import { type Section, SECTIONS } from "@/lib/sections";
 
 import {
@@ -78,7 +78,8 @@ export function createArticleResource(articleId: string): Resource<Article> {
   return {
     path: `${ARTICLES_PATH}/${encodeURIComponent(articleId)}`,
     parse: (body) => articleSchema.parse(body),
-    staleTimeMs: 10 * MINUTE_MS,
+    // Each opening checks for a correction or withdrawal, usually for a 304.
+    staleTimeMs: 5 * SECOND_MS,
     isTransient: true,
   };
 }

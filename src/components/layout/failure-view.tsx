@@ -5,23 +5,28 @@ import type { ReactElement } from "react";
 import type { FailureKind } from "@/api/api-error";
 import { translate } from "@/i18n/translate";
 
-import { MessageView } from "./message-view";
+import { Message, type MessageProps, MessageView } from "./message-view";
 
-export function FailureView({
-  failure,
-  onRetry,
-}: {
+interface FailureProps {
   failure: FailureKind;
   onRetry: () => void;
-}): ReactElement {
+}
+
+function describeFailure({ failure, onRetry }: FailureProps): MessageProps {
   const isConnectionFailure = failure === "connection";
-  return (
-    <MessageView
-      icon={isConnectionFailure ? WifiOff : ServerCrash}
-      accent={isConnectionFailure ? "amber" : "red"}
-      title={translate(`status.${failure}Title`)}
-      message={translate(`status.${failure}Message`)}
-      action={{ label: translate("common.retry"), onPress: onRetry }}
-    />
-  );
+  return {
+    icon: isConnectionFailure ? WifiOff : ServerCrash,
+    accent: isConnectionFailure ? "amber" : "red",
+    title: translate(`status.${failure}Title`),
+    message: translate(`status.${failure}Message`),
+    action: { label: translate("common.retry"), onPress: onRetry },
+  };
+}
+
+export function FailureMessage(props: FailureProps): ReactElement {
+  return <Message {...describeFailure(props)} />;
+}
+
+export function FailureView(props: FailureProps): ReactElement {
+  return <MessageView {...describeFailure(props)} />;
 }

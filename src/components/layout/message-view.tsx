@@ -9,7 +9,7 @@ import type { Accent } from "@/theme/accents";
 
 import { useBottomPadding } from "./use-bottom-padding";
 
-interface MessageProps {
+export interface MessageProps {
   icon: LucideIcon;
   accent?: Accent;
   title: string;

@@ -16,14 +16,13 @@ export const breakingStrings = {
 
 export const articleStrings = {
   readingTime: "قراءة في {{duration}}",
-  readingProgress: "تقدّم القراءة",
   newsroom: "فريق التحرير",
   related: "اقرأ أيضًا",
   tags: "الوسوم",
   save: "حفظ",
   saved: "محفوظ",
   website: "الموقع",
-  openWebsite: "فتح الخبر على الموقع",
+  readingOptions: "خيارات القراءة",
   shareFullText: "مشاركة النص كاملًا",
   shareFullTextHint: "لمن لا يستطيع فتح الموقع",
   loadImage: "تحميل الصورة",

@@ -1,0 +1,38 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import Constants from "expo-constants";
+import { Platform } from "react-native";
+
+import type { Dependencies } from "@/platform/dependencies";
+import { createDeviceLogger } from "@/platform/device-logger";
+import { expoNativeCache } from "@/platform/expo-native-cache";
+import { expoNetworkMonitor } from "@/platform/expo-network-monitor";
+import { systemShareSheet } from "@/platform/system-share-sheet";
+
+import { FAKE_API_PORT } from "./fake-api-port";
+import { browserNativeCache, browserShareSheet } from "./fakes/browser-fakes";
+
+const isBrowser = Platform.OS === "web";
+
+declare global {
+  /** Playwright sets this, to give each test a fake API of its own. */
+  var fakeApiBaseUrl: string | undefined;
+}
+
+/** The fake API runs on the computer that serves the bundle. */
+function getApiBaseUrl(): string {
+  const host = isBrowser
+    ? window.location.hostname
+    : Constants.expoConfig?.hostUri?.split(":")[0];
+  return globalThis.fakeApiBaseUrl ?? `http://${host}:${FAKE_API_PORT}`;
+}
+
+export function createDevDependencies(): Omit<Dependencies, "pushGateway"> {
+  return {
+    apiBaseUrl: getApiBaseUrl(),
+    keyValueStorage: AsyncStorage,
+    logger: createDeviceLogger(AsyncStorage),
+    nativeCache: isBrowser ? browserNativeCache : expoNativeCache,
+    networkMonitor: expoNetworkMonitor,
+    shareSheet: isBrowser ? browserShareSheet : systemShareSheet,
+  };
+}

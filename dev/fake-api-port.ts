@@ -1,0 +1,1 @@
+export const FAKE_API_PORT = 4000;

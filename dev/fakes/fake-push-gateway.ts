@@ -1,0 +1,5 @@
+import type { PushGateway } from "@/platform/push-gateway";
+
+export function createFakePushGateway(): PushGateway {
+  return { dismissNotifications: async () => undefined };
+}

@@ -1,0 +1,36 @@
+import { spawn } from "node:child_process";
+
+import { startFakeApi } from "./fake-api/start-fake-api";
+import { FAKE_API_PORT } from "./fake-api-port";
+
+const EXPO_PORT = 8081;
+
+/** Runs the fake API and Expo until either is interrupted. */
+async function startDevelopment(): Promise<void> {
+  // All interfaces, so that a phone on the same network can connect.
+  await startFakeApi({ port: FAKE_API_PORT, host: "0.0.0.0" });
+  console.log(`Browser preview:  http://localhost:${EXPO_PORT}`);
+  console.log(`Fake API admin:   http://localhost:${FAKE_API_PORT}/admin`);
+
+  const expo = spawn(
+    process.execPath,
+    [
+      require.resolve("expo/bin/cli"),
+      "start",
+      "--go",
+      "--port",
+      String(EXPO_PORT),
+    ],
+    {
+      cwd: __dirname,
+      stdio: "inherit",
+      env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+    },
+  );
+  expo.on("exit", (exitCode) => process.exit(exitCode ?? 0));
+  for (const signal of ["SIGINT", "SIGTERM"] as const) {
+    process.on(signal, () => expo.kill(signal));
+  }
+}
+
+void startDevelopment();

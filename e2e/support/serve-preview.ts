@@ -1,0 +1,4 @@
+import { exportPreview, servePreview } from "./preview-server";
+
+exportPreview();
+servePreview(Number(process.argv[2]));

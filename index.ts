@@ -1,0 +1,28 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { registerRootComponent } from "expo";
+import { createElement } from "react";
+
+import { App } from "./src/app";
+import type { Dependencies } from "./src/platform/dependencies";
+import { createDeviceLogger } from "./src/platform/device-logger";
+import { expoNativeCache } from "./src/platform/expo-native-cache";
+import { expoNetworkMonitor } from "./src/platform/expo-network-monitor";
+import { createExpoPushGateway } from "./src/platform/expo-push-gateway";
+import { prepareNativeUi } from "./src/platform/prepare-native-ui";
+import { systemShareSheet } from "./src/platform/system-share-sheet";
+
+// app.config.ts fails the build unless this is an HTTPS URL.
+const apiBaseUrl = process.env.EXPO_PUBLIC_CONTENT_API_URL!;
+
+const dependencies: Dependencies = {
+  apiBaseUrl,
+  keyValueStorage: AsyncStorage,
+  logger: createDeviceLogger(AsyncStorage),
+  nativeCache: expoNativeCache,
+  networkMonitor: expoNetworkMonitor,
+  pushGateway: createExpoPushGateway(),
+  shareSheet: systemShareSheet,
+};
+
+prepareNativeUi();
+registerRootComponent(() => createElement(App, { dependencies }));

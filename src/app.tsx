@@ -1,0 +1,52 @@
+import "./theme/global.css";
+
+import { QueryClientProvider } from "@tanstack/react-query";
+import { hide as hideSplashScreen } from "expo-splash-screen";
+import { type ReactElement, useEffect } from "react";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from "react-native-safe-area-context";
+
+import { ReaderThemeProvider } from "./components/preferences/reader-theme-provider";
+import { RuntimeContext } from "./hooks/use-runtime";
+import {
+  RestartRuntimeContext,
+  useRuntimeLifecycle,
+} from "./hooks/use-runtime-lifecycle";
+import { AppShell } from "./navigation/app-shell";
+import { NavigationRoot } from "./navigation/navigation-root";
+import type { Dependencies } from "./platform/dependencies";
+
+export function App({
+  dependencies,
+}: {
+  dependencies: Dependencies;
+}): ReactElement {
+  const { runtime, hasRestarted, restartRuntime } =
+    useRuntimeLifecycle(dependencies);
+  useEffect(() => {
+    if (runtime) hideSplashScreen();
+  }, [runtime]);
+
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <KeyboardProvider preload={false}>
+        {runtime && (
+          <RuntimeContext value={runtime}>
+            <RestartRuntimeContext value={restartRuntime}>
+              <QueryClientProvider client={runtime.queryClient}>
+                <ReaderThemeProvider>
+                  <NavigationRoot shouldIgnoreLaunchLink={hasRestarted}>
+                    <AppShell />
+                  </NavigationRoot>
+                </ReaderThemeProvider>
+              </QueryClientProvider>
+            </RestartRuntimeContext>
+          </RuntimeContext>
+        )}
+      </KeyboardProvider>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import type { FailureKind } from "@/api/api-error";
+import { FailureMessage } from "@/components/layout/failure-view";
+import { LoadingView } from "@/components/layout/loading-view";
+import { Skeleton } from "@/components/ui/skeleton";
+
+const LINE_WIDTH_CLASSES = [
+  "w-full",
+  "w-full",
+  "w-2/3",
+  "w-full",
+  "w-full",
+  "w-1/2",
+];
+
+interface PendingBodyProps {
+  failure: FailureKind | null;
+  onRetry: () => void;
+}
+
+/** Stands under the headline until the body has loaded. */
+export function PendingBody({
+  failure,
+  onRetry,
+}: PendingBodyProps): ReactElement {
+  if (failure) return <FailureMessage failure={failure} onRetry={onRetry} />;
+  return (
+    <LoadingView>
+      <View className="gap-5 px-1 pt-6">
+        {LINE_WIDTH_CLASSES.map((widthClass, index) => (
+          <Skeleton key={index} className={`h-4 rounded-full ${widthClass}`} />
+        ))}
+      </View>
+    </LoadingView>
+  );
+}

@@ -1,0 +1,3 @@
+export function DateWeatherLine(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PushNotificationHost(): null {
+  return null;
+}

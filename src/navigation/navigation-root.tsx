@@ -1,0 +1,50 @@
+import {
+  DefaultTheme,
+  type LinkingOptions,
+  NavigationContainer,
+} from "@react-navigation/native";
+import { type ReactElement, type ReactNode, useMemo } from "react";
+
+import type { StackRoutes } from "@/lib/routes";
+import { useThemeColors } from "@/theme/theme-provider";
+
+const ARTICLE_LINK = /^mogran:\/\/article\/[^/?#]+/;
+
+const LINKING: LinkingOptions<StackRoutes> = {
+  prefixes: ["mogran://"],
+  filter: (url) => ARTICLE_LINK.test(url),
+  config: {
+    initialRouteName: "Tabs",
+    screens: { Tabs: "", Article: "article/:articleId" },
+  },
+};
+
+const HOME_STATE = { routes: [{ name: "Tabs" }] };
+
+interface NavigationRootProps {
+  /** Opens Home instead of the link that launched the app. */
+  shouldIgnoreLaunchLink: boolean;
+  children: ReactNode;
+}
+
+export function NavigationRoot({
+  shouldIgnoreLaunchLink,
+  children,
+}: NavigationRootProps): ReactElement {
+  const { background } = useThemeColors();
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
+    [background],
+  );
+
+  return (
+    <NavigationContainer
+      direction="rtl"
+      theme={theme}
+      linking={LINKING}
+      initialState={shouldIgnoreLaunchLink ? HOME_STATE : undefined}
+    >
+      {children}
+    </NavigationContainer>
+  );
+}

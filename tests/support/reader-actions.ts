@@ -1,0 +1,55 @@
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
+
+export const LEAD_TITLE = /^افتتاح جسر جديد/;
+
+/** Waits for the control with this role and label, then taps it. */
+export async function tap(role, name) {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
+
+export async function typeText(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Taps a headline and waits for the article's body. */
+export async function openArticle(title) {
+  await tap("link", title);
+  await screen.findByText(/قراءة في/);
+}
+
+/** Waits for the visible list, and returns the headlines that it has mounted. */
+export async function findListedTitles() {
+  const list = await screen.findByTestId("paged-list");
+  const links = await within(list).findAllByRole("link");
+  return links.map(
+    (link) => link.props.accessibilityLabel ?? link.props["aria-label"],
+  );
+}
+
+export function pullToRefresh() {
+  const scrollView = screen.root
+    .findAll(
+      (node) => typeof node.type === "string" && node.props.refreshControl,
+    )
+    .pop();
+  return act(async () => scrollView.props.refreshControl.props.onRefresh());
+}
+
+const VIEWPORT = { width: 390, height: 844 };
+
+export function scrollTo(
+  testId,
+  offset,
+  contentHeight = offset + VIEWPORT.height,
+) {
+  return act(async () =>
+    fireEvent.scroll(screen.getByTestId(testId), {
+      nativeEvent: {
+        contentOffset: { x: 0, y: offset },
+        contentSize: { width: VIEWPORT.width, height: contentHeight },
+        layoutMeasurement: VIEWPORT,
+      },
+    }),
+  );
+}

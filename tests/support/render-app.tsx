@@ -1,0 +1,103 @@
+import { act, render, screen } from "@testing-library/react-native";
+import { AppState } from "react-native";
+
+import { App } from "@/app";
+import { createDeviceLogger } from "@/platform/device-logger";
+
+import { startFakeApi } from "../../dev/fake-api/start-fake-api";
+import { createFakePushGateway } from "../../dev/fakes/fake-push-gateway";
+import { createFakeNetworkMonitor, createMemoryStorage } from "./fake-device";
+
+/** 14:08 in Khartoum, which is the time zone of every test. */
+export const START_TIME = Date.parse("2027-01-10T12:08:00Z");
+
+const runningApis = [];
+const appStateListeners = new Set();
+
+beforeEach(() => {
+  // The fake clock also follows real time, so that HTTP and React keep running.
+  jest.useFakeTimers({
+    now: START_TIME,
+    advanceTimers: 5,
+    doNotFake: [
+      "nextTick",
+      "queueMicrotask",
+      "setImmediate",
+      "clearImmediate",
+      "hrtime",
+    ],
+  });
+  AppState.currentState = "active";
+  AppState.addEventListener.mockImplementation((_, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+});
+
+afterEach(async () => {
+  if (!screen.isDetached) screen.unmount();
+  await Promise.all(runningApis.splice(0).map((api) => api.close()));
+  jest.useRealTimers();
+});
+
+/** A phone with the app installed and not yet launched, and its fake API. */
+export async function setUpApp({
+  storedRecords = {},
+  isOnline = true,
+  apiOptions = {},
+} = {}) {
+  const api = await startFakeApi(apiOptions);
+  runningApis.push(api);
+  const storage = createMemoryStorage({
+    "push-registration": { hasSeenExplanation: true },
+    ...storedRecords,
+  });
+  const dependencies = {
+    apiBaseUrl: api.baseUrl,
+    keyValueStorage: storage,
+    logger: createDeviceLogger(storage),
+    nativeCache: {
+      getByteCount: jest.fn(async () => 0),
+      clear: jest.fn(async () => undefined),
+    },
+    networkMonitor: createFakeNetworkMonitor(isOnline),
+    pushGateway: createFakePushGateway(),
+    shareSheet: { shareText: jest.fn(async () => undefined) },
+  };
+
+  /** Launches the app, first killing it if it is running. Storage is kept. */
+  async function launch() {
+    if (!screen.isDetached) screen.unmount();
+    render(<App dependencies={dependencies} />);
+    await screen.findByRole("tab", {
+      name: "الرئيسية",
+      includeHiddenElements: true,
+    });
+  }
+
+  return {
+    ...dependencies,
+    api,
+    storage,
+    launch,
+    setIsOnline: dependencies.networkMonitor.setIsOnline,
+  };
+}
+
+export async function renderApp(options) {
+  const app = await setUpApp(options);
+  await app.launch();
+  return app;
+}
+
+export function setAppState(appState) {
+  return act(async () => {
+    AppState.currentState = appState;
+    appStateListeners.forEach((listener) => listener(appState));
+  });
+}
+
+/** Fires the timers due within durationMs. Responses arrive afterwards. */
+export function advanceTime(durationMs) {
+  return act(async () => jest.advanceTimersByTime(durationMs));
+}
