@@ -1,3 +1,5 @@
+import { setImmediate } from "node:timers/promises";
+
 import axios from "axios";
 
 import { startFakeApi } from "../start-fake-api";
@@ -29,4 +31,9 @@ export async function setUpFakeApi(options) {
 
 export function getIds(records) {
   return records.map(({ id }) => id);
+}
+
+/** Yields to real I/O, without advancing the fake clock, until `isMet()`. */
+export async function waitUntil(isMet) {
+  while (!isMet()) await setImmediate();
 }
