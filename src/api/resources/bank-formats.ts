@@ -1,0 +1,33 @@
+import { z } from "zod/v3";
+
+import { DAY_MS } from "@/lib/durations";
+
+import { idSchema, makeOptional, textSchema } from "../field-schemas";
+import { countSchema } from "../number-schemas";
+import { parsePage } from "../parse-page";
+import type { Page, Resource } from "../resource";
+
+// ISO 13616 limits a BBAN to 30 characters.
+const MAX_BBAN_LENGTH = 30;
+
+const digitsSchema = idSchema.pipe(z.string().regex(/^\d+$/));
+const lengthSchema = countSchema.pipe(z.number().max(MAX_BBAN_LENGTH));
+
+const bankFormatSchema = z.object({
+  bankCode: digitsSchema,
+  nameAr: textSchema,
+  bbanLength: lengthSchema,
+  accountLength: lengthSchema.pipe(z.number().positive()),
+  branchLength: lengthSchema,
+  branchCode: makeOptional(digitsSchema),
+  accountSuffix: makeOptional(digitsSchema),
+});
+
+export type BankFormat = z.infer<typeof bankFormatSchema>;
+
+export const bankFormatsResource: Resource<Page<BankFormat>> = {
+  path: "/bank-formats",
+  parse: (body, onInvalidRecord) =>
+    parsePage(bankFormatSchema, body, onInvalidRecord),
+  staleTimeMs: DAY_MS,
+};

@@ -1,0 +1,36 @@
+import { z } from "zod/v3";
+
+import { MINUTE_MS } from "@/lib/durations";
+
+import { datetimeSchema, makeOptional, textSchema } from "../field-schemas";
+import { decimalSchema } from "../number-schemas";
+import { parsePage } from "../parse-page";
+import type { Page, Resource } from "../resource";
+
+const rateValueSchema = decimalSchema.refine((rate) => Number(rate) > 0);
+
+const currencyRateSchema = z.object({
+  code: textSchema.toUpperCase(),
+  nameAr: textSchema,
+  buy: rateValueSchema,
+  sell: rateValueSchema,
+  updatedAt: datetimeSchema,
+});
+
+const marketSchema = z.object({ marketLabelAr: makeOptional(textSchema) });
+
+/** buy and sell are decimal strings, in SDG for one unit of the currency. */
+export type CurrencyRate = z.infer<typeof currencyRateSchema>;
+
+export interface RateTable extends Page<CurrencyRate> {
+  marketLabelAr?: string;
+}
+
+export const ratesResource: Resource<RateTable> = {
+  path: "/rates",
+  parse: (body, onInvalidRecord) => ({
+    ...parsePage(currencyRateSchema, body, onInvalidRecord),
+    ...marketSchema.parse(body),
+  }),
+  staleTimeMs: 5 * MINUTE_MS,
+};

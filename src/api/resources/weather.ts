@@ -1,0 +1,33 @@
+import { z } from "zod/v3";
+
+import { MINUTE_MS } from "@/lib/durations";
+
+import { datetimeSchema, regionCodeSchema, textSchema } from "../field-schemas";
+import { numberSchema } from "../number-schemas";
+import { parsePage } from "../parse-page";
+import type { Page, Resource } from "../resource";
+
+const forecastDaySchema = z.object({
+  date: z.string().date(),
+  minC: numberSchema,
+  maxC: numberSchema,
+  condition: textSchema,
+});
+
+const weatherReportSchema = z.object({
+  stateCode: regionCodeSchema,
+  tempC: numberSchema,
+  condition: textSchema,
+  forecast: z.array(forecastDaySchema),
+  updatedAt: datetimeSchema,
+});
+
+export type ForecastDay = z.infer<typeof forecastDaySchema>;
+export type WeatherReport = z.infer<typeof weatherReportSchema>;
+
+export const weatherResource: Resource<Page<WeatherReport>> = {
+  path: "/weather",
+  parse: (body, onInvalidRecord) =>
+    parsePage(weatherReportSchema, body, onInvalidRecord),
+  staleTimeMs: 30 * MINUTE_MS,
+};
