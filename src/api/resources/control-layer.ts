@@ -1,0 +1,61 @@
+import { z } from "zod/v3";
+
+import { MINUTE_MS } from "@/lib/durations";
+
+import {
+  datetimeSchema,
+  idSchema,
+  makeOptional,
+  textSchema,
+} from "../field-schemas";
+import {
+  MAX_CONTROL_POINT_COUNT,
+  parseControlPath,
+} from "../parse-control-path";
+import type { Resource } from "../resource";
+
+const partySchema = z.object({
+  id: idSchema,
+  labelAr: textSchema,
+  color: textSchema.regex(/^#([\da-f]{3}){1,2}$/i),
+  isContested: makeOptional(z.boolean()),
+});
+
+const controlLayerSchema = z.object({
+  id: idSchema,
+  updatedAt: datetimeSchema,
+  sourceAr: makeOptional(textSchema),
+  parties: z.array(partySchema),
+  zones: z.array(z.object({ partyId: idSchema, polygonPath: z.string() })),
+});
+
+export type ControlParty = z.infer<typeof partySchema>;
+export type ControlLayer = z.infer<typeof controlLayerSchema>;
+
+/** People may act on this map, so one invalid zone rejects the whole layer. */
+function parseControlLayer(body: unknown): ControlLayer {
+  const layer = controlLayerSchema.parse(body);
+  const partyIds = new Set(layer.parties.map(({ id }) => id));
+  if (partyIds.size < layer.parties.length) {
+    throw new Error("parties has a duplicate id");
+  }
+
+  let remainingPointCount = MAX_CONTROL_POINT_COUNT;
+  layer.zones.forEach(({ partyId, polygonPath }, index) => {
+    if (!partyIds.has(partyId)) {
+      throw new Error(`zones.${index}.partyId is not in parties`);
+    }
+    for (const ring of parseControlPath(polygonPath, remainingPointCount)) {
+      remainingPointCount -= ring.length / 2;
+    }
+  });
+  return layer;
+}
+
+/** null when the publisher has published no layer. */
+export const controlLayerResource: Resource<ControlLayer | null> = {
+  path: "/control-layer",
+  parse: (body) => (body === null ? null : parseControlLayer(body)),
+  staleTimeMs: 5 * MINUTE_MS,
+  isOptional: true,
+};
