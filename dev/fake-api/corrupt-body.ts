@@ -23,7 +23,11 @@ function transformRecords(
 }
 
 /** Applies the faults that change a JSON body and leave it valid JSON. */
-export function corruptBody(body: object, fault: Fault | undefined): object {
+export function corruptBody(
+  body: object,
+  fault: Fault | undefined,
+  requestCursor: unknown,
+): object {
   switch (fault?.type) {
     case "one-malformed":
       return (
@@ -42,6 +46,8 @@ export function corruptBody(body: object, fault: Fault | undefined): object {
       return "items" in body ? { items: [], nextCursor: null } : body;
     case "oversized":
       return { ...body, padding: "x".repeat(OVERSIZED_PADDING_LENGTH) };
+    case "repeated-cursor":
+      return requestCursor ? { ...body, nextCursor: requestCursor } : body;
     default:
       return body;
   }

@@ -41,6 +41,7 @@ export const faultSchema = z
         "all-malformed",
         "empty",
         "oversized",
+        "repeated-cursor",
       ]),
     }),
   ])

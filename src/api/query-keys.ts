@@ -12,6 +12,6 @@ export const queryKeys = {
     ["article-summary", articleId] as const,
   savedArticleSummary: (articleId: string) =>
     ["saved-article-summary", articleId] as const,
-  downloadedSummaries: (revision: string) =>
-    ["downloaded-summaries", revision] as const,
+  downloadedSummaries: (articleIds: string[]) =>
+    ["downloaded-summaries", articleIds] as const,
 };

@@ -1,5 +1,5 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
-import { useMemo, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 
 import { queryKeys } from "@/api/query-keys";
 import {
@@ -114,6 +114,16 @@ export function usePagedList<Item extends Identified>(
     return hasNextPage ? "available" : "ended";
   }
   const nextPageStatus = getNextPageStatus();
+
+  // A page that failed before the list's latest success is worth another try.
+  const { errorUpdatedAt, fetchNextPage } = nextPages;
+  const shouldRetryNextPage =
+    nextPageStatus === "failed" &&
+    !latest.failure &&
+    latest.receivedAt > errorUpdatedAt;
+  useEffect(() => {
+    if (shouldRetryNextPage) void fetchNextPage();
+  }, [fetchNextPage, shouldRetryNextPage]);
 
   async function refresh(): Promise<void> {
     const page = await latest.refresh();

@@ -26,6 +26,8 @@ export interface QueryState<Value> {
 
 export interface ResourceState<Value> extends QueryState<Value> {
   error: unknown;
+  /** Like fetchedAt, but on the uncorrected clock that React Query uses. */
+  receivedAt: number;
   /** Requests the resource now. Resolves to null if the request fails. */
   refresh: () => Promise<Fetched<Value> | null>;
 }
@@ -79,6 +81,7 @@ export function useResource<Value>(
     data: query.data?.value,
     fetchedAt: query.data?.fetchedAt,
     error: query.error,
+    receivedAt: query.dataUpdatedAt,
     failure: getFailure(),
     isFetching: query.isFetching,
     refresh,

@@ -57,12 +57,13 @@ export function useRuntimeLifecycle(
   const [hasRestarted, setHasRestarted] = useState(false);
   const controllerRef = useRef<AbortController>(null);
 
-  const replaceRuntime = useCallback(async () => {
+  const replaceRuntime = useCallback(() => {
     const controller = new AbortController();
     controllerRef.current = controller;
-    const nextRuntime = await startRuntime(dependencies, controller.signal);
-    if (!controller.signal.aborted) setRuntime(nextRuntime);
-    return nextRuntime;
+    return startRuntime(dependencies, controller.signal).then((nextRuntime) => {
+      if (!controller.signal.aborted) setRuntime(nextRuntime);
+      return nextRuntime;
+    });
   }, [dependencies]);
 
   useEffect(() => {

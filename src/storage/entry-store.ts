@@ -79,6 +79,26 @@ export function createEntryStore({
     return index.size > maxCount || sumEntryBytes(index) > maxBytes;
   }
 
+  async function readEntry<Value>(
+    key: string,
+    parse: (value: unknown) => Value,
+  ): Promise<Entry<Value> | null> {
+    const metadata = indexStore.getState()?.get(key);
+    const entry = await storage.read(prefix + key, (data) => {
+      const { value, fetchedAt, usedAt } = entrySchema.parse(data);
+      return { value: parse(value), fetchedAt, usedAt };
+    });
+    if (!entry && metadata) void enqueue(() => unlistEntry(key, metadata));
+    return entry;
+  }
+
+  /** Hides an unreadable entry until the next launch, in case the fault passes. */
+  async function unlistEntry(key: string, metadata: unknown): Promise<void> {
+    const index = new Map(await getIndex());
+    const wasRewritten = index.get(key) !== metadata;
+    if (!wasRewritten && index.delete(key)) await saveIndex(index);
+  }
+
   async function writeEntry(
     key: string,
     entry: Entry<unknown>,
@@ -116,11 +136,7 @@ export function createEntryStore({
   return {
     index: indexStore,
     loadIndex: () => enqueue(getIndex),
-    read: (key, parse) =>
-      storage.read(prefix + key, (data) => {
-        const entry = entrySchema.parse(data);
-        return { ...entry, value: parse(entry.value) };
-      }),
+    read: readEntry,
     write: (key, entry) => enqueue(() => writeEntry(key, entry)),
     remove: (key) => enqueue(() => removeEntry(key)),
     clear: () => enqueue(removeAllEntries),

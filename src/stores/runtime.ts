@@ -5,6 +5,10 @@ import { createRecordStorage } from "@/storage/record-storage";
 
 import { createInterfaceStore, type InterfaceState } from "./interface-store";
 import {
+  loadOfflineDownload,
+  type OfflineDownload,
+} from "./offline-download/download-store";
+import {
   loadPushRegistrationStore,
   type PushRegistrationStore,
 } from "./push-registration-store";
@@ -22,6 +26,7 @@ import {
 /** All in-memory state of one run of the app. Erasing data replaces it. */
 export interface Runtime extends RuntimeCore {
   interfaceState: StoreApi<InterfaceState>;
+  offlineDownload: OfflineDownload;
   pushRegistration: PushRegistrationStore;
   recentSearches: RecentSearchesStore;
   settings: StoreApi<Settings>;
@@ -35,16 +40,19 @@ export async function loadRuntime(
 ): Promise<Runtime> {
   const { keyValueStorage, logger } = dependencies;
   const storage = createRecordStorage({ keyValueStorage, logger, signal });
-  const [core, pushRegistration, recentSearches, settings] = await Promise.all([
-    loadRuntimeCore(dependencies, storage, signal),
-    loadPushRegistrationStore(storage),
-    loadRecentSearchesStore(storage),
-    loadSettingsStore(storage),
-  ]);
+  const [core, offlineDownload, pushRegistration, recentSearches, settings] =
+    await Promise.all([
+      loadRuntimeCore(dependencies, storage, signal),
+      loadOfflineDownload(storage),
+      loadPushRegistrationStore(storage),
+      loadRecentSearchesStore(storage),
+      loadSettingsStore(storage),
+    ]);
 
   return {
     ...core,
     interfaceState: createInterfaceStore(),
+    offlineDownload,
     pushRegistration,
     recentSearches,
     settings,

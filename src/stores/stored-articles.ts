@@ -1,4 +1,9 @@
-import { type Article, articleSchema } from "@/api/resources/articles";
+import {
+  type Article,
+  articleSchema,
+  type ArticleSummary,
+  articleSummarySchema,
+} from "@/api/resources/articles";
 import type { ContentStores } from "@/storage/content-stores";
 import type { Entry, EntryStore } from "@/storage/entry-store";
 
@@ -40,4 +45,17 @@ export async function listStoredArticleIds(
     listArticleStores(stores).map((store) => store.loadIndex()),
   );
   return [...new Set(indexes.flatMap((index) => [...index.keys()]))];
+}
+
+/** Leaves out an article that is absent or corrupt. */
+export async function readArticleSummaries(
+  store: EntryStore,
+  articleIds: string[],
+): Promise<ArticleSummary[]> {
+  const entries = await Promise.all(
+    articleIds.map((articleId) =>
+      store.read(articleId, articleSummarySchema.parse),
+    ),
+  );
+  return entries.flatMap((entry) => entry?.value ?? []);
 }

@@ -19,8 +19,8 @@ export async function openArticle(title) {
 }
 
 /** Waits for the visible list, and returns the headlines that it has mounted. */
-export async function findListedTitles() {
-  const list = await screen.findByTestId("paged-list");
+export async function findListedTitles(testId = "paged-list") {
+  const list = await screen.findByTestId(testId);
   const links = await within(list).findAllByRole("link");
   return links.map(
     (link) => link.props.accessibilityLabel ?? link.props["aria-label"],
@@ -34,6 +34,14 @@ export function pullToRefresh() {
     )
     .pop();
   return act(async () => scrollView.props.refreshControl.props.onRefresh());
+}
+
+/** The ids of all the rows that a list has loaded, mounted or not. */
+export function getListedIds(testId = "paged-list") {
+  const { data } = screen
+    .UNSAFE_getAllByProps({ testID: testId })
+    .findLast((node) => node.props.data).props;
+  return data.map(({ id }) => id);
 }
 
 const VIEWPORT = { width: 390, height: 844 };
@@ -52,4 +60,10 @@ export function scrollTo(
       },
     }),
   );
+}
+
+/** Scrolls a list of 100-high rows to its end. */
+export function scrollToListEnd(testId = "paged-list") {
+  const rowCount = getListedIds(testId).length;
+  return scrollTo(testId, rowCount * 100 - VIEWPORT.height, rowCount * 100);
 }

@@ -69,8 +69,7 @@ export async function setUpApp({
   async function launch() {
     if (!screen.isDetached) screen.unmount();
     render(<App dependencies={dependencies} />);
-    await screen.findByRole("tab", {
-      name: "الرئيسية",
+    await screen.findByLabelText("الرئيسية", {
       includeHiddenElements: true,
     });
   }

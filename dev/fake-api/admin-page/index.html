@@ -31,6 +31,7 @@
               <option>all-malformed</option>
               <option>empty</option>
               <option>oversized</option>
+              <option>repeated-cursor</option>
             </select></label
           >
           <label

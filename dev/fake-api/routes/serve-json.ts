@@ -16,10 +16,13 @@ export function serveJson(
 ): RequestHandler[] {
   const sendBody: RequestHandler = (request, response) => {
     const fault = getFault(response);
-    const json = serializeBody(corruptBody(buildBody(request), fault), {
-      origin: `${request.protocol}://${request.host}`,
-      isSpecOnly: state.isSpecOnly,
-    });
+    const json = serializeBody(
+      corruptBody(buildBody(request), fault, request.query.cursor),
+      {
+        origin: `${request.protocol}://${request.host}`,
+        isSpecOnly: state.isSpecOnly,
+      },
+    );
     const isTruncated = fault?.type === "truncated-json";
 
     if (!UNCACHEABLE_CALLS.includes(call)) {

@@ -35,7 +35,13 @@ export const articleSchema = articleSummarySchema.extend({
   bodyHtml: z.string(),
   imageCaption: makeOptional(textSchema),
   tags: makeOptional(z.array(textSchema)),
-  related: makeOptional(z.array(articleSummarySchema)),
+  related: makeOptional(
+    z
+      .array(makeOptional(articleSummarySchema))
+      .transform((summaries) =>
+        summaries.filter((summary) => summary !== undefined),
+      ),
+  ),
 });
 
 export type ArticleSummary = z.infer<typeof articleSummarySchema>;

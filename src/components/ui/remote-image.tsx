@@ -1,4 +1,4 @@
-import { Image } from "expo-image";
+import { Image, type ImageProps } from "expo-image";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -10,6 +10,7 @@ interface RemoteImageProps {
   /** Sets the size and radius of the frame that the image covers. */
   className: string;
   alt?: string;
+  onLoad?: ImageProps["onLoad"];
   /** Drawn over the image. */
   children?: ReactNode;
 }
@@ -18,6 +19,7 @@ export function RemoteImage({
   source,
   className,
   alt = "",
+  onLoad,
   children,
 }: RemoteImageProps): ReactElement {
   return (
@@ -26,6 +28,7 @@ export function RemoteImage({
         source={source.uri}
         recyclingKey={source.uri}
         onError={source.onError}
+        onLoad={onLoad}
         accessibilityLabel={alt}
         contentFit="cover"
         style={StyleSheet.absoluteFill}

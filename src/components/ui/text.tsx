@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-// eslint-disable-next-line no-restricted-imports -- This file is the wrapper.
 import {
+  // eslint-disable-next-line no-restricted-imports -- This file is the wrapper.
   Text as NativeText,
   type TextProps as NativeTextProps,
   type TextStyle,

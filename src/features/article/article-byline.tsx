@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import type { ArticleSummary } from "@/api/resources/articles";
@@ -8,12 +8,11 @@ import { Text } from "@/components/ui/text";
 import { useResource } from "@/hooks/use-resource";
 import { formatDate } from "@/i18n/format-time";
 import { translate } from "@/i18n/translate";
-import { extractPlainText } from "@/lib/extract-plain-text";
 
 const WORDS_PER_MINUTE = 140;
 
-function formatReadingTime(bodyHtml: string): string {
-  const wordCount = extractPlainText(bodyHtml).split(/\s+/).length;
+function formatReadingTime(plainText: string): string {
+  const wordCount = plainText.split(/\s+/).length;
   const count = Math.ceil(wordCount / WORDS_PER_MINUTE);
   return translate("article.readingTime", {
     duration: translate("time.minutes", { count }),
@@ -22,12 +21,13 @@ function formatReadingTime(bodyHtml: string): string {
 
 interface ArticleBylineProps {
   summary: ArticleSummary;
-  bodyHtml: string | undefined;
+  /** Empty until the body has loaded, and for a body without text. */
+  plainText: string;
 }
 
 export function ArticleByline({
   summary,
-  bodyHtml,
+  plainText,
 }: ArticleBylineProps): ReactElement {
   const isColumn = summary.section === "opinion";
   const writers = useResource(writersResource, { isEnabled: isColumn });
@@ -38,10 +38,7 @@ export function ArticleByline({
     : undefined;
   const name =
     writer?.name ?? summary.authorName ?? translate("article.newsroom");
-  const readingTime = useMemo(
-    () => bodyHtml && formatReadingTime(bodyHtml),
-    [bodyHtml],
-  );
+  const readingTime = plainText && formatReadingTime(plainText);
 
   return (
     <View className="flex-row items-center gap-3 border-y border-border py-2.5">

@@ -9,7 +9,6 @@ import { Chip } from "@/components/ui/chip";
 import { ListRow } from "@/components/ui/list-row";
 import { useShare } from "@/hooks/use-share";
 import { translate } from "@/i18n/translate";
-import { extractPlainText } from "@/lib/extract-plain-text";
 
 import { listArticleRegions } from "./list-article-regions";
 
@@ -21,7 +20,13 @@ function listTags(article: Article): string[] {
   ];
 }
 
-export function ArticleFooter({ article }: { article: Article }): ReactElement {
+export function ArticleFooter({
+  article,
+  plainText,
+}: {
+  article: Article;
+  plainText: string;
+}): ReactElement {
   const navigation = useNavigation();
   const share = useShare();
 
@@ -39,23 +44,19 @@ export function ArticleFooter({ article }: { article: Article }): ReactElement {
           />
         ))}
       </View>
-      <Card>
-        <ListRow
-          icon={FileText}
-          accent="blue"
-          title={translate("article.shareFullText")}
-          subtitle={translate("article.shareFullTextHint")}
-          onPress={() =>
-            share(
-              article.title,
-              "",
-              extractPlainText(article.bodyHtml),
-              "",
-              article.canonicalUrl,
-            )
-          }
-        />
-      </Card>
+      {plainText !== "" && (
+        <Card>
+          <ListRow
+            icon={FileText}
+            accent="blue"
+            title={translate("article.shareFullText")}
+            subtitle={translate("article.shareFullTextHint")}
+            onPress={() =>
+              share(article.title, "", plainText, "", article.canonicalUrl)
+            }
+          />
+        </Card>
+      )}
     </View>
   );
 }

@@ -4,7 +4,6 @@ import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { RemoteImage } from "@/components/ui/remote-image";
-import { Text } from "@/components/ui/text";
 import { useImageSource } from "@/hooks/use-image-source";
 import { useSetting } from "@/hooks/use-settings";
 import { translate } from "@/i18n/translate";
@@ -39,17 +38,10 @@ export function ArticleImage({
     );
   }
   return (
-    <>
-      <RemoteImage
-        source={source}
-        alt={caption}
-        className="aspect-video w-full"
-      />
-      {caption ? (
-        <Text variant="caption" color="muted" className="px-5 pt-1.5">
-          {caption}
-        </Text>
-      ) : null}
-    </>
+    <RemoteImage
+      source={source}
+      alt={caption}
+      className="aspect-video w-full"
+    />
   );
 }

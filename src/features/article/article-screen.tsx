@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import FileX from "lucide-react-native/icons/file-x";
-import type { ReactElement } from "react";
+import { type ReactElement, useMemo } from "react";
 import { View } from "react-native";
 
 import { MessageView } from "@/components/layout/message-view";
@@ -8,8 +8,10 @@ import { OfflineBanner } from "@/components/layout/offline-banner";
 import { Screen } from "@/components/layout/screen";
 import { ScreenHeader } from "@/components/layout/screen-header";
 import { Notice } from "@/components/ui/notice";
+import { Text } from "@/components/ui/text";
 import { useIsArticleSaved } from "@/hooks/use-saved-articles";
 import { translate } from "@/i18n/translate";
+import { extractPlainText } from "@/lib/extract-plain-text";
 import type { ScreenProps } from "@/lib/routes";
 
 import { ArticleActionBar } from "./article-action-bar";
@@ -48,6 +50,8 @@ export function ArticleScreen({ route }: ScreenProps<"Article">): ReactElement {
   const state = useArticle(articleId);
   const isSaved = useIsArticleSaved(articleId);
   const { data: article, fetchedAt, summary, isWithdrawn } = state;
+  const bodyHtml = article?.bodyHtml ?? "";
+  const plainText = useMemo(() => extractPlainText(bodyHtml), [bodyHtml]);
 
   if (isWithdrawn && !(isSaved && article)) return <WithdrawnArticle />;
   if (!summary) {
@@ -77,6 +81,7 @@ export function ArticleScreen({ route }: ScreenProps<"Article">): ReactElement {
         </View>
       )}
       <ReadingScrollView
+        title={summary.title}
         continuation={
           article && (
             <RelatedArticles
@@ -92,17 +97,24 @@ export function ArticleScreen({ route }: ScreenProps<"Article">): ReactElement {
         />
         <View className="px-5">
           <ArticleHeading summary={summary} />
-          <ArticleByline summary={summary} bodyHtml={article?.bodyHtml} />
+          <ArticleByline summary={summary} plainText={plainText} />
         </View>
         {article ? (
           <>
-            <View className="px-5 pt-3">
+            <View className="gap-2 px-5 pt-3">
+              {article.imageUrl && article.imageCaption ? (
+                <Text variant="caption" color="muted">
+                  {translate("article.imageCaption", {
+                    caption: article.imageCaption,
+                  })}
+                </Text>
+              ) : null}
               <ArticleBody
                 bodyHtml={article.bodyHtml}
                 canonicalUrl={article.canonicalUrl}
               />
             </View>
-            <ArticleFooter article={article} />
+            <ArticleFooter article={article} plainText={plainText} />
           </>
         ) : (
           <PendingBody failure={state.failure} onRetry={state.retry} />

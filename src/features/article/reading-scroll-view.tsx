@@ -9,9 +9,15 @@ import {
 
 import { BackButton } from "@/components/layout/back-button";
 import { useBottomPadding } from "@/components/layout/use-bottom-padding";
+import { Text } from "@/components/ui/text";
 import { useThemeColors } from "@/theme/theme-provider";
 
+// The top bar fades in between these scroll offsets.
+const TOP_BAR_FADE_RANGE = [8, 72];
+
 interface ReadingScrollViewProps {
+  /** Shown in the top bar once the reader scrolls. */
+  title: string;
   /** The text that the progress bar measures. */
   children: ReactNode;
   /** Mounted when the end of children nears, so that its images cost nothing before. */
@@ -19,6 +25,7 @@ interface ReadingScrollViewProps {
 }
 
 export function ReadingScrollView({
+  title,
   children,
   continuation,
 }: ReadingScrollViewProps): ReactElement {
@@ -80,6 +87,26 @@ export function ReadingScrollView({
         {(hasScrolledNearEnd || endOffset < 0) && continuation}
       </Animated.ScrollView>
       <Animated.View
+        aria-hidden
+        style={{
+          position: "absolute",
+          top: 0,
+          width: "100%",
+          pointerEvents: "none",
+          opacity: scrollOffset.interpolate({
+            inputRange: TOP_BAR_FADE_RANGE,
+            outputRange: [0, 1],
+            extrapolate: "clamp",
+          }),
+        }}
+      >
+        <View className="h-[60px] justify-center border-b border-border bg-background pe-5 ps-[72px]">
+          <Text variant="label" numberOfLines={1}>
+            {title}
+          </Text>
+        </View>
+      </Animated.View>
+      <Animated.View
         style={{
           position: "absolute",
           top: 0,
@@ -90,7 +117,7 @@ export function ReadingScrollView({
           transform: [{ scaleX: progress }],
         }}
       />
-      <BackButton className="absolute start-4 top-3 border border-border" />
+      <BackButton className="absolute start-4 top-2 border border-border" />
     </View>
   );
 }

@@ -12,6 +12,7 @@ import { translate } from "@/i18n/translate";
 import type { ScreenProps, TabRoutes } from "@/lib/routes";
 import type { Section } from "@/lib/sections";
 
+import { DownloadOffer } from "./download-offer";
 import { HomeHeader } from "./home-header";
 
 function Feed({ section }: { section: Section | undefined }): ReactElement {
@@ -26,6 +27,11 @@ function Feed({ section }: { section: Section | undefined }): ReactElement {
   return (
     <ArticleList
       state={articles}
+      offer={
+        section ? undefined : (
+          <DownloadOffer isOffline={articles.failure === "connection"} />
+        )
+      }
       emptyView={
         <MessageView
           icon={Newspaper}

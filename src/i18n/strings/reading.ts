@@ -25,6 +25,7 @@ export const articleStrings = {
   readingOptions: "خيارات القراءة",
   shareFullText: "مشاركة النص كاملًا",
   shareFullTextHint: "لمن لا يستطيع فتح الموقع",
+  imageCaption: "الصورة: {{caption}}",
   loadImage: "تحميل الصورة",
   withdrawnTitle: "لم يعد هذا الخبر متاحًا",
   withdrawnMessage: "سحب الناشر هذا الخبر أو حذفه.",
@@ -61,7 +62,7 @@ export const downloadStrings = {
   resume: "متابعة",
   cancel: "إيقاف",
   progressLabel: "تقدّم التنزيل",
-  progress: "جارٍ التنزيل: {{storedCount}} من {{totalCount}}",
+  progress: "جارٍ التنزيل: {{processedCount}} من {{totalCount}}",
   articleCount: {
     one: "خبر واحد",
     two: "خبران",
@@ -70,8 +71,10 @@ export const downloadStrings = {
     other: "{{count}} خبر",
   },
   stored: "على هاتفك {{articles}} · آخر تنزيل {{time}}",
-  connectionFailed: "انقطع الاتصال. ما وصل محفوظ على هاتفك.",
-  serverFailed: "توقف الخادم عن الاستجابة. ما وصل محفوظ على هاتفك.",
-  storageFailed: "لا توجد مساحة لبقية الأخبار. ما وصل محفوظ على هاتفك.",
-  needsConnection: "يحتاج التنزيل إلى اتصال بالإنترنت.",
+  outcomes: {
+    cancelled: "أوقفت التنزيل. كل ما وصل يبقى على هاتفك.",
+    connection: "لا يوجد اتصال بالإنترنت. كل ما وصل يبقى على هاتفك.",
+    server: "لم يكتمل التنزيل بسبب خلل في الخادم. كل ما وصل يبقى على هاتفك.",
+    storage: "لا توجد مساحة كافية في هاتفك لإكمال التنزيل.",
+  },
 };

@@ -1,0 +1,157 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
+
+import { listRequests } from "../../../../tests/support/api-requests";
+import { LEAD_TITLE, tap } from "../../../../tests/support/reader-actions";
+import {
+  advanceTime,
+  setAppState,
+  setUpApp,
+  START_TIME,
+} from "../../../../tests/support/render-app";
+
+const MINUTE_MS = 60_000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
+
+const OLDER_ITEM = {
+  articleId: "a-1002",
+  title: "الأقدم",
+  createdAt: "2027-01-10T11:00:00Z",
+  expiresAt: "2027-01-10T18:00:00Z",
+};
+const NEWER_ITEM = {
+  articleId: "a-1003",
+  title: "الأحدث",
+  createdAt: "2027-01-10T12:00:00Z",
+  expiresAt: "2027-01-10T12:10:30Z",
+};
+
+async function launchWithItems(items, options) {
+  const app = await setUpApp(options);
+  app.api.content.breakingItems = [...items];
+  await app.launch();
+  await screen.findByText(LEAD_TITLE);
+  await waitFor(() =>
+    expect(app.storage.values.has("responses//breaking")).toBe(true),
+  );
+  return app;
+}
+
+it("shows the newest item, whatever the order of the list", async () => {
+  await launchWithItems([OLDER_ITEM, NEWER_ITEM]);
+
+  expect(await screen.findByTestId("breaking-bar")).toHaveTextContent(/الأحدث/);
+});
+
+it("is hidden when every item has expired", async () => {
+  await launchWithItems([{ ...OLDER_ITEM, expiresAt: "2027-01-10T12:00:00Z" }]);
+
+  expect(screen.queryByTestId("breaking-bar")).toBeNull();
+});
+
+it("expires an item without expiresAt six hours after its creation", async () => {
+  await launchWithItems([
+    { ...OLDER_ITEM, createdAt: "2027-01-10T06:10:00Z", expiresAt: undefined },
+  ]);
+  await screen.findByText("الأقدم");
+
+  await advanceTime(2 * MINUTE_MS);
+
+  expect(screen.queryByTestId("breaking-bar")).toBeNull();
+});
+
+it("disappears at the second of expiry, offline", async () => {
+  const app = await launchWithItems([NEWER_ITEM]);
+  await app.setIsOnline(false);
+  await advanceTime(Date.parse("2027-01-10T12:10:10Z") - Date.now());
+  expect(screen.getByText("الأحدث")).toBeOnTheScreen();
+
+  await advanceTime(21_000);
+
+  expect(screen.queryByTestId("breaking-bar")).toBeNull();
+});
+
+it("announces the item to screen readers", async () => {
+  await launchWithItems([NEWER_ITEM]);
+  await screen.findByText("الأحدث");
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    "عاجل: الأحدث",
+  );
+});
+
+it("finds a new item by polling after 60 seconds", async () => {
+  const { api } = await launchWithItems([]);
+  api.publishBreakingItem(OLDER_ITEM);
+
+  await advanceTime(MINUTE_MS);
+
+  await waitFor(() => expect(screen.getByText("الأقدم")).toBeOnTheScreen());
+});
+
+it("does not poll in the background", async () => {
+  const { api } = await launchWithItems([]);
+  await setAppState("background");
+  api.publishBreakingItem(OLDER_ITEM);
+
+  await advanceTime(5 * MINUTE_MS);
+  await setAppState("active");
+
+  await screen.findByText("الأقدم");
+  expect(listRequests(api, "/breaking")).toHaveLength(2);
+});
+
+it("shows neither a dismissed item nor an older one after a restart", async () => {
+  const app = await launchWithItems([OLDER_ITEM, NEWER_ITEM]);
+  await tap("button", "إخفاء الخبر العاجل");
+  await app.setIsOnline(false);
+  await advanceTime(5 * MINUTE_MS);
+
+  await app.launch();
+
+  await screen.findByText(LEAD_TITLE);
+  expect(screen.queryByTestId("breaking-bar")).toBeNull();
+});
+
+it("shows an item that is newer than the dismissed one", async () => {
+  const { api } = await launchWithItems([OLDER_ITEM]);
+  await tap("button", "إخفاء الخبر العاجل");
+  api.publishBreakingItem(NEWER_ITEM);
+
+  await advanceTime(MINUTE_MS);
+
+  expect(await screen.findByText("الأحدث")).toBeOnTheScreen();
+});
+
+describe.each([
+  ["ahead", DAY_MS],
+  ["behind", -DAY_MS],
+])("with the phone's clock a day %s", (_, skewMs) => {
+  const expiredItem = { ...NEWER_ITEM, expiresAt: "2027-01-10T12:05:00Z" };
+
+  function launchWithSkew() {
+    jest.setSystemTime(START_TIME + skewMs);
+    return launchWithItems([OLDER_ITEM, expiredItem], {
+      apiOptions: { getCurrentTime: () => Date.now() - skewMs },
+    });
+  }
+
+  it("judges expiry by the server's clock", async () => {
+    await launchWithSkew();
+
+    expect(await screen.findByTestId("breaking-bar")).toHaveTextContent(
+      /الأقدم/,
+    );
+  });
+
+  it("keeps relative times right after an offline restart", async () => {
+    const app = await launchWithSkew();
+    await app.setIsOnline(false);
+
+    await app.launch();
+
+    expect(
+      await screen.findByRole("link", { name: LEAD_TITLE }),
+    ).toHaveTextContent(/قبل 1[12] دقيقة/);
+  });
+});
