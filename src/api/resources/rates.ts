@@ -1,6 +1,6 @@
 import { z } from "zod/v3";
 
-import { MINUTE_MS } from "@/lib/durations";
+import { DAY_MS, MINUTE_MS } from "@/lib/durations";
 
 import { datetimeSchema, makeOptional, textSchema } from "../field-schemas";
 import { decimalSchema } from "../number-schemas";
@@ -34,3 +34,7 @@ export const ratesResource: Resource<RateTable> = {
   }),
   staleTimeMs: 5 * MINUTE_MS,
 };
+
+export function isRateStale(rate: CurrencyRate, now: number): boolean {
+  return now - Date.parse(rate.updatedAt) > DAY_MS;
+}

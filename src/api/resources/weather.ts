@@ -1,11 +1,13 @@
 import { z } from "zod/v3";
 
-import { MINUTE_MS } from "@/lib/durations";
+import { HOUR_MS, MINUTE_MS } from "@/lib/durations";
 
 import { datetimeSchema, regionCodeSchema, textSchema } from "../field-schemas";
 import { numberSchema } from "../number-schemas";
 import { parsePage } from "../parse-page";
 import type { Page, Resource } from "../resource";
+
+const MAX_CURRENT_AGE_MS = 12 * HOUR_MS;
 
 const forecastDaySchema = z.object({
   date: z.string().date(),
@@ -31,3 +33,8 @@ export const weatherResource: Resource<Page<WeatherReport>> = {
     parsePage(weatherReportSchema, body, onInvalidRecord),
   staleTimeMs: 30 * MINUTE_MS,
 };
+
+/** A stale temperature may be shown only together with its age. */
+export function isReportStale(report: WeatherReport, now: number): boolean {
+  return now - Date.parse(report.updatedAt) > MAX_CURRENT_AGE_MS;
+}

@@ -1,3 +1,50 @@
-export function DateWeatherLine(): null {
-  return null;
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { describeCondition } from "@/components/weather/describe-condition";
+import { useCurrentTime } from "@/hooks/use-current-time";
+import { useReaderState } from "@/hooks/use-reader-state";
+import { useReaderWeather } from "@/hooks/use-reader-weather";
+import { formatTemperature } from "@/i18n/format-number";
+import { formatInstant } from "@/i18n/format-time";
+
+export function DateWeatherLine(): ReactElement {
+  const date = formatInstant(useCurrentTime(), "EEEE d MMMM");
+  const { nameAr } = useReaderState();
+  const report = useReaderWeather();
+  const weather = report && {
+    ...describeCondition(report.condition),
+    temperature: formatTemperature(report.tempC),
+  };
+
+  return (
+    <View
+      accessible
+      aria-label={
+        weather
+          ? `${date}، ${nameAr} ${weather.temperature}، ${weather.label}`
+          : date
+      }
+      className="flex-row items-center gap-1"
+    >
+      <Text
+        variant="caption"
+        color="muted"
+        numberOfLines={1}
+        className="shrink"
+      >
+        {date}
+      </Text>
+      {weather && (
+        <>
+          <Icon icon={weather.icon} color={`on-${weather.accent}`} size={14} />
+          <Text variant="captionBold" color="subtle">
+            {weather.temperature}
+          </Text>
+        </>
+      )}
+    </View>
+  );
 }

@@ -1,0 +1,28 @@
+import MapPin from "lucide-react-native/icons/map-pin";
+import { type ReactElement, useState } from "react";
+import { View } from "react-native";
+
+import { DropdownButton } from "@/components/ui/dropdown-button";
+import { useReaderState } from "@/hooks/use-reader-state";
+import { translate } from "@/i18n/translate";
+
+import { StatePickerSheet } from "./state-picker-sheet";
+
+export function StatePickerButton(): ReactElement {
+  const { nameAr } = useReaderState();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <View className="flex-row">
+      <DropdownButton
+        label={translate("services.state")}
+        value={nameAr}
+        icon={MapPin}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <StatePickerSheet onClose={() => setIsSheetOpen(false)} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,40 @@
+import type { LucideIcon } from "lucide-react-native";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import type { ReactElement } from "react";
+
+import { Icon } from "./icon";
+import { Text } from "./text";
+import { Touchable } from "./touchable";
+
+interface DropdownButtonProps {
+  /** What is being chosen. Only a screen reader announces it. */
+  label: string;
+  value: string;
+  icon?: LucideIcon;
+  /** "muted" keeps the button visible on a card. */
+  fill?: "surface" | "muted";
+  onPress: () => void;
+}
+
+/** A pill that shows the current choice and opens a sheet of options. */
+export function DropdownButton({
+  label,
+  value,
+  icon,
+  fill = "surface",
+  onPress,
+}: DropdownButtonProps): ReactElement {
+  return (
+    <Touchable
+      label={`${label}: ${value}`}
+      onPress={onPress}
+      className={`shrink flex-row items-center gap-1.5 rounded-full px-3.5 ${fill === "surface" ? "bg-surface" : "bg-background"}`}
+    >
+      {icon && <Icon icon={icon} size={16} />}
+      <Text variant="bodyBold" className="shrink">
+        {value}
+      </Text>
+      <Icon icon={ChevronDown} size={16} />
+    </Touchable>
+  );
+}

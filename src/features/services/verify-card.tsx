@@ -1,0 +1,32 @@
+import { useNavigation } from "@react-navigation/native";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { Icon } from "@/components/ui/icon";
+import { IconTile } from "@/components/ui/icon-tile";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { translate } from "@/i18n/translate";
+
+export function VerifyCard(): ReactElement {
+  const navigation = useNavigation();
+  const title = translate("services.hub.verifyTitle");
+  const message = translate("services.hub.verifyMessage");
+
+  return (
+    <Touchable
+      label={`${title}، ${message}`}
+      onPress={() => navigation.navigate("Verify")}
+      className="flex-row items-center gap-3 rounded-card bg-surface p-3.5"
+    >
+      <IconTile icon={ShieldCheck} accent="blue" size="medium" />
+      <View className="flex-1">
+        <Text variant="sectionTitle">{title}</Text>
+        <Text color="muted">{message}</Text>
+      </View>
+      <Icon icon={ChevronLeft} color="muted" size={18} />
+    </Touchable>
+  );
+}
