@@ -14,11 +14,11 @@ import { writeBlocks } from "./article-html/write-html";
 export function sanitizeArticleHtml(
   html: string,
   baseUrl: string,
-  apiBaseUrl = "",
+  apiBaseUrl?: string,
 ): string {
   const blocks = readBlocks(html, {
     baseUrl: parseUrl(baseUrl)?.href,
-    apiOrigin: parseUrl(apiBaseUrl)?.origin,
+    apiBaseUrl,
   });
   return writeBlocks(blocks).join("\n");
 }

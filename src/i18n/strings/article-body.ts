@@ -1,1 +1,19 @@
-export const articleBodyStrings = {};
+export const articleBodyStrings = {
+  openWebsite: "افتح الخبر في الموقع",
+  emptyTitle: "لا يوجد نص لهذا الخبر",
+  emptyMessage: "قد تجد التفاصيل في موقع الناشر.",
+  overLimitTitle: "تعذّر عرض هذا الخبر هنا",
+  overLimitMessages: {
+    size: "نص الخبر أكبر من أن يعرضه التطبيق. يمكنك قراءته كاملًا في الموقع.",
+    depth:
+      "تنسيق الخبر أعقد من أن يعرضه التطبيق. يمكنك قراءته كاملًا في الموقع.",
+  },
+  imageFailed: "تعذّر تحميل الصورة. اضغط لإعادة المحاولة",
+  tableScrollHint: "اسحب الجدول لعرض بقية الأعمدة",
+  embeds: {
+    video: "شاهد الفيديو",
+    audio: "استمع إلى التسجيل",
+    gallery: "شاهد معرض الصور",
+    page: "افتح المحتوى المرفق",
+  },
+};

@@ -8,7 +8,7 @@ const ADVERTISEMENT_HOST =
   /(^|\.)(doubleclick\.net|googlesyndication\.com|googletagmanager\.com|taboola\.com|outbrain\.com|mgid\.com)$/;
 const YOUTUBE_HOST = /(^|\.)youtube(-nocookie)?\.com$/;
 const VIDEO_HOST =
-  /(^|\.)(youtube(-nocookie)?\.com|youtu\.be|vimeo\.com|dailymotion\.com|tiktok\.com|fb\.watch)$/;
+  /^videos?\.|(^|\.)(youtube(-nocookie)?\.com|youtu\.be|vimeo\.com|dailymotion\.com|tiktok\.com|fb\.watch)$/;
 const VIDEO_PATH = /\/(videos?|watch|reel)(\/|$)|\.(mp4|m3u8|webm)$/;
 const AUDIO_HOST = /(^|\.)(soundcloud|spotify)\.com$/;
 

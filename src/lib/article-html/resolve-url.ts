@@ -1,5 +1,6 @@
 import { removeInvisibleMarks } from "../bidi";
 import { normalizeDigits } from "../normalize-digits";
+import { upgradeToHttps } from "../upgrade-to-https";
 
 const MAX_URL_LENGTH = 4096;
 const WEB_PROTOCOLS = ["http:", "https:"];
@@ -8,8 +9,8 @@ const LINK_PROTOCOLS = [...WEB_PROTOCOLS, "mailto:", "tel:"];
 export interface UrlContext {
   /** The article's URL. Without it, relative URLs are dropped. */
   baseUrl?: string;
-  /** The only origin whose images may load over plain HTTP. */
-  apiOrigin?: string;
+  /** Only images on this URL's origin may load over plain HTTP. */
+  apiBaseUrl?: string;
 }
 
 // Expo installs a WHATWG URL on native, so results match Node's and a browser's.
@@ -61,6 +62,8 @@ export function resolveImageUrl(
   context: UrlContext,
 ): string | undefined {
   const url = resolveWebUrl(value, context);
-  if (url && url.origin !== context.apiOrigin) url.protocol = "https:";
-  return url?.href;
+  // Parsing again drops a port that the upgrade has made the default.
+  return (
+    url && parseUrl(upgradeToHttps(url.href, context.apiBaseUrl ?? ""))?.href
+  );
 }

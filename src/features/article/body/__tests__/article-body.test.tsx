@@ -1,0 +1,177 @@
+import { act, screen, within } from "@testing-library/react-native";
+import { openURL } from "expo-linking";
+import { Image } from "react-native";
+
+import { LEAD_TITLE, tap } from "../../../../../tests/support/reader-actions";
+import { setUpApp } from "../../../../../tests/support/render-app";
+
+const CANONICAL_URL = "https://news.example/2027/bridge";
+const IMAGE_URL = "https://news.example/a.webp";
+const IMAGE_HTML = '<img src="/a.webp" alt="جسر" width="800" height="400">';
+
+beforeEach(() => jest.clearAllMocks());
+
+async function openBody(bodyHtml, settings = {}) {
+  const app = await setUpApp({ storedRecords: { settings } });
+  Object.assign(
+    app.api.content.articles.find(({ id }) => id === "a-1001"),
+    { bodyHtml, canonicalUrl: CANONICAL_URL },
+  );
+  await app.launch();
+  await tap("link", LEAD_TITLE);
+}
+
+function queryBodyImage() {
+  return screen.root.findAll((node) => node.props.source === IMAGE_URL)[0];
+}
+
+describe("text", () => {
+  test("uses the theme's colour instead of the publisher's", async () => {
+    await openBody('<p style="color:#000">نص الخبر</p>', { theme: "dark" });
+
+    expect(await screen.findByText("نص الخبر")).toHaveStyle({
+      color: "#F7F5F0",
+    });
+  });
+
+  test("follows the reader's text size", async () => {
+    await openBody("<p>نص الخبر</p>", { textScale: 1.5 });
+
+    expect(await screen.findByText("نص الخبر")).toHaveStyle({ fontSize: 29 });
+  });
+
+  test("sets bold text in the bold font", async () => {
+    await openBody("<p>نص <b>مهم</b></p>");
+
+    expect(await screen.findByText("مهم")).toHaveStyle({
+      fontFamily: "NotoNaskhArabic-Bold",
+    });
+  });
+
+  test("marks each line that starts with a Latin word as right-to-left", async () => {
+    await openBody("<p><b>GPS</b> للشاحنات<br>SMS للركاب</p>");
+
+    expect(
+      await screen.findByText("\u200FGPS للشاحنات \u200FSMS للركاب"),
+    ).toHaveStyle({ writingDirection: "rtl" });
+  });
+
+  test("keeps an English paragraph left-to-right", async () => {
+    await openBody("<p>The bridge is open.</p>");
+
+    expect(await screen.findByText("The bridge is open.")).toHaveStyle({
+      writingDirection: "ltr",
+    });
+  });
+
+  test("raises the digits of a superscript", async () => {
+    await openBody("<p>900 م<sup>2</sup></p>");
+
+    expect(await screen.findByText("900 م²")).toBeOnTheScreen();
+  });
+
+  test("exposes a heading to screen readers", async () => {
+    await openBody("<h2>ما الجديد؟</h2>");
+
+    expect(
+      await screen.findByRole("heading", { name: "ما الجديد؟" }),
+    ).toBeOnTheScreen();
+  });
+
+  test("numbers an ordered list from its start", async () => {
+    await openBody('<ol start="7"><li>أولًا</li><li>ثانيًا</li></ol>');
+
+    expect(await screen.findByText("\u200F8.")).toBeOnTheScreen();
+  });
+
+  test("shows a long body to its end", async () => {
+    await openBody(`${`<p>${"نص ".repeat(200)}</p>`.repeat(60)}<p>النهاية</p>`);
+
+    expect(await screen.findByText("النهاية")).toBeOnTheScreen();
+  });
+
+  test("puts a table in a horizontal scroll view", async () => {
+    await openBody("<table><tr><td>السمسم</td><td>900</td></tr></table>");
+    await screen.findByText("السمسم");
+
+    const scrollView = screen.UNSAFE_getAllByProps({ horizontal: true }).at(-1);
+    expect(within(scrollView).getByText("900")).toBeOnTheScreen();
+  });
+});
+
+describe("links", () => {
+  test("opens a relative link on the publisher's website", async () => {
+    await openBody('<p>انظر <a href="/schedule">جدول العبور</a></p>');
+
+    await tap("link", "جدول العبور");
+
+    expect(openURL).toHaveBeenCalledWith("https://news.example/schedule");
+  });
+
+  test("opens a video-only body from its card", async () => {
+    await openBody('<iframe src="http://youtube.com/embed/a1"></iframe>');
+
+    await tap("link", "شاهد الفيديو، youtube.com");
+
+    expect(openURL).toHaveBeenCalledWith("https://www.youtube.com/watch?v=a1");
+  });
+});
+
+describe("images", () => {
+  const FIGURE_HTML = `<figure>${IMAGE_HTML}<figcaption>تعليق</figcaption></figure>`;
+
+  test("loads an image without a separate request for its size", async () => {
+    await openBody(FIGURE_HTML);
+    await screen.findByText("تعليق");
+
+    expect(queryBodyImage()).toBeDefined();
+    expect(Image.getSize).not.toHaveBeenCalled();
+  });
+
+  test("takes the aspect ratio of the loaded image", async () => {
+    await openBody(FIGURE_HTML);
+    await screen.findByText("تعليق");
+
+    act(() =>
+      queryBodyImage().props.onLoad({ source: { width: 300, height: 400 } }),
+    );
+
+    expect(screen.getByTestId("body-image")).toHaveStyle({ aspectRatio: 0.75 });
+  });
+
+  test("loads an image only after a tap under data saver", async () => {
+    await openBody(FIGURE_HTML, { isDataSaverEnabled: true });
+    await screen.findByText("تعليق");
+    expect(queryBodyImage()).toBeUndefined();
+
+    await tap("button", "تحميل الصورة، جسر");
+
+    expect(queryBodyImage()).toBeDefined();
+  });
+
+  test("retries a failed image on a tap", async () => {
+    await openBody(FIGURE_HTML);
+    await screen.findByText("تعليق");
+    act(() => queryBodyImage().props.onError());
+
+    await tap("button", /^تعذّر تحميل الصورة/);
+
+    expect(queryBodyImage()).toBeDefined();
+  });
+});
+
+test.each([
+  ["too large", "a".repeat(1_000_001), /^نص الخبر أكبر/],
+  ["too deep", `${"<div>".repeat(101)}نص`, /^تنسيق الخبر أعقد/],
+  ["empty", "<p>&nbsp;</p><script>run()</script>", "لا يوجد نص لهذا الخبر"],
+])(
+  "offers the website for a body that is %s",
+  async (_description, bodyHtml, expectedMessage) => {
+    await openBody(bodyHtml);
+    await screen.findByText(expectedMessage);
+
+    await tap("button", "افتح الخبر في الموقع");
+
+    expect(openURL).toHaveBeenCalledWith(CANONICAL_URL);
+  },
+);
