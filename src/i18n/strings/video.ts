@@ -1,1 +1,15 @@
-export const videoStrings = {};
+export const videoStrings = {
+  subtitle: "أحدث ما نشرته القناة",
+  linkLabel: "{{title}}، المدة {{duration}}",
+  emptyTitle: "لا توجد مقاطع بعد",
+  emptyMessage: "ستظهر مقاطع القناة هنا فور نشرها.",
+  moreVideos: "شاهد أيضًا",
+  buffering: "جارٍ تحميل الفيديو",
+  play: "تشغيل",
+  failedTitle: "تعذّر تشغيل الفيديو",
+  failedMessage: "قد يكون الاتصال ضعيفًا. حاول مرة أخرى.",
+  offlineTitle: "الفيديو يحتاج إلى اتصال",
+  offlineMessage: "اتصل بالإنترنت لتشاهده.",
+  reconnectedTitle: "عاد الاتصال",
+  reconnectedMessage: "لن يُحمَّل الفيديو حتى تضغط «تشغيل».",
+};

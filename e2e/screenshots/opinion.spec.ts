@@ -1,0 +1,59 @@
+import { expect } from "@playwright/test";
+
+import { expectText, tap } from "../support/app-test";
+import { defineScreenshots } from "../support/screenshot-test";
+
+const FIRST_COLUMN = /^ماذا نقول لأطفال/;
+
+defineScreenshots("opinion", async ({ page, capture }) => {
+  await page.goto("/");
+  await tap(page, "tab", "رأي");
+  await expectText(page, /على الضفاف/);
+  await capture("opinion");
+
+  await tap(page, "link", FIRST_COLUMN);
+  await expectText(page, /قراءة في/);
+  await capture("opinion-article");
+
+  await tap(page, "button", "رجوع");
+  await tap(page, "tab", "هالة النور");
+  await expectText(page, "مقروء");
+  await capture("opinion-writer");
+
+  await page.context().setOffline(true);
+  await expectText(page, /غير متصل/);
+  await capture("opinion-offline");
+});
+
+defineScreenshots("opinion states", async ({ page, api, capture }) => {
+  await page.goto("/");
+  await expectText(page, /^افتتاح جسر جديد/);
+  api.setFault({ type: "hang" }, "articles");
+  await tap(page, "tab", "رأي");
+  await expectText(page, "هالة النور");
+  await expect(page.getByLabel("جارٍ التحميل")).toBeVisible();
+  await capture("opinion-loading");
+
+  await expectText(page, "لا يوجد اتصال بالإنترنت");
+  await capture("opinion-no-connection");
+
+  api.setFault({ type: "empty" }, "articles");
+  await tap(page, "button", "إعادة المحاولة");
+  await expectText(page, "لا توجد مقالات بعد");
+  await capture("opinion-empty");
+
+  await tap(page, "tab", "هالة النور");
+  await expectText(page, "عرض كل المقالات");
+  await capture("opinion-writer-empty");
+});
+
+defineScreenshots(
+  "opinion with data saver",
+  async ({ page, capture }) => {
+    await page.goto("/");
+    await tap(page, "tab", "رأي");
+    await expectText(page, /على الضفاف/);
+    await capture("opinion-data-saver");
+  },
+  { settings: { isDataSaverEnabled: true } },
+);

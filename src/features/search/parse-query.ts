@@ -1,0 +1,30 @@
+import { removeInvisibleMarks } from "@/lib/bidi";
+import { normalizeArabic } from "@/lib/normalize-arabic";
+
+const MIN_QUERY_LENGTH = 2;
+export const MAX_QUERY_LENGTH = 200;
+
+// With the u flag this matches only unpaired surrogates, which have no URL encoding.
+const LONE_SURROGATES = /[\uD800-\uDFFF]/gu;
+
+export interface ParsedQuery {
+  /** The text without invisible marks and extra white space. */
+  query: string;
+  status: "empty" | "tooShort" | "tooLong" | "valid";
+}
+
+export function parseQuery(text: string): ParsedQuery {
+  const query = removeInvisibleMarks(text)
+    .replace(LONE_SURROGATES, "")
+    .replace(/\s+/g, " ")
+    .trim();
+
+  if (query === "") return { query, status: "empty" };
+  if (query.length > MAX_QUERY_LENGTH) return { query, status: "tooLong" };
+  // Diacritics and tatweel do not count towards the minimum.
+  const characterCount = [...normalizeArabic(query).trim()].length;
+  return {
+    query,
+    status: characterCount < MIN_QUERY_LENGTH ? "tooShort" : "valid",
+  };
+}

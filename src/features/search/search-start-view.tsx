@@ -1,0 +1,90 @@
+import Clock from "lucide-react-native/icons/clock";
+import Search from "lucide-react-native/icons/search";
+import X from "lucide-react-native/icons/x";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { useStore } from "zustand";
+
+import { FormScrollView } from "@/components/layout/form-scroll-view";
+import { Message } from "@/components/layout/message-view";
+import { Button } from "@/components/ui/button";
+import { Icon } from "@/components/ui/icon";
+import { IconButton } from "@/components/ui/icon-button";
+import { RowGroup } from "@/components/ui/row-group";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { useIsOnline } from "@/hooks/use-device-status";
+import { useRuntime } from "@/hooks/use-runtime";
+import { translate } from "@/i18n/translate";
+import { removeRecentSearch } from "@/stores/recent-searches-store";
+
+import { ArchiveOfflineNotice } from "./archive-offline-notice";
+import { SectionSuggestions } from "./suggestion-chips";
+
+interface SearchStartViewProps {
+  onSelectQuery: (query: string) => void;
+}
+
+function RecentSearches({ onSelectQuery }: SearchStartViewProps): ReactElement {
+  const { recentSearches } = useRuntime();
+  const { searches } = useStore(recentSearches);
+
+  if (searches.length === 0) {
+    return (
+      <Message
+        icon={Search}
+        title={translate("search.startTitle")}
+        message={translate("search.startMessage")}
+      />
+    );
+  }
+  return (
+    <View>
+      <View className="flex-row items-center">
+        <Text role="heading" variant="label" className="flex-1 px-1">
+          {translate("search.recent")}
+        </Text>
+        <Button
+          variant="plain"
+          size="compact"
+          label={translate("search.clearRecent")}
+          onPress={() => recentSearches.setState({ searches: [] })}
+        />
+      </View>
+      <RowGroup>
+        {searches.map(({ query }) => (
+          <View key={query} className="flex-row items-center pe-1">
+            <Touchable
+              label={query}
+              onPress={() => onSelectQuery(query)}
+              className="flex-1 flex-row items-center gap-3 py-3 ps-4"
+            >
+              <Icon icon={Clock} color="muted" size={18} />
+              <Text variant="input" numberOfLines={1} className="flex-1">
+                {query}
+              </Text>
+            </Touchable>
+            <IconButton
+              icon={X}
+              color="muted"
+              label={translate("search.removeRecent", { query })}
+              onPress={() => removeRecentSearch(recentSearches, query)}
+            />
+          </View>
+        ))}
+      </RowGroup>
+    </View>
+  );
+}
+
+/** What Search shows until there is a valid query. */
+export function SearchStartView(props: SearchStartViewProps): ReactElement {
+  const isOnline = useIsOnline();
+  return (
+    <FormScrollView keyboardClearance={0}>
+      {!isOnline && <ArchiveOfflineNotice />}
+      <RecentSearches {...props} />
+      <SectionSuggestions />
+    </FormScrollView>
+  );
+}

@@ -1,0 +1,100 @@
+import { useEventListener } from "expo";
+import { useVideoPlayer, type VideoPlayerStatus, VideoView } from "expo-video";
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from "react";
+import type { ViewStyle } from "react-native";
+
+import { useIsForeground, useIsOnline } from "@/hooks/use-device-status";
+import { useIsScreenFocused } from "@/hooks/use-is-screen-focused";
+
+import { BufferingOverlay, PlayerMessage } from "./player-overlays";
+
+const VIDEO_STYLE: ViewStyle = {
+  position: "absolute",
+  width: "100%",
+  height: "100%",
+  // The timeline runs left to right in every language.
+  direction: "ltr",
+};
+
+// Whatever is buffered when the reader leaves was paid for and is never seen.
+const FORWARD_BUFFER_SEC = 15;
+
+interface StreamPlayerProps {
+  streamUrl: string;
+  posterUrl: string;
+  startTimeSec: number;
+  onRetry: (resumeTimeSec: number) => void;
+}
+
+/** One attempt to play streamUrl. The download starts on mounting. */
+export function StreamPlayer({
+  streamUrl,
+  posterUrl,
+  startTimeSec,
+  onRetry,
+}: StreamPlayerProps): ReactElement {
+  const player = useVideoPlayer(streamUrl, (newPlayer) => {
+    newPlayer.bufferOptions = {
+      preferredForwardBufferDuration: FORWARD_BUFFER_SEC,
+    };
+  });
+  const isOnline = useIsOnline();
+  const isForeground = useIsForeground();
+  const isVisible = useIsScreenFocused() && isForeground;
+  const isFullscreenRef = useRef(false);
+  const [status, setStatus] = useState<VideoPlayerStatus>("loading");
+  const [hasLoaded, setHasLoaded] = useState(false);
+
+  useEventListener(player, "statusChange", (event) => {
+    setStatus(event.status);
+    if (event.status !== "readyToPlay" || hasLoaded) return;
+    setHasLoaded(true);
+    if (startTimeSec > 0) player.seekBy(startTimeSec);
+    // The reader may have left during the first buffering.
+    if (isVisible) player.play();
+  });
+
+  useEffect(() => {
+    // Android's full screen is another activity, so the app reads as being in
+    // the background. That activity pauses the player when the reader leaves.
+    if (!isVisible && !isFullscreenRef.current) player.pause();
+  }, [isVisible, player]);
+
+  // Audio can outlive the view. A layout effect runs before player is released.
+  useLayoutEffect(() => () => player.pause(), [player]);
+
+  function renderOverlay(): ReactNode {
+    if (status !== "loading" && status !== "error") return null;
+    if (status === "loading" && isOnline)
+      return <BufferingOverlay posterUrl={hasLoaded ? undefined : posterUrl} />;
+    return (
+      <PlayerMessage
+        kind={isOnline ? "failed" : "offline"}
+        onPlay={() => onRetry(hasLoaded ? player.currentTime : startTimeSec)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <VideoView
+        player={player}
+        style={VIDEO_STYLE}
+        contentFit="contain"
+        playsInline
+        nativeControls={hasLoaded && status !== "error"}
+        fullscreenOptions={{ enable: true, orientation: "landscape" }}
+        onFullscreenEnter={() => (isFullscreenRef.current = true)}
+        onFullscreenExit={() => (isFullscreenRef.current = false)}
+      />
+      {renderOverlay()}
+    </>
+  );
+}
