@@ -62,6 +62,9 @@ export function usePagedList<Item extends Identified>(
   const [storedPage, setAcceptedPage] = useState<AcceptedPage<Item>>();
   const accepted = storedPage?.url === url ? storedPage : undefined;
 
+  // Clearing the cache resets the query.
+  if (accepted && !latest.data) setAcceptedPage(undefined);
+
   function acceptLatestPage(): void {
     const { data, fetchedAt } = latest;
     if (data && fetchedAt !== undefined)
@@ -94,9 +97,7 @@ export function usePagedList<Item extends Identified>(
     !!accepted &&
     !!latest.data &&
     hasInsertedItems(accepted.value.items, latest.data.items);
-  const firstPage = hasNewItems
-    ? accepted.value
-    : (latest.data ?? accepted?.value);
+  const firstPage = hasNewItems ? accepted.value : latest.data;
   const laterPages = nextPages.data?.pages;
   const items = useMemo(
     () =>

@@ -40,6 +40,8 @@ export function TextInput({
         color: colors.foreground,
         // Unlike Text, an input does not swap "left" and "right".
         textAlign: "right",
+        // Android ignores writingDirection and follows the layout direction.
+        direction: isLeftToRight ? "ltr" : "rtl",
         writingDirection: isLeftToRight ? "ltr" : "rtl",
       }}
       {...props}
