@@ -11,7 +11,7 @@ interface SelectFieldProps<Value> {
   label: string;
   /** The sheet's title, and the field's text until an option is selected. */
   prompt: string;
-  options: { value: Value; label: string }[];
+  options: { value: Value; label: string; detail?: string }[];
   selectedValue?: Value;
   searchLabel?: string;
   onSelect: (value: Value) => void;

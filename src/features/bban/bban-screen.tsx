@@ -1,7 +1,49 @@
+import Landmark from "lucide-react-native/icons/landmark";
 import type { ReactElement } from "react";
 
+import { bankFormatsResource } from "@/api/resources/bank-formats";
+import { MessageView } from "@/components/layout/message-view";
+import { QueryStateView } from "@/components/layout/query-state-view";
 import { Screen } from "@/components/layout/screen";
+import { ScreenHeader } from "@/components/layout/screen-header";
+import { Skeleton } from "@/components/ui/skeleton";
+import { useResource } from "@/hooks/use-resource";
+import { translate } from "@/i18n/translate";
+
+import { BbanForm } from "./bban-form";
 
 export function BbanScreen(): ReactElement {
-  return <Screen>{null}</Screen>;
+  const state = useResource(bankFormatsResource);
+
+  return (
+    <Screen>
+      <ScreenHeader title={translate("services.bban.title")} />
+      <QueryStateView
+        state={state}
+        skeleton={
+          <>
+            <Skeleton className="h-52 rounded-card" />
+            <Skeleton className="h-12 rounded-card" />
+          </>
+        }
+      >
+        {({ items }) =>
+          items.length > 0 ? (
+            <BbanForm bankFormats={items} />
+          ) : (
+            <MessageView
+              icon={Landmark}
+              accent="teal"
+              title={translate("services.bban.emptyTitle")}
+              message={translate("services.bban.emptyMessage")}
+              action={{
+                label: translate("services.refresh"),
+                onPress: state.retry,
+              }}
+            />
+          )
+        }
+      </QueryStateView>
+    </Screen>
+  );
 }

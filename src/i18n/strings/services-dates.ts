@@ -18,7 +18,6 @@ export const dateStrings = {
   hijriDate: "{{day}} {{month}} {{year}} هـ",
   gregorianDate: "{{date}} م",
   direction: { gregorian: "ميلادي إلى هجري", hijri: "هجري إلى ميلادي" },
-  resultTitle: { gregorian: "التاريخ الميلادي", hijri: "التاريخ الهجري" },
   day: "اليوم",
   month: "الشهر",
   year: "السنة",

@@ -40,7 +40,7 @@ const weatherStrings = {
 
 const matchStrings = {
   title: "المباريات",
-  liveTitle: "تُلعب الآن",
+  liveTitle: "مباشر",
   liveUpdated: "آخر تحديث للنتيجة {{time}}",
   tabs: { upcoming: "القادمة", finished: "المنتهية" },
   statuses: {
