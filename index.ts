@@ -1,7 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { registerRootComponent } from "expo";
 import { createElement } from "react";
+import { Platform } from "react-native";
 
+import { createPushTokenRegistry } from "./src/api/resources/push-tokens";
 import { App } from "./src/app";
 import type { Dependencies } from "./src/platform/dependencies";
 import { createDeviceLogger } from "./src/platform/device-logger";
@@ -20,7 +22,9 @@ const dependencies: Dependencies = {
   logger: createDeviceLogger(AsyncStorage),
   nativeCache: expoNativeCache,
   networkMonitor: expoNetworkMonitor,
-  pushGateway: createExpoPushGateway(),
+  pushGateway: createExpoPushGateway(
+    createPushTokenRegistry(apiBaseUrl, Platform.OS),
+  ),
   shareSheet: systemShareSheet,
 };
 

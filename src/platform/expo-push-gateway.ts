@@ -1,7 +1,146 @@
-import { dismissAllNotificationsAsync } from "expo-notifications";
+import Constants from "expo-constants";
+import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
 
-import type { PushGateway } from "./push-gateway";
+import { translate } from "@/i18n/translate";
+import { SECOND_MS } from "@/lib/durations";
 
-export function createExpoPushGateway(): PushGateway {
-  return { dismissNotifications: dismissAllNotificationsAsync };
+import type {
+  NotificationTap,
+  PushGateway,
+  PushPermission,
+  PushTokenRegistry,
+} from "./push-gateway";
+
+// app.config.ts declares the same id as FCM's default channel.
+const CHANNEL_ID = "breaking-news";
+const TOKEN_TIMEOUT_MS = 30 * SECOND_MS;
+
+// These failures have no error code of their own. In order: no Firebase
+// project, no Google Play services, no APNs entitlement.
+const PERMANENT_TOKEN_FAILURE =
+  /googleServicesFile|MISSING_INSTANCEID_SERVICE|aps-environment/;
+
+/** Custom APNs keys arrive in trigger.payload, and FCM data in content.data. */
+function readPayload({ request }: Notifications.Notification): unknown {
+  const trigger = request.trigger as Notifications.PushNotificationTrigger;
+  return trigger?.payload ?? request.content.data;
+}
+
+async function getPermission(): Promise<PushPermission> {
+  const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+  // Android 13 reports "denied" before its first prompt.
+  if (status !== "granted") return canAskAgain ? "undetermined" : "denied";
+  if (Platform.OS !== "android") return "granted";
+
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  const isMuted = channel?.importance === Notifications.AndroidImportance.NONE;
+  return isMuted ? "denied" : "granted";
+}
+
+async function requestPermission(): Promise<PushPermission> {
+  // Android 13 shows its prompt only after a channel exists.
+  if (Platform.OS === "android") {
+    await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+      name: translate("push.channelName"),
+      importance: Notifications.AndroidImportance.HIGH,
+    });
+  }
+  await Notifications.requestPermissionsAsync({
+    ios: { allowAlert: true, allowSound: true },
+  });
+  return getPermission();
+}
+
+/** iOS neither resolves nor rejects the request while APNs is unreachable. */
+function fetchDeviceToken(): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error(`no push token after ${TOKEN_TIMEOUT_MS} ms`)),
+      TOKEN_TIMEOUT_MS,
+    );
+    Notifications.getDevicePushTokenAsync()
+      .then(({ data }) => resolve(data), reject)
+      .finally(() => clearTimeout(timer));
+  });
+}
+
+function subscribeToMessages(
+  handler: (payload: unknown) => boolean,
+): () => void {
+  Notifications.setNotificationHandler({
+    async handleNotification(notification) {
+      const shouldShow = handler(readPayload(notification));
+      return {
+        shouldShowBanner: shouldShow,
+        shouldShowList: shouldShow,
+        shouldPlaySound: shouldShow,
+        shouldSetBadge: false,
+      };
+    },
+  });
+  return () => Notifications.setNotificationHandler(null);
+}
+
+function subscribeToTaps(handler: (tap: NotificationTap) => void): () => void {
+  function handleResponse({
+    notification,
+  }: Notifications.NotificationResponse): void {
+    Notifications.clearLastNotificationResponse();
+    handler({
+      // On iOS the identifier is the collapse id, which two messages can share.
+      notificationId: `${notification.request.identifier}@${notification.date}`,
+      payload: readPayload(notification),
+    });
+  }
+
+  const subscription =
+    Notifications.addNotificationResponseReceivedListener(handleResponse);
+  const launchResponse = Notifications.getLastNotificationResponse();
+  if (launchResponse) handleResponse(launchResponse);
+  return () => subscription.remove();
+}
+
+/**
+ * Uses the native FCM or APNs token. Never call getExpoPushTokenAsync: it makes
+ * expo-notifications send the token to Expo's servers from then on.
+ */
+export function createExpoPushGateway(
+  registry: PushTokenRegistry,
+): PushGateway {
+  let lastToken: string | undefined;
+
+  return {
+    ...registry,
+    isConfigured:
+      Platform.OS !== "android" ||
+      Boolean(Constants.expoConfig?.android?.googleServicesFile),
+    getPermission,
+    requestPermission,
+    async getToken() {
+      try {
+        lastToken = await fetchDeviceToken();
+        return lastToken;
+      } catch (error) {
+        if (PERMANENT_TOKEN_FAILURE.test(String(error))) return null;
+        throw error;
+      }
+    },
+    deleteToken: Notifications.unregisterForNotificationsAsync,
+    onTokenChange(handler) {
+      const subscription = Notifications.addPushTokenListener(({ data }) => {
+        // Every token request also emits this event.
+        if (data === lastToken) return;
+        lastToken = data;
+        handler();
+      });
+      return () => subscription.remove();
+    },
+    onMessage: subscribeToMessages,
+    onNotificationTap: subscribeToTaps,
+    async dismissNotifications() {
+      Notifications.clearLastNotificationResponse();
+      await Notifications.dismissAllNotificationsAsync();
+    },
+  };
 }

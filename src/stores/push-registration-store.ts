@@ -1,24 +1,61 @@
 import { z } from "zod/v3";
-import type { StoreApi } from "zustand/vanilla";
+import { createStore, type StoreApi } from "zustand/vanilla";
 
+import { makeOptional } from "@/api/field-schemas";
+import { createTaskQueue, type TaskQueue } from "@/lib/task-queue";
+import type { PushPermission } from "@/platform/push-gateway";
 import type { RecordStorage } from "@/storage/record-storage";
 
 import { loadPersistedStore } from "./persisted-store";
 
-const pushRegistrationSchema = z.object({
+export const PUSH_RECORD_KEY = "push-registration";
+
+const stringListSchema = z.array(z.string()).catch([]);
+
+const pushRecordSchema = z.object({
+  /** The reader's choice. It stays true while the system denies permission. */
   breakingPush: z.boolean().catch(false),
+  hasSeenExplanation: z.boolean().catch(false),
+  /** Every token that the server may hold, even if its response was lost. */
+  sentTokens: stringListSchema,
+  /** The one of sentTokens that the server has confirmed. */
+  registeredToken: makeOptional(z.string()),
+  notifiedArticleIds: stringListSchema,
+  tappedNotificationIds: stringListSchema,
 });
 
-export type PushRegistrationStore = StoreApi<
-  z.infer<typeof pushRegistrationSchema>
->;
+export type PushRecord = z.infer<typeof pushRecordSchema>;
 
-export function loadPushRegistrationStore(
+interface PushSession {
+  /** null until the system has been asked. */
+  permission: PushPermission | null;
+  /** Set when the system reports that it cannot issue a token. */
+  isTransportMissing: boolean;
+  isExplanationDeferred: boolean;
+}
+
+export interface PushRegistrationStore {
+  record: StoreApi<PushRecord>;
+  /** Not persisted. */
+  session: StoreApi<PushSession>;
+  /** Keeps the calls that register and unregister tokens in order. */
+  enqueue: TaskQueue;
+}
+
+export async function loadPushRegistrationStore(
   storage: RecordStorage,
 ): Promise<PushRegistrationStore> {
-  return loadPersistedStore(
-    storage,
-    "push-registration",
-    pushRegistrationSchema,
-  );
+  return {
+    record: await loadPersistedStore(
+      storage,
+      PUSH_RECORD_KEY,
+      pushRecordSchema,
+    ),
+    session: createStore<PushSession>(() => ({
+      permission: null,
+      isTransportMissing: false,
+      isExplanationDeferred: false,
+    })),
+    enqueue: createTaskQueue(),
+  };
 }

@@ -61,9 +61,10 @@ export async function setUpApp({
       clear: jest.fn(async () => undefined),
     },
     networkMonitor: createFakeNetworkMonitor(isOnline),
-    pushGateway: createFakePushGateway(),
+    pushGateway: createFakePushGateway(api.baseUrl),
     shareSheet: { shareText: jest.fn(async () => undefined) },
   };
+  api.onPush(dependencies.pushGateway.deliverPayload);
 
   /** Launches the app, first killing it if it is running. Storage is kept. */
   async function launch() {

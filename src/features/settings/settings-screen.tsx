@@ -1,7 +1,88 @@
-import type { ReactElement } from "react";
+import { useNavigation } from "@react-navigation/native";
+import ImageOff from "lucide-react-native/icons/image-off";
+import Info from "lucide-react-native/icons/info";
+import MapPin from "lucide-react-native/icons/map-pin";
+import Trash from "lucide-react-native/icons/trash";
+import { type ReactElement, useState } from "react";
 
 import { Screen } from "@/components/layout/screen";
+import { ScreenHeader } from "@/components/layout/screen-header";
+import { ScreenScrollView } from "@/components/layout/screen-scroll-view";
+import { StatePickerSheet } from "@/components/preferences/state-picker-sheet";
+import { TextSizeCard } from "@/components/preferences/text-size-card";
+import { ConfirmationSheet } from "@/components/ui/confirmation-sheet";
+import { ListRow } from "@/components/ui/list-row";
+import { RowGroup } from "@/components/ui/row-group";
+import { useEraseData } from "@/hooks/use-erase-data";
+import { useReaderState } from "@/hooks/use-reader-state";
+import { useSetting, useUpdateSettings } from "@/hooks/use-settings";
+import { translate } from "@/i18n/translate";
+
+import { ClearCacheRow } from "./clear-cache-row";
+import { NotificationsRow } from "./notifications-row";
+import { ThemeCard } from "./theme-card";
 
 export function SettingsScreen(): ReactElement {
-  return <Screen>{null}</Screen>;
+  const navigation = useNavigation();
+  const isDataSaverEnabled = useSetting("isDataSaverEnabled");
+  const updateSettings = useUpdateSettings();
+  const readerState = useReaderState();
+  const eraseData = useEraseData();
+  const [openSheet, setOpenSheet] = useState<"state" | "erase" | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+
+  return (
+    <Screen>
+      <ScreenHeader title={translate("common.settings")} />
+      <ScreenScrollView>
+        <ThemeCard />
+        <TextSizeCard />
+        <RowGroup>
+          <NotificationsRow />
+          <ListRow
+            icon={ImageOff}
+            accent="green"
+            title={translate("settings.dataSaver.title")}
+            subtitle={translate("settings.dataSaver.subtitle")}
+            isChecked={isDataSaverEnabled}
+            onPress={() =>
+              updateSettings({ isDataSaverEnabled: !isDataSaverEnabled })
+            }
+          />
+          <ListRow
+            icon={MapPin}
+            accent="amber"
+            title={translate("settings.state")}
+            subtitle={readerState.nameAr}
+            onPress={() => setOpenSheet("state")}
+          />
+        </RowGroup>
+        <RowGroup>
+          <ClearCacheRow />
+          <ListRow
+            icon={Trash}
+            accent="red"
+            title={translate("settings.erase.title")}
+            onPress={() => setOpenSheet("erase")}
+          />
+          <ListRow
+            icon={Info}
+            accent="blue"
+            title={translate("settings.about.title")}
+            onPress={() => navigation.navigate("About")}
+          />
+        </RowGroup>
+      </ScreenScrollView>
+      {openSheet === "state" && <StatePickerSheet onClose={closeSheet} />}
+      {openSheet === "erase" && (
+        <ConfirmationSheet
+          title={translate("settings.erase.question")}
+          message={translate("settings.erase.message")}
+          confirmLabel={translate("settings.erase.confirm")}
+          onConfirm={eraseData}
+          onClose={closeSheet}
+        />
+      )}
+    </Screen>
+  );
 }

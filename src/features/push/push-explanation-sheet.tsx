@@ -1,0 +1,60 @@
+import BellRing from "lucide-react-native/icons/bell-ring";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
+import type { ReactElement } from "react";
+
+import { BottomSheet } from "@/components/ui/bottom-sheet";
+import { Button } from "@/components/ui/button";
+import { DescriptionRow } from "@/components/ui/description-row";
+import { RowGroup } from "@/components/ui/row-group";
+import { usePushActions } from "@/hooks/use-push-actions";
+import { useRuntime } from "@/hooks/use-runtime";
+import { useShowToast } from "@/hooks/use-show-toast";
+import { translate } from "@/i18n/translate";
+
+export function PushExplanationSheet(): ReactElement {
+  const { record } = useRuntime().pushRegistration;
+  const { enableNotifications, openSystemSettings } = usePushActions();
+  const showToast = useShowToast();
+
+  function declineNotifications(): void {
+    record.setState({ hasSeenExplanation: true });
+  }
+
+  function showDeniedToast(): void {
+    showToast(translate("push.denied"), {
+      label: translate("push.openSettingsShort"),
+      onPress: openSystemSettings,
+    });
+  }
+
+  return (
+    <BottomSheet
+      title={translate("push.explanation.title")}
+      onClose={declineNotifications}
+    >
+      <RowGroup>
+        <DescriptionRow
+          icon={BellRing}
+          accent="red"
+          title={translate("push.explanation.breakingTitle")}
+          description={translate("push.explanation.breaking")}
+        />
+        <DescriptionRow
+          icon={ShieldCheck}
+          accent="green"
+          title={translate("push.explanation.privacyTitle")}
+          description={translate("push.explanation.privacy")}
+        />
+      </RowGroup>
+      <Button
+        label={translate("push.explanation.enable")}
+        onPress={() => enableNotifications(showDeniedToast)}
+      />
+      <Button
+        variant="plain"
+        label={translate("push.explanation.decline")}
+        onPress={declineNotifications}
+      />
+    </BottomSheet>
+  );
+}

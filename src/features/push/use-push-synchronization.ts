@@ -1,0 +1,33 @@
+import { useEffect } from "react";
+
+import { useHasShownHeadlines } from "@/hooks/use-has-shown-headlines";
+import { useRuntime } from "@/hooks/use-runtime";
+import { synchronizePush } from "@/stores/synchronize-push";
+
+/** Synchronizes after launch, on resume, on reconnection and on a new token. */
+export function usePushSynchronization(): void {
+  const runtime = useRuntime();
+  const hasShownHeadlines = useHasShownHeadlines();
+
+  useEffect(() => {
+    if (hasShownHeadlines) void synchronizePush(runtime);
+  }, [hasShownHeadlines, runtime]);
+
+  useEffect(
+    () =>
+      runtime.deviceStatus.subscribe((status, previousStatus) => {
+        const hasReconnected = status.isOnline && !previousStatus.isOnline;
+        const hasResumed = status.isForeground && !previousStatus.isForeground;
+        if (hasReconnected || hasResumed) void synchronizePush(runtime);
+      }),
+    [runtime],
+  );
+
+  useEffect(
+    () =>
+      runtime.dependencies.pushGateway.onTokenChange(
+        () => void synchronizePush(runtime),
+      ),
+    [runtime],
+  );
+}

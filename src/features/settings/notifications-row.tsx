@@ -1,0 +1,63 @@
+import Bell from "lucide-react-native/icons/bell";
+import BellOff from "lucide-react-native/icons/bell-off";
+import { type ReactElement, useEffect } from "react";
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { DescriptionRow } from "@/components/ui/description-row";
+import { ListRow } from "@/components/ui/list-row";
+import { usePushActions } from "@/hooks/use-push-actions";
+import { usePushStatus } from "@/hooks/use-push-status";
+import { useRuntime } from "@/hooks/use-runtime";
+import { translate } from "@/i18n/translate";
+import { synchronizePush } from "@/stores/synchronize-push";
+
+export function NotificationsRow(): ReactElement {
+  const runtime = useRuntime();
+  const status = usePushStatus();
+  const { enableNotifications, disableNotifications, openSystemSettings } =
+    usePushActions();
+  useEffect(() => void synchronizePush(runtime), [runtime]);
+
+  const title = translate("push.title");
+  const statusText = translate(`push.status.${status}`);
+  const isEnabled = status === "on" || status === "pending";
+
+  function toggleNotifications(): void {
+    if (status === "blocked") openSystemSettings();
+    else if (isEnabled) disableNotifications();
+    else enableNotifications();
+  }
+
+  if (status === "unavailable") {
+    return (
+      <DescriptionRow
+        icon={BellOff}
+        accent="slate"
+        title={title}
+        description={statusText}
+      />
+    );
+  }
+  return (
+    <View>
+      <ListRow
+        icon={status === "blocked" ? BellOff : Bell}
+        accent="red"
+        title={title}
+        subtitle={statusText}
+        isChecked={isEnabled}
+        onPress={toggleNotifications}
+      />
+      {status === "blocked" && (
+        <Button
+          variant="tonal"
+          size="compact"
+          label={translate("push.openSettings")}
+          onPress={openSystemSettings}
+          className="mx-3.5 mb-3"
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import { translate } from "@/i18n/translate";
+import { eraseStoredData } from "@/stores/erase-stored-data";
+import type { Runtime } from "@/stores/runtime";
+import { synchronizePush } from "@/stores/synchronize-push";
+
+import { useRuntime } from "./use-runtime";
+import { useRestartRuntime } from "./use-runtime-lifecycle";
+
+/** Erases all data, restarts the app on Home and reports the result there. */
+export function useEraseData(): () => void {
+  const currentRuntime = useRuntime();
+  const restartRuntime = useRestartRuntime();
+
+  async function eraseData(runtime: Runtime): Promise<void> {
+    let isErased = false;
+    const nextRuntime = await restartRuntime(async () => {
+      const { sentTokens } = runtime.pushRegistration.record.getState();
+      isErased = await eraseStoredData(runtime.dependencies, sentTokens);
+    });
+
+    // The first-launch sheet would cover the toast.
+    nextRuntime.pushRegistration.session.setState({
+      isExplanationDeferred: true,
+    });
+    const retryAction = {
+      label: translate("common.retry"),
+      onPress: () => void eraseData(nextRuntime),
+    };
+    nextRuntime.interfaceState.setState({
+      toast: isErased
+        ? { message: translate("settings.erase.done") }
+        : { message: translate("settings.erase.failed"), action: retryAction },
+    });
+    await synchronizePush(nextRuntime);
+  }
+
+  return () => void eraseData(currentRuntime);
+}
