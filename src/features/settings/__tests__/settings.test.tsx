@@ -1,0 +1,170 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
+import {
+  LEAD_TITLE,
+  openArticle,
+  tap,
+} from "../../../../tests/support/reader-actions";
+import { renderApp } from "../../../../tests/support/render-app";
+
+jest.mock("expo-constants", () => ({
+  __esModule: true,
+  ...jest.requireActual("expo-constants"),
+  default: { expoConfig: { version: "2.3.4" } },
+}));
+
+const CACHE_ROW = /^مسح الذاكرة المؤقتة/;
+
+async function openSettings(options) {
+  const app = await renderApp(options);
+  await tap("button", "الإعدادات");
+  return app;
+}
+
+async function reopenSettings(app) {
+  await app.launch();
+  await tap("button", "الإعدادات");
+}
+
+async function readArticleAndClearCache(options) {
+  const app = await renderApp(options);
+  await openArticle(LEAD_TITLE);
+  await tap("button", "رجوع");
+  await app.setIsOnline(false);
+  await tap("button", "الإعدادات");
+  await tap("button", CACHE_ROW);
+  await screen.findByText(/^مُسحت الذاكرة المؤقتة/);
+  return app;
+}
+
+describe("preferences", () => {
+  it("keeps the theme across a restart", async () => {
+    const app = await openSettings();
+
+    await tap("radio", "داكن");
+    await reopenSettings(app);
+
+    expect(screen.getByRole("radio", { name: "داكن" })).toBeChecked();
+  });
+
+  it("enlarges the sample with the text size", async () => {
+    await openSettings();
+
+    await tap("button", "تكبير الخط");
+
+    expect(screen.getByText(/^هكذا يظهر/)).toHaveStyle({ fontSize: 22 });
+  });
+
+  it("keeps data saver across a restart", async () => {
+    const app = await openSettings();
+
+    await tap("switch", /^توفير البيانات/);
+    await reopenSettings(app);
+
+    expect(screen.getByRole("switch", { name: /^توفير/ })).toBeChecked();
+  });
+
+  it("shows the state that the reader picks", async () => {
+    await openSettings();
+
+    await tap("button", "ولايتي، الخرطوم");
+    await tap("radio", /^كسلا/);
+
+    expect(
+      screen.getByRole("button", { name: "ولايتي، كسلا" }),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe("clear cache", () => {
+  it("includes the native cache in its size", async () => {
+    const app = await renderApp({ isOnline: false });
+    app.nativeCache.getByteCount.mockResolvedValue(3_100_000);
+
+    await tap("button", "الإعدادات");
+
+    expect(await screen.findByText(/^3\.\d ميغابايت/)).toBeOnTheScreen();
+  });
+
+  it("removes stored responses, opened articles and images", async () => {
+    const app = await readArticleAndClearCache();
+
+    expect(app.storage.dump()).not.toContain("a-1001");
+    expect(app.nativeCache.clear).toHaveBeenCalledTimes(1);
+    expect(screen.getByText("فارغة")).toBeOnTheScreen();
+  });
+
+  it("removes the responses held in memory", async () => {
+    await readArticleAndClearCache();
+
+    await tap("button", "رجوع");
+
+    expect(await screen.findByText(/^لا يوجد اتصال/)).toBeOnTheScreen();
+  });
+
+  it("lets Home load again", async () => {
+    const app = await readArticleAndClearCache();
+    await app.setIsOnline(true);
+
+    await tap("button", "رجوع");
+
+    expect(await screen.findByText(LEAD_TITLE)).toBeOnTheScreen();
+  });
+
+  it("keeps the reader's own data", async () => {
+    const entry = { value: {}, fetchedAt: 0, usedAt: 0 };
+    const storedRecords = {
+      settings: { theme: "dark" },
+      "saved-articles/a-9": entry,
+      "downloaded-articles/a-8": entry,
+    };
+
+    const app = await readArticleAndClearCache({ storedRecords });
+
+    expect(await app.storage.getAllKeys()).toEqual(
+      expect.arrayContaining(Object.keys(storedRecords)),
+    );
+  });
+
+  it("reports images that it could not remove", async () => {
+    const app = await openSettings();
+    app.nativeCache.clear.mockRejectedValue(new Error("file is busy"));
+
+    await tap("button", CACHE_ROW);
+
+    expect(await screen.findByText(/^تعذّر مسح/)).toBeOnTheScreen();
+  });
+});
+
+describe("About", () => {
+  it("shows the version", async () => {
+    await openSettings();
+
+    await tap("button", "عن المقرن");
+
+    expect(screen.getByText("الإصدار 2.3.4")).toBeOnTheScreen();
+  });
+
+  it("shares the diagnostic log", async () => {
+    const app = await openSettings();
+    app.logger.logError("record_dropped");
+    await tap("button", "عن المقرن");
+
+    await tap("button", /^مشاركة سجل الأعطال/);
+
+    await waitFor(() =>
+      expect(app.shareSheet.shareText).toHaveBeenCalledWith(
+        expect.stringMatching(/^Mogran 2\.3\.4 android .*\n.* record_dropped/),
+      ),
+    );
+  });
+
+  it("says so when the log is empty", async () => {
+    await openSettings();
+    await tap("button", "عن المقرن");
+
+    await tap("button", /^مشاركة سجل الأعطال/);
+
+    expect(await screen.findByText("لا توجد أعطال مسجّلة")).toBeOnTheScreen();
+  });
+});
