@@ -121,11 +121,12 @@ describe("images", () => {
   const FIGURE_HTML = `<figure>${IMAGE_HTML}<figcaption>تعليق</figcaption></figure>`;
 
   test("loads an image without a separate request for its size", async () => {
+    const getSize = jest.spyOn(Image, "getSize");
     await openBody(FIGURE_HTML);
     await screen.findByText("تعليق");
 
     expect(queryBodyImage()).toBeDefined();
-    expect(Image.getSize).not.toHaveBeenCalled();
+    expect(getSize).not.toHaveBeenCalled();
   });
 
   test("takes the aspect ratio of the loaded image", async () => {
