@@ -7,6 +7,8 @@ import { createBaseConfig } from "../app.config";
 
 export default {
   ...createBaseConfig(".."),
+  // Expo Go requests the icon from Metro, by a URL that cannot leave dev/.
+  icon: undefined,
   platforms: ["android", "ios", "web"],
   web: {
     output: "single",
