@@ -12,7 +12,7 @@ const searchResultSchema = articleSummarySchema.extend({
   snippet: makeOptional(textSchema),
 });
 
-export type SearchResult = z.infer<typeof searchResultSchema>;
+type SearchResult = z.infer<typeof searchResultSchema>;
 
 export interface SearchFilter {
   query: string;

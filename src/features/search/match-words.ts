@@ -8,7 +8,7 @@ const WORD_SEPARATORS = /([\s!-/:-@[-`{-~«»،؛؟٪\u2010-\u2027]+)/;
 const SNIPPET_LEADING_WORD_COUNT = 4;
 const SNIPPET_WORD_COUNT = 30;
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   isMatch: boolean;
 }

@@ -5,6 +5,7 @@ import { FormScrollView } from "@/components/layout/form-scroll-view";
 import { PagedList } from "@/components/layout/paged-list";
 import { Card } from "@/components/ui/card";
 import { Skeleton } from "@/components/ui/skeleton";
+import { useIsOnline } from "@/hooks/use-device-status";
 import { usePagedList } from "@/hooks/use-paged-list";
 import { translate } from "@/i18n/translate";
 
@@ -26,7 +27,8 @@ function ResultsSkeleton(): ReactElement[] {
 /** The archive's results, or the phone's when the archive cannot be reached. */
 export function SearchResults(props: SearchFilterProps): ReactElement {
   const results = usePagedList(createSearchResource(props.filter));
-  if (results.failure === "connection")
+  const isOnline = useIsOnline();
+  if (!isOnline || results.failure === "connection")
     return <StoredResults {...props} onRetry={results.retry} />;
 
   return (

@@ -1,3 +1,5 @@
+import { translate } from "@/i18n/translate";
+
 function padNumber(value: number): string {
   return String(value).padStart(2, "0");
 }
@@ -10,4 +12,9 @@ export function formatDuration(durationSec: number): string {
   return hours > 0
     ? `${hours}:${padNumber(minutes)}:${seconds}`
     : `${minutes}:${seconds}`;
+}
+
+/** Names the duration, which would read as a clock time beside a date. */
+export function describeDuration(durationSec: number): string {
+  return translate("video.duration", { duration: formatDuration(durationSec) });
 }

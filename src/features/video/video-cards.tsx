@@ -12,10 +12,9 @@ import { Touchable } from "@/components/ui/touchable";
 import { useElapsedTime } from "@/hooks/use-current-time";
 import { useIsOnline } from "@/hooks/use-device-status";
 import { useImageSource } from "@/hooks/use-image-source";
-import { translate } from "@/i18n/translate";
 import type { ColorToken } from "@/theme/colors";
 
-import { formatDuration } from "./format-duration";
+import { describeDuration, formatDuration } from "./format-duration";
 import { useOpenVideo } from "./use-opened-video";
 
 interface VideoProps {
@@ -31,10 +30,7 @@ function VideoLink({
   return (
     <Touchable
       role="link"
-      label={translate("video.linkLabel", {
-        title: video.title,
-        duration: formatDuration(video.durationSec),
-      })}
+      label={`${video.title}، ${describeDuration(video.durationSec)}`}
       onPress={() => openVideo(video)}
       className={cx("overflow-hidden rounded-card", className)}
     >
@@ -85,7 +81,7 @@ function VideoMetadata({
     <View className="flex-row flex-wrap items-center gap-x-2.5">
       <Text variant="caption" color={color}>
         {elapsedTime}
-        {hasDuration && ` · ${formatDuration(video.durationSec)}`}
+        {hasDuration && ` · ${describeDuration(video.durationSec)}`}
       </Text>
       {!isOnline && <ArticleStatusMark status="unavailable" />}
     </View>

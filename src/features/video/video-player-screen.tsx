@@ -16,7 +16,7 @@ import { translate } from "@/i18n/translate";
 import type { ScreenProps } from "@/lib/routes";
 import { upgradeToHttps } from "@/lib/upgrade-to-https";
 
-import { formatDuration } from "./format-duration";
+import { describeDuration } from "./format-duration";
 import { PlayerFrame } from "./player-frame";
 import { useOpenedVideo } from "./use-opened-video";
 import { VideoRow } from "./video-cards";
@@ -60,7 +60,7 @@ export function VideoPlayerScreen({
               {video.title}
             </Text>
             <Text variant="caption" color="muted">
-              {`${formatDate(video.publishedAt)} · ${formatDuration(video.durationSec)}`}
+              {`${formatDate(video.publishedAt)} · ${describeDuration(video.durationSec)}`}
             </Text>
             {moreVideos.length > 0 && (
               <View className="mt-3 border-t border-border pt-3">

@@ -1,6 +1,6 @@
 export const videoStrings = {
   subtitle: "أحدث ما نشرته القناة",
-  linkLabel: "{{title}}، المدة {{duration}}",
+  duration: "المدة {{duration}}",
   emptyTitle: "لا توجد مقاطع بعد",
   emptyMessage: "ستظهر مقاطع القناة هنا فور نشرها.",
   moreVideos: "شاهد أيضًا",

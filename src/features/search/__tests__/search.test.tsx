@@ -1,0 +1,252 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
+import {
+  findListedTitles,
+  LEAD_TITLE,
+  openArticle,
+  scrollTo,
+  tap,
+} from "../../../../tests/support/reader-actions";
+import { advanceTime, renderApp } from "../../../../tests/support/render-app";
+import {
+  FIELD_LABEL,
+  listSearchRequests,
+  openSearch,
+  submitQuery,
+  typeQuery,
+} from "./search-actions";
+
+const SESAME_TITLE = /^السمسم ينعش/;
+
+function listSentQueries(api) {
+  return listSearchRequests(api).map(({ query }) => query.q);
+}
+
+function storeRecentQueries(queries) {
+  const searches = queries.map((query) => ({ query, at: "2027-01-09" }));
+  return { storedRecords: { "recent-searches": { searches } } };
+}
+
+function listRecentQueries() {
+  return screen
+    .queryAllByLabelText(/^إزالة من سجل البحث/)
+    .map(({ props }) => props.accessibilityLabel.split(": ")[1]);
+}
+
+describe("the query", () => {
+  it("is not sent while it has one character", async () => {
+    const { api } = await openSearch();
+
+    await submitQuery("س");
+    await advanceTime(1000);
+
+    expect(screen.getByText(/اكتب حرفين على الأقل/)).toBeOnTheScreen();
+    expect(listSentQueries(api)).toEqual([]);
+  });
+
+  it("is sent once for keys typed less than 300 ms apart", async () => {
+    const { api } = await openSearch();
+
+    for (const text of ["الس", "السم", "السمسم"]) {
+      await typeQuery(text);
+      await advanceTime(150);
+    }
+    await screen.findByRole("link", { name: SESAME_TITLE });
+
+    expect(listSentQueries(api)).toEqual(["السمسم"]);
+  });
+
+  it("is refused, and kept in the field, above 200 characters", async () => {
+    const { api } = await openSearch();
+    const text = "س".repeat(201);
+
+    await submitQuery(text);
+
+    expect(screen.getByText(/أطول من 200 حرف/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue(text);
+    expect(listSentQueries(api)).toEqual([]);
+  });
+
+  it("reaches the server with URL syntax as text", async () => {
+    const { api } = await openSearch();
+
+    await submitQuery("a&section=sports #1 50% c++ [x] (y)");
+    await screen.findByText("لا توجد نتائج");
+
+    expect(listSearchRequests(api)[0].query).toEqual({
+      q: "a&section=sports #1 50% c++ [x] (y)",
+    });
+  });
+
+  it("comes from an article's tag", async () => {
+    const { api } = await renderApp();
+    const [tag] = api.content.articles.find(({ id }) => id === "a-1001").tags;
+    await openArticle(LEAD_TITLE);
+
+    await tap("button", tag);
+
+    await screen.findByRole("link", { name: LEAD_TITLE });
+    expect(listSentQueries(api)).toEqual([tag]);
+  });
+});
+
+describe("the results", () => {
+  it("highlight a match that is spelled differently", async () => {
+    await openSearch();
+
+    await typeQuery("الاقتصاد");
+
+    const [match] = await screen.findAllByText("الإقتصاد");
+    expect(match).toHaveStyle({ backgroundColor: "#FBEDC8" });
+  });
+
+  it("show the excerpt when the server sends no snippet", async () => {
+    const { api } = await openSearch();
+    api.setSpecOnly(true);
+
+    await submitQuery("السمسم");
+
+    expect(await screen.findByText(/^الوارد إلى سوق/)).toBeOnTheScreen();
+  });
+
+  it("are not replaced by a slow earlier response", async () => {
+    const { api } = await openSearch();
+    api.setFault({ type: "hang", requestCount: 1 }, "search");
+    await submitQuery("جسر");
+    await waitFor(() => expect(listSentQueries(api)).toEqual(["جسر"]));
+    await submitQuery("السمسم");
+    const expectedTitles = await findListedTitles();
+
+    api.clearFaults();
+    await advanceTime(1000);
+
+    expect(expectedTitles[0]).toMatch(SESAME_TITLE);
+    expect(await findListedTitles()).toEqual(expectedTitles);
+  });
+
+  it("are limited to the selected section", async () => {
+    const { api } = await openSearch();
+    api.publishArticle({ title: "زرافة في الملعب", section: "sports" });
+    api.publishArticle({ title: "زرافة في السوق", section: "economy" });
+    await submitQuery("زرافة");
+
+    await tap("tab", "رياضة");
+
+    expect(await findListedTitles()).toEqual(["زرافة في الملعب"]);
+  });
+
+  it("load the next page at the end of the list", async () => {
+    const { api } = await openSearch();
+    for (let number = 1; number <= 21; number++)
+      api.publishArticle({ title: `زرافة ${number}` });
+    await submitQuery("زرافة");
+    await findListedTitles();
+
+    await scrollTo("paged-list", 1400);
+
+    expect(await screen.findByRole("link", { name: "زرافة 1" })).toBeTruthy();
+  });
+
+  it("leave the query out of storage and the log", async () => {
+    const { api, storage } = await openSearch();
+    api.publishArticle({ title: "زرافة" });
+    api.setFault({ type: "one-malformed" }, "search");
+
+    await typeQuery("زرافة");
+    await findListedTitles();
+
+    await waitFor(() => expect(storage.dump()).toContain("record_dropped"));
+    expect(storage.dump()).not.toContain("زرافة");
+    expect(storage.dump()).not.toContain(encodeURIComponent("زرافة"));
+  });
+});
+
+describe("without results, Search suggests", () => {
+  it("removing the section filter", async () => {
+    await openSearch();
+    await submitQuery("السمسم");
+    await tap("tab", "رياضة");
+
+    await tap("button", "ابحث في كل الأقسام");
+
+    expect((await findListedTitles())[0]).toMatch(SESAME_TITLE);
+  });
+
+  it("a single word of the query", async () => {
+    await openSearch();
+    await submitQuery("زرافة السمسم");
+
+    await tap("button", "السمسم");
+
+    expect((await findListedTitles())[0]).toMatch(SESAME_TITLE);
+  });
+
+  it("a section, which opens on Home", async () => {
+    await openSearch();
+    await submitQuery("زرافة");
+    await screen.findByText("لا توجد نتائج");
+
+    await tap("button", "صحة");
+
+    await screen.findByRole("tab", { name: "الرئيسية" });
+    expect(screen.getByRole("tab", { name: "صحة" })).toBeSelected();
+  });
+});
+
+describe("recent queries", () => {
+  it("include a submitted query after a restart", async () => {
+    const app = await openSearch();
+    await submitQuery("السمسم");
+
+    await app.launch();
+    await tap("button", "بحث");
+
+    expect(listRecentQueries()).toEqual(["السمسم"]);
+  });
+
+  it("include a query whose result was opened", async () => {
+    await openSearch();
+    await typeQuery("السمسم");
+    await openArticle(SESAME_TITLE);
+
+    await tap("button", "رجوع");
+    await tap("button", "مسح النص");
+
+    expect(listRecentQueries()).toEqual(["السمسم"]);
+  });
+
+  it("hold one spelling of a query, at the top", async () => {
+    await openSearch(storeRecentQueries(["كسلا", "الإقتصاد"]));
+
+    await submitQuery("الاقتصاد");
+    await tap("button", "مسح النص");
+
+    expect(listRecentQueries()).toEqual(["الاقتصاد", "كسلا"]);
+  });
+
+  it("drop the oldest of 11", async () => {
+    const queries = Array.from({ length: 10 }, (_, index) => `خبر ${index}`);
+    await openSearch(storeRecentQueries(queries));
+
+    await submitQuery("كسلا");
+    await tap("button", "مسح النص");
+
+    expect(listRecentQueries()).toEqual(["كسلا", ...queries.slice(0, 9)]);
+  });
+
+  it("can be removed one at a time", async () => {
+    await openSearch(storeRecentQueries(["كسلا", "نيالا"]));
+
+    await tap("button", "إزالة من سجل البحث: كسلا");
+
+    expect(listRecentQueries()).toEqual(["نيالا"]);
+  });
+
+  it("run again on a tap", async () => {
+    await openSearch(storeRecentQueries(["السمسم"]));
+
+    await tap("button", "السمسم");
+
+    expect((await findListedTitles())[0]).toMatch(SESAME_TITLE);
+  });
+});

@@ -1,0 +1,224 @@
+import { act, screen, waitFor, within } from "@testing-library/react-native";
+import { Image } from "expo-image";
+
+import { scrollTo, tap } from "../../../../tests/support/reader-actions";
+import { renderApp, setAppState } from "../../../../tests/support/render-app";
+
+const FIRST_TITLE = "صباح في جزيرة توتي: المزارعون يعودون إلى الجروف";
+const FIRST_LABEL = `${FIRST_TITLE}، المدة 6:42`;
+const SECOND_LABEL = /^جولة في سوق أم درمان/;
+const BUFFERING_TEXT = "جارٍ تحميل الفيديو";
+const OFFLINE_TEXT = "الفيديو يحتاج إلى اتصال";
+
+function listVideoViews() {
+  return screen.queryAllByTestId("video-view", { includeHiddenElements: true });
+}
+
+function getPlayer() {
+  return listVideoViews()[0].props.player;
+}
+
+function emitStatus(status) {
+  return act(async () => getPlayer().emitStatus(status));
+}
+
+async function openVideoList(options) {
+  const app = await renderApp(options);
+  await tap("tab", "فيديو");
+  await screen.findByRole("link", { name: FIRST_LABEL });
+  return app;
+}
+
+async function startPlayback() {
+  const app = await openVideoList();
+  await tap("link", FIRST_LABEL);
+  await emitStatus("readyToPlay");
+  return app;
+}
+
+describe("the list", () => {
+  it("shows a video's title and duration", async () => {
+    await openVideoList();
+
+    expect(screen.getByText(FIRST_TITLE)).toBeOnTheScreen();
+    expect(screen.getByText("6:42")).toBeOnTheScreen();
+  });
+
+  it("creates no player", async () => {
+    await openVideoList();
+
+    expect(listVideoViews()).toHaveLength(0);
+  });
+
+  it("opens a video of the second page", async () => {
+    const { api } = await renderApp();
+    const [template] = api.content.videos;
+    api.content.videos = Array.from({ length: 21 }, (_, index) => ({
+      ...template,
+      id: `v-${100 + index}`,
+      title: `مقطع ${100 + index}`,
+    }));
+    await tap("tab", "فيديو");
+    await screen.findByText("مقطع 120");
+
+    await scrollTo("paged-list", 1400);
+    await tap("link", /^مقطع 100/);
+
+    expect(screen.getByRole("heading", { name: "مقطع 100" })).toBeOnTheScreen();
+  });
+
+  it("shows the duration as text, and no image, under data saver", async () => {
+    await openVideoList({
+      storedRecords: { settings: { isDataSaverEnabled: true } },
+    });
+
+    expect(screen.getByText("قبل ساعة · المدة 6:42")).toBeOnTheScreen();
+    const list = within(screen.getByTestId("paged-list"));
+    expect(list.UNSAFE_queryAllByType(Image).length).toBe(0);
+  });
+});
+
+describe("the player", () => {
+  it("plays the tapped video's stream", async () => {
+    const { api } = await startPlayback();
+
+    expect(getPlayer()).toMatchObject({
+      source: `${api.baseUrl}/media/videos/nile.mp4`,
+      playing: true,
+    });
+  });
+
+  it("has native controls and full screen", async () => {
+    await startPlayback();
+
+    expect(listVideoViews()[0].props).toMatchObject({
+      nativeControls: true,
+      fullscreenOptions: { enable: true },
+    });
+  });
+
+  it("shows buffering when the stream stalls", async () => {
+    await startPlayback();
+    expect(screen.queryByText(BUFFERING_TEXT)).toBeNull();
+
+    await emitStatus("loading");
+
+    expect(screen.getByText(BUFFERING_TEXT)).toBeOnTheScreen();
+  });
+
+  it("resumes at the failed position after Retry", async () => {
+    await startPlayback();
+    const failedPlayer = getPlayer();
+    failedPlayer.currentTime = 95;
+    await emitStatus("error");
+
+    await tap("button", "إعادة المحاولة");
+    await emitStatus("readyToPlay");
+
+    expect(getPlayer()).not.toBe(failedPlayer);
+    expect(getPlayer()).toMatchObject({ currentTime: 95, playing: true });
+  });
+
+  it("shares the title and the link", async () => {
+    const { api, shareSheet } = await startPlayback();
+
+    await tap("button", "مشاركة");
+
+    expect(shareSheet.shareText).toHaveBeenCalledWith(
+      `${FIRST_TITLE}\n${api.baseUrl}/media/videos/nile.mp4`,
+    );
+  });
+
+  it("is replaced when another video is chosen", async () => {
+    await startPlayback();
+    const firstPlayer = getPlayer();
+
+    await tap("link", SECOND_LABEL);
+
+    expect(firstPlayer.playing).toBe(false);
+    expect(listVideoViews().map(({ props }) => props.player.source)).toEqual([
+      expect.stringContaining("market.mp4"),
+    ]);
+  });
+
+  it("returns to the list with one Back after another video", async () => {
+    await startPlayback();
+    await tap("link", SECOND_LABEL);
+
+    await tap("button", "رجوع");
+
+    expect(await screen.findByText("أحدث ما نشرته القناة")).toBeOnTheScreen();
+  });
+});
+
+describe("playback", () => {
+  it("stops on Back", async () => {
+    await startPlayback();
+    const player = getPlayer();
+
+    await tap("button", "رجوع");
+
+    await waitFor(() => expect(player.isReleased).toBe(true));
+    expect(player.playing).toBe(false);
+  });
+
+  it("stops when the reader leaves the app", async () => {
+    await startPlayback();
+
+    await setAppState("background");
+
+    expect(getPlayer().playing).toBe(false);
+  });
+
+  it("does not start when the reader left during buffering", async () => {
+    await openVideoList();
+    await tap("link", FIRST_LABEL);
+    await setAppState("background");
+
+    await emitStatus("readyToPlay");
+
+    expect(getPlayer().playing).toBe(false);
+  });
+
+  it("continues when Android's full screen activity covers the app", async () => {
+    await startPlayback();
+
+    listVideoViews()[0].props.onFullscreenEnter();
+    await setAppState("background");
+
+    expect(getPlayer().playing).toBe(true);
+  });
+});
+
+describe("offline", () => {
+  it("the player says that it needs a connection", async () => {
+    const app = await openVideoList();
+    await app.setIsOnline(false);
+
+    await tap("link", FIRST_LABEL);
+
+    expect(screen.getByText(OFFLINE_TEXT)).toBeOnTheScreen();
+  });
+
+  it("the download waits for a tap after reconnecting", async () => {
+    const app = await openVideoList();
+    await app.setIsOnline(false);
+    await tap("link", FIRST_LABEL);
+
+    await app.setIsOnline(true);
+    expect(listVideoViews()).toHaveLength(0);
+    await tap("button", "تشغيل");
+
+    expect(listVideoViews()).toHaveLength(1);
+  });
+
+  it("the buffered part plays before the message shows", async () => {
+    const app = await startPlayback();
+
+    await app.setIsOnline(false);
+    expect(screen.queryByText(OFFLINE_TEXT)).toBeNull();
+    await emitStatus("loading");
+
+    expect(screen.getByText(OFFLINE_TEXT)).toBeOnTheScreen();
+  });
+});
