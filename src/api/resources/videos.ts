@@ -8,6 +8,7 @@ import {
   idSchema,
   textSchema,
 } from "../field-schemas";
+import { numberSchema } from "../number-schemas";
 import { parsePage } from "../parse-page";
 import type { Page, Resource } from "../resource";
 
@@ -15,9 +16,9 @@ const videoSchema = z.object({
   id: idSchema,
   title: textSchema,
   thumbnailUrl: httpUrlSchema,
-  durationSec: z
-    .union([z.number(), textSchema.transform(Number)])
-    .pipe(z.number().finite().nonnegative().transform(Math.round)),
+  durationSec: numberSchema
+    .pipe(z.number().nonnegative())
+    .transform(Math.round),
   publishedAt: datetimeSchema,
   streamUrl: httpUrlSchema,
 });

@@ -4,7 +4,7 @@ import { Image } from "expo-image";
 import {
   findListedTitles,
   openArticle,
-  scrollTo,
+  scrollToListEnd,
   tap,
 } from "../../../../tests/support/reader-actions";
 import { renderApp } from "../../../../tests/support/render-app";
@@ -158,7 +158,7 @@ describe("a writer's chip", () => {
     await tap("tab", HALA.authorName);
     await findListedTitles();
 
-    await scrollTo("paged-list", 1400);
+    await scrollToListEnd();
 
     expect(await screen.findByRole("link", { name: FIRST_TITLE })).toBeTruthy();
   });

@@ -21,7 +21,3 @@ export async function submitQuery(text) {
     fireEvent(screen.getByLabelText(FIELD_LABEL), "submitEditing"),
   );
 }
-
-export function listSearchRequests(api) {
-  return api.requests.filter(({ path }) => path === "/search");
-}

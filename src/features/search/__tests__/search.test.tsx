@@ -1,16 +1,16 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
+import { listRequests } from "../../../../tests/support/api-requests";
 import {
   findListedTitles,
   LEAD_TITLE,
   openArticle,
-  scrollTo,
+  scrollToListEnd,
   tap,
 } from "../../../../tests/support/reader-actions";
 import { advanceTime, renderApp } from "../../../../tests/support/render-app";
 import {
   FIELD_LABEL,
-  listSearchRequests,
   openSearch,
   submitQuery,
   typeQuery,
@@ -19,7 +19,7 @@ import {
 const SESAME_TITLE = /^السمسم ينعش/;
 
 function listSentQueries(api) {
-  return listSearchRequests(api).map(({ query }) => query.q);
+  return listRequests(api, "/search").map(({ query }) => query.q);
 }
 
 function storeRecentQueries(queries) {
@@ -73,7 +73,7 @@ describe("the query", () => {
     await submitQuery("a&section=sports #1 50% c++ [x] (y)");
     await screen.findByText("لا توجد نتائج");
 
-    expect(listSearchRequests(api)[0].query).toEqual({
+    expect(listRequests(api, "/search")[0].query).toEqual({
       q: "a&section=sports #1 50% c++ [x] (y)",
     });
   });
@@ -142,7 +142,7 @@ describe("the results", () => {
     await submitQuery("زرافة");
     await findListedTitles();
 
-    await scrollTo("paged-list", 1400);
+    await scrollToListEnd();
 
     expect(await screen.findByRole("link", { name: "زرافة 1" })).toBeTruthy();
   });

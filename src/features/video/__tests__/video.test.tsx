@@ -1,7 +1,7 @@
 import { act, screen, waitFor, within } from "@testing-library/react-native";
 import { Image } from "expo-image";
 
-import { scrollTo, tap } from "../../../../tests/support/reader-actions";
+import { scrollToListEnd, tap } from "../../../../tests/support/reader-actions";
 import { renderApp, setAppState } from "../../../../tests/support/render-app";
 
 const FIRST_TITLE = "صباح في جزيرة توتي: المزارعون يعودون إلى الجروف";
@@ -61,7 +61,7 @@ describe("the list", () => {
     await tap("tab", "فيديو");
     await screen.findByText("مقطع 120");
 
-    await scrollTo("paged-list", 1400);
+    await scrollToListEnd();
     await tap("link", /^مقطع 100/);
 
     expect(screen.getByRole("heading", { name: "مقطع 100" })).toBeOnTheScreen();
