@@ -1,0 +1,71 @@
+import { z } from "zod/v3";
+
+import { ApiError } from "../api-error";
+import { idSchema, makeOptional, textSchema } from "../field-schemas";
+import type { HttpClient } from "../http-client";
+import type { Resource } from "../resource";
+
+export const VERIFY_PATH = "/verify";
+
+export const reviewStatusSchema = z.enum([
+  "submitted",
+  "in_review",
+  "verified_true",
+  "verified_false",
+  "misleading",
+]);
+
+/** The body of POST /verify. */
+export const submissionSchema = z.object({
+  claimText: textSchema,
+  source: makeOptional(textSchema),
+  contactName: makeOptional(textSchema),
+  contactPhone: makeOptional(textSchema),
+  contactEmail: makeOptional(textSchema),
+});
+
+const receiptSchema = z.object({ serverRef: idSchema });
+
+const reviewSchema = z.object({
+  /** Undefined when the server sends a status that this version lacks. */
+  status: makeOptional(reviewStatusSchema),
+  verdictNote: makeOptional(textSchema),
+});
+
+export type Submission = z.infer<typeof submissionSchema>;
+type Review = z.infer<typeof reviewSchema>;
+
+/** Resolves to the serverRef, or rejects with an ApiError. */
+export async function postSubmission(
+  httpClient: HttpClient,
+  submission: Submission,
+  idempotencyKey: string,
+  signal: AbortSignal,
+): Promise<string> {
+  const receipt = receiptSchema.safeParse(
+    await httpClient.sendRequest({
+      method: "POST",
+      url: VERIFY_PATH,
+      body: submission,
+      headers: { "Idempotency-Key": idempotencyKey },
+      signal,
+    }),
+  );
+  if (!receipt.success) {
+    throw new ApiError("server", "response has no valid serverRef");
+  }
+  return receipt.data.serverRef;
+}
+
+/** The value is null when the publisher no longer holds the request. */
+export function createReviewResource(
+  serverRef: string,
+): Resource<Review | null> {
+  return {
+    path: `${VERIFY_PATH}/${encodeURIComponent(serverRef)}`,
+    parse: (body) => reviewSchema.nullable().parse(body),
+    staleTimeMs: 0,
+    isOptional: true,
+    isTransient: true,
+  };
+}

@@ -1,0 +1,140 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import { ApiError } from "@/api/api-error";
+import { postSubmission } from "@/api/resources/verify";
+import { createTaskQueue } from "@/lib/task-queue";
+
+import type { RuntimeCore } from "../runtime-core";
+import type { RequestStore } from "./request-store";
+import { applyFailure, getRemainingBackoffMs } from "./retry-policy";
+import {
+  type AcceptedRequest,
+  isQueued,
+  type UnsentRequest,
+} from "./verify-request";
+
+export interface SendQueue {
+  /** The localId of the request in flight. */
+  sendingId: StoreApi<string | null>;
+  /** Sends the queued requests, oldest first and one at a time. */
+  sendQueuedRequests(): Promise<void>;
+  abortSending(localId: string): void;
+}
+
+/** The result holds no contact details. */
+function acceptRequest(
+  { localId, createdAt, submission }: UnsentRequest,
+  serverRef: string,
+  now: number,
+): AcceptedRequest {
+  return {
+    localId,
+    createdAt,
+    status: "submitted",
+    submission: { claimText: submission.claimText, source: submission.source },
+    serverRef,
+    checkedAt: now,
+  };
+}
+
+export function createSendQueue(
+  { clock, dependencies, deviceStatus, httpClient, signal }: RuntimeCore,
+  requestStore: RequestStore,
+): SendQueue {
+  const enqueue = createTaskQueue();
+  const sendingId = createStore<string | null>(() => null);
+  let attemptController: AbortController | undefined;
+  let backoffTimer: ReturnType<typeof setTimeout> | undefined;
+  // Whether the phone was offline or in the background during the attempt.
+  let isInterrupted = false;
+
+  /** Returns false if the phone, not the server, ended the attempt. */
+  async function attemptDelivery(
+    request: UnsentRequest,
+    attemptSignal: AbortSignal,
+  ): Promise<boolean> {
+    // Stored first, because a kill in mid-send leaves the outcome unknown.
+    const isStillStored = await requestStore.updateRequest({
+      ...request,
+      mayBeDelivered: true,
+    });
+    if (!isStillStored) return true;
+
+    try {
+      const serverRef = await postSubmission(
+        httpClient,
+        request.submission,
+        request.localId,
+        attemptSignal,
+      );
+      await requestStore.updateRequest(
+        acceptRequest(request, serverRef, clock.getCurrentTime()),
+      );
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      if (signal.aborted || attemptSignal.aborted) return false;
+      if (error.kind === "connection" && isInterrupted) return false;
+      dependencies.logger.logError("verify_send_failed", {
+        reason: error.message,
+      });
+      await requestStore.updateRequest(
+        applyFailure(request, error, clock.getCurrentTime()),
+      );
+    }
+    return true;
+  }
+
+  async function drainQueue(): Promise<void> {
+    clearTimeout(backoffTimer);
+    let shouldContinue = true;
+
+    while (shouldContinue && !signal.aborted) {
+      const { isOnline, isForeground } = deviceStatus.getState();
+      const queued = requestStore.state.getState().requests.filter(isQueued);
+      const oldestRequest = queued.at(-1);
+      if (!oldestRequest || !isOnline) return;
+
+      // A backoff holds every request, since they all go to the same server.
+      const now = clock.getCurrentTime();
+      const delayMs = Math.max(
+        ...queued.map((request) => getRemainingBackoffMs(request, now)),
+      );
+      if (delayMs > 0) {
+        backoffTimer = setTimeout(sendQueuedRequests, delayMs);
+        return;
+      }
+
+      isInterrupted = !isForeground;
+      attemptController = new AbortController();
+      sendingId.setState(oldestRequest.localId);
+      shouldContinue = await attemptDelivery(
+        oldestRequest,
+        attemptController.signal,
+      );
+      sendingId.setState(null);
+    }
+  }
+
+  function sendQueuedRequests(): Promise<void> {
+    return enqueue(drainQueue);
+  }
+
+  const unsubscribe = deviceStatus.subscribe((status, previousStatus) => {
+    if (!status.isOnline || !status.isForeground) isInterrupted = true;
+    const hasReconnected = status.isOnline && !previousStatus.isOnline;
+    const hasResumed = status.isForeground && !previousStatus.isForeground;
+    if (hasReconnected || hasResumed) void sendQueuedRequests();
+  });
+  signal.addEventListener("abort", () => {
+    unsubscribe();
+    clearTimeout(backoffTimer);
+  });
+
+  return {
+    sendingId,
+    sendQueuedRequests,
+    abortSending(localId) {
+      if (sendingId.getState() === localId) attemptController?.abort();
+    },
+  };
+}
