@@ -1,0 +1,77 @@
+import Pencil from "lucide-react-native/icons/pencil";
+import RotateCw from "lucide-react-native/icons/rotate-cw";
+import { type ReactElement, useState } from "react";
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { ConfirmationSheet } from "@/components/ui/confirmation-sheet";
+import { useRuntime } from "@/hooks/use-runtime";
+import { translate } from "@/i18n/translate";
+import { hasDraftText } from "@/stores/verify/draft-store";
+import type { UnsentRequest } from "@/stores/verify/verify-request";
+
+import { useReportFailure } from "./use-report-failure";
+
+interface FailedRequestActionsProps {
+  request: UnsentRequest;
+  onOpenForm: () => void;
+}
+
+/**
+ * Only a rejected request can be edited. After a timeout the server may hold
+ * the request, and edited text, which needs a new key, would duplicate it.
+ */
+export function FailedRequestActions({
+  request,
+  onOpenForm,
+}: FailedRequestActionsProps): ReactElement {
+  const { verify } = useRuntime();
+  const reportFailure = useReportFailure();
+  const [editWarning, setEditWarning] = useState("");
+
+  function editRequest(): void {
+    reportFailure(verify.editRequest(request));
+    onOpenForm();
+  }
+
+  function confirmEdit(): void {
+    const { fields } = verify.draftState.getState().draft;
+    const warnings = [
+      request.mayBeDelivered && translate("verify.edit.mayBeDelivered"),
+      hasDraftText(fields) && translate("verify.edit.replacesDraft"),
+    ].filter(Boolean);
+    if (warnings.length > 0) setEditWarning(warnings.join("\n"));
+    else editRequest();
+  }
+
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {request.isRejected && (
+        <Button
+          size="compact"
+          icon={Pencil}
+          label={translate("verify.edit.action")}
+          onPress={confirmEdit}
+          className="grow"
+        />
+      )}
+      <Button
+        size="compact"
+        variant="tonal"
+        icon={RotateCw}
+        label={translate("common.retry")}
+        onPress={() => reportFailure(verify.retryRequest(request))}
+        className="grow"
+      />
+      {editWarning !== "" && (
+        <ConfirmationSheet
+          title={translate("verify.edit.title")}
+          message={editWarning}
+          confirmLabel={translate("verify.edit.confirm")}
+          onConfirm={editRequest}
+          onClose={() => setEditWarning("")}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,56 @@
+import { type ReactElement, useEffect } from "react";
+import { AccessibilityInfo, View } from "react-native";
+
+import { Message } from "@/components/layout/message-view";
+import { ScreenScrollView } from "@/components/layout/screen-scroll-view";
+import { Button } from "@/components/ui/button";
+import { translate } from "@/i18n/translate";
+import { isAccepted, type VerifyRequest } from "@/stores/verify/verify-request";
+
+import { FailedRequestActions } from "./failed-request-actions";
+import { ReferenceCode } from "./reference-code";
+import { STATUS_STYLES, useDisplayStatus } from "./request-status";
+
+interface RequestConfirmationProps {
+  request: VerifyRequest;
+  onOpenForm: () => void;
+  onOpenList: () => void;
+}
+
+/** Follows the request that was just submitted, from queued to accepted. */
+export function RequestConfirmation({
+  request,
+  onOpenForm,
+  onOpenList,
+}: RequestConfirmationProps): ReactElement {
+  const status = useDisplayStatus(request);
+  const title = translate(`verify.statuses.${status}.label`);
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+
+  return (
+    <ScreenScrollView>
+      {/* Message would otherwise grow, and move a button under a double tap on Submit. */}
+      <View>
+        <Message
+          {...STATUS_STYLES[status]}
+          title={title}
+          message={translate(`verify.statuses.${status}.message`)}
+        />
+      </View>
+      {isAccepted(request) && <ReferenceCode serverRef={request.serverRef} />}
+      {request.status === "failed" ? (
+        <FailedRequestActions request={request} onOpenForm={onOpenForm} />
+      ) : (
+        <Button
+          label={translate("verify.confirmation.openList")}
+          onPress={onOpenList}
+        />
+      )}
+      <Button
+        variant="plain"
+        label={translate("verify.confirmation.openForm")}
+        onPress={onOpenForm}
+      />
+    </ScreenScrollView>
+  );
+}
