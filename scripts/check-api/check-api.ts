@@ -1,0 +1,97 @@
+import { datetimeSchema } from "@/api/field-schemas";
+import { createNextPageResource } from "@/api/resource";
+import { bankFormatsResource } from "@/api/resources/bank-formats";
+import { breakingResource } from "@/api/resources/breaking";
+import { controlLayerResource } from "@/api/resources/control-layer";
+import { matchesResource } from "@/api/resources/matches";
+import { ratesResource } from "@/api/resources/rates";
+import { regionCountsResource } from "@/api/resources/region-counts";
+import { createReviewResource } from "@/api/resources/verify";
+import { videosResource } from "@/api/resources/videos";
+import { weatherResource } from "@/api/resources/weather";
+import { writersResource } from "@/api/resources/writers";
+
+import { ApiChecker, type Report } from "./api-checker";
+import { checkArticles } from "./check-articles";
+import { describeRecord, getField, getItems, isAbsent } from "./inspect-body";
+
+/** The parsed value hides an invalid expiresAt behind the default. */
+function findExpiryProblems(body: unknown): string[] {
+  return getItems(body).flatMap((record, index) => {
+    const expiresAt = getField(record, "expiresAt");
+    return isAbsent(expiresAt) || datetimeSchema.safeParse(expiresAt).success
+      ? []
+      : `${describeRecord(record, index)}: optional expiresAt is invalid, received ${JSON.stringify(expiresAt)}; the app uses the default`;
+  });
+}
+
+async function checkBreaking(checker: ApiChecker): Promise<void> {
+  await checker.checkCall(breakingResource, (_, body) =>
+    findExpiryProblems(body),
+  );
+  const headers = await checker.fetchHeaders(breakingResource);
+  checker.recordFeature("ETag header", Boolean(headers?.etag));
+  checker.recordFeature(
+    "Cache-Control: no-cache",
+    /no-cache/i.test(String(headers?.["cache-control"])),
+  );
+  checker.recordFeature("Date header", Boolean(headers?.date));
+}
+
+async function checkVideos(checker: ApiChecker): Promise<void> {
+  const page = await checker.checkCall(videosResource);
+  if (!page?.nextCursor) return;
+  await checker.checkCall(
+    createNextPageResource(videosResource, page.nextCursor),
+  );
+}
+
+async function checkMap(checker: ApiChecker): Promise<void> {
+  const layer = await checker.checkCall(controlLayerResource);
+  checker.recordFeature("/control-layer", Boolean(layer));
+  checker.recordFields("ControlLayer", [layer], ["sourceAr"]);
+  checker.recordFields("ControlLayer.parties", layer?.parties, ["isContested"]);
+
+  const counts = await checker.checkCall(regionCountsResource);
+  checker.recordFeature("/region-counts", Boolean(counts));
+}
+
+async function checkServices(checker: ApiChecker): Promise<void> {
+  const rates = await checker.checkCall(ratesResource);
+  checker.recordFields("Rates", [rates], ["marketLabelAr"]);
+  await checker.checkCall(weatherResource);
+  await checker.checkCall(matchesResource);
+
+  const banks = await checker.checkCall(bankFormatsResource);
+  checker.recordFields("BankFormat", banks?.items, [
+    "branchCode",
+    "accountSuffix",
+  ]);
+}
+
+async function checkReview(
+  checker: ApiChecker,
+  serverRef: string,
+): Promise<void> {
+  await checker.checkCall(
+    { ...createReviewResource(serverRef), isOptional: false },
+    (_, body) =>
+      isAbsent(getField(body, "status")) ? ["status is missing"] : [],
+  );
+}
+
+/** Checks the server at baseUrl with GET requests, one at a time. */
+export async function checkApi(
+  baseUrl: string,
+  serverRef?: string,
+): Promise<Report> {
+  const checker = new ApiChecker(baseUrl);
+  await checkArticles(checker);
+  await checkBreaking(checker);
+  await checker.checkCall(writersResource);
+  await checkVideos(checker);
+  await checkMap(checker);
+  await checkServices(checker);
+  if (serverRef) await checkReview(checker, serverRef);
+  return checker.report;
+}
