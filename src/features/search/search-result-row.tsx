@@ -44,7 +44,7 @@ export const SearchResultRow = memo(function SearchResultRow({
           query={query}
           variant="excerpt"
           color="muted"
-          numberOfLines={2}
+          numberOfLines={3}
         />
       ) : null}
       <ArticleMetadata article={article} status={status} />

@@ -29,7 +29,7 @@ export function PlayerFrame(props: PlayerFrameProps): ReactElement {
 
   return (
     <View
-      className="bg-media"
+      className="border-y border-border bg-media"
       // A message in large text makes the frame taller.
       style={{
         minHeight: Math.min(
