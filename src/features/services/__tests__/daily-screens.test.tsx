@@ -3,6 +3,7 @@ import { setStringAsync } from "expo-clipboard";
 
 import { DAY_MS, MINUTE_MS } from "@/lib/durations";
 
+import { listRequests } from "../../../../tests/support/api-requests";
 import {
   openService,
   selectOption,
@@ -23,10 +24,6 @@ import {
 const DATA_SAVER_OPTIONS = {
   storedRecords: { settings: { isDataSaverEnabled: true } },
 };
-
-function countRequests(api, path) {
-  return api.requests.filter((request) => request.path === path).length;
-}
 
 async function resumeAt(time) {
   await setAppState("background");
@@ -72,11 +69,7 @@ describe("Home's header and the hub", () => {
     await openService("رقم BBAN");
     await screen.findByText("اختر البنك");
 
-    expect(
-      ["/weather", "/rates", "/matches"].map((path) =>
-        countRequests(api, path),
-      ),
-    ).toEqual([0, 0, 0]);
+    expect(listRequests(api, /^\/(weather|rates|matches)$/)).toEqual([]);
   });
 
   it("shows cached weather under data saver", async () => {
