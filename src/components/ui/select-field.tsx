@@ -37,7 +37,7 @@ export function SelectField<Value extends string | number>({
           Keyboard.dismiss();
           setIsSheetOpen(true);
         }}
-        className="flex-row items-center gap-1 rounded-control border border-control-border bg-surface py-2.5 pe-2 ps-3.5"
+        className="flex-row items-center gap-0.5 rounded-control border border-control-border bg-surface py-2.5 pe-1.5 ps-3"
       >
         <Text
           variant="input"

@@ -14,8 +14,9 @@ import { CurrencyPicker } from "./currency-picker";
 import { describeMagnitude, describeRatesUsed } from "./describe-conversion";
 import { findAmountError, MAX_DIGIT_COUNT, parseAmount } from "./parse-amount";
 
-// A longer result does not fit a small phone in the display size.
-const MAX_DISPLAY_LENGTH = 12;
+// Longer text needs a smaller font to fit a small phone.
+const MAX_LARGE_AMOUNT_LENGTH = 8;
+const MAX_LARGE_RESULT_LENGTH = 12;
 
 interface ConverterCardProps {
   pair: CurrencyPair;
@@ -48,7 +49,9 @@ export function ConverterCard(props: ConverterCardProps): ReactElement {
     <Card className="gap-2 p-3.5">
       <TextField
         label={translate("services.currency.amount")}
-        variant="value"
+        variant={
+          amountText.length > MAX_LARGE_AMOUNT_LENGTH ? "bodyBold" : "value"
+        }
         inputMode="decimal"
         isLeftToRight
         selectTextOnFocus
@@ -80,7 +83,9 @@ export function ConverterCard(props: ConverterCardProps): ReactElement {
             selectable
             aria-live="polite"
             variant={
-              result && result.length > MAX_DISPLAY_LENGTH ? "value" : "display"
+              result && result.length > MAX_LARGE_RESULT_LENGTH
+                ? "value"
+                : "display"
             }
             color="on-green"
             className="shrink"

@@ -1,11 +1,13 @@
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useRef, useState } from "react";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
 import { type CurrencyRate, isRateStale } from "@/api/resources/rates";
 import { FormScrollView } from "@/components/layout/form-scroll-view";
 import { Footnote } from "@/components/ui/footnote";
 import { Notice } from "@/components/ui/notice";
 import { useCurrentTime } from "@/hooks/use-current-time";
+import { useIsMotionReduced } from "@/hooks/use-is-motion-reduced";
 import { formatUpdateTime } from "@/i18n/format-time";
 import { translate } from "@/i18n/translate";
 
@@ -26,13 +28,17 @@ interface CurrencyContentProps {
   /** At least one rate, and none for SDG. */
   rates: CurrencyRate[];
   marketLabel?: string;
+  onRefresh: () => Promise<unknown>;
 }
 
 export function CurrencyContent({
   rates,
   marketLabel,
+  onRefresh,
 }: CurrencyContentProps): ReactElement {
   const now = useCurrentTime();
+  const isMotionReduced = useIsMotionReduced();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [selectedPair, setSelectedPair] = useState<CurrencyPair | null>(null);
   const pair = resolvePair(selectedPair, rates);
   const foreignSide = getForeignSide(pair);
@@ -41,8 +47,17 @@ export function CurrencyContent({
       (rate === pair.source || rate === pair.target) && isRateStale(rate, now),
   );
 
+  function selectRate(rate: CurrencyRate): void {
+    setSelectedPair(selectCurrency(pair, foreignSide, rate));
+    scrollRef.current?.scrollTo({ y: 0, animated: !isMotionReduced });
+  }
+
   return (
-    <FormScrollView keyboardClearance={KEYBOARD_CLEARANCE}>
+    <FormScrollView
+      ref={scrollRef}
+      onRefresh={onRefresh}
+      keyboardClearance={KEYBOARD_CLEARANCE}
+    >
       {staleRate && (
         <Notice
           icon={TriangleAlert}
@@ -62,9 +77,7 @@ export function CurrencyContent({
         rates={rates}
         marketLabel={marketLabel}
         selectedCode={pair[foreignSide].code}
-        onSelect={(rate) =>
-          setSelectedPair(selectCurrency(pair, foreignSide, rate))
-        }
+        onSelect={selectRate}
       />
       <Footnote>{translate("services.currency.footnote")}</Footnote>
     </FormScrollView>

@@ -32,7 +32,11 @@ export function CurrencyScreen(): ReactElement {
         {({ items, marketLabelAr }) => {
           const rates = listForeignRates(items);
           return rates.length > 0 ? (
-            <CurrencyContent rates={rates} marketLabel={marketLabelAr} />
+            <CurrencyContent
+              rates={rates}
+              marketLabel={marketLabelAr}
+              onRefresh={state.refresh}
+            />
           ) : (
             <MessageView
               icon={Banknote}

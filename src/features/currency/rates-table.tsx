@@ -37,8 +37,7 @@ function RateRow({
   return (
     <Touchable
       label={age ? `${label}، ${age}` : label}
-      role="radio"
-      aria-checked={isSelected}
+      aria-selected={isSelected}
       onPress={onPress}
       className="flex-row items-center gap-2 px-3.5 py-3"
     >

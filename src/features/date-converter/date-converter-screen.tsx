@@ -55,7 +55,7 @@ export function DateConverterScreen(): ReactElement {
           selectedValue={input.calendarName}
           onSelect={changeCalendar}
         />
-        <Card className="p-3.5">
+        <Card className="p-3">
           <DateForm input={input} error={error} onChange={setInput} />
         </Card>
         {dates ? (

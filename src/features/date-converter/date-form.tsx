@@ -29,7 +29,7 @@ export function DateForm({
   return (
     <View className="gap-1.5">
       <View className="flex-row gap-1.5">
-        <View className="flex-[3]">
+        <View className="flex-[5]">
           <TextField
             {...NUMBER_FIELD_PROPS}
             label={translate("services.dates.day")}
@@ -37,7 +37,7 @@ export function DateForm({
             onChangeText={(dayText) => onChange({ ...input, dayText })}
           />
         </View>
-        <View className="flex-[7]">
+        <View className="flex-[13]">
           <SelectField
             label={translate("services.dates.month")}
             prompt={translate("services.dates.chooseMonth")}
@@ -50,7 +50,7 @@ export function DateForm({
             onSelect={(month) => onChange({ ...input, month })}
           />
         </View>
-        <View className="flex-[4]">
+        <View className="flex-[7]">
           <TextField
             {...NUMBER_FIELD_PROPS}
             label={translate("services.dates.year")}

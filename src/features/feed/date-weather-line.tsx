@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
@@ -10,8 +10,14 @@ import { useReaderWeather } from "@/hooks/use-reader-weather";
 import { formatTemperature } from "@/i18n/format-number";
 import { formatInstant } from "@/i18n/format-time";
 
+// In a narrower header, the weekday would push the month out of the line.
+const MIN_WEEKDAY_WINDOW_WIDTH = 380;
+
 export function DateWeatherLine(): ReactElement {
-  const date = formatInstant(useCurrentTime(), "EEEE d MMMM");
+  const { width } = useWindowDimensions();
+  const hasWeekday = width >= MIN_WEEKDAY_WINDOW_WIDTH;
+  const now = useCurrentTime();
+  const date = formatInstant(now, hasWeekday ? "EEEE d MMMM" : "d MMMM");
   const { nameAr } = useReaderState();
   const report = useReaderWeather();
   const weather = report && {

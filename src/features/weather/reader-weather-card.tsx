@@ -15,7 +15,7 @@ import { ACCENT_BACKGROUND_CLASSES } from "@/theme/accents";
 
 import { ForecastDays } from "./forecast-days";
 
-const TEMPERATURE_STYLE = { fontSize: 60, lineHeight: 80 };
+const TEMPERATURE_STYLE = { fontSize: 52, lineHeight: 84 };
 
 export function ReaderWeatherCard({
   report,
@@ -36,7 +36,7 @@ export function ReaderWeatherCard({
   const color = `on-${accent}` as const;
   return (
     <Card testID="reader-weather">
-      <View className={`p-4 ${ACCENT_BACKGROUND_CLASSES[accent]}`}>
+      <View className={`gap-2 p-4 ${ACCENT_BACKGROUND_CLASSES[accent]}`}>
         <StatePickerButton />
         <View accessible className="flex-row items-center gap-3 pe-3">
           <View className="flex-1">

@@ -31,7 +31,7 @@ export const dateStrings = {
   outOfRange: "أدخل تاريخًا من {{first}} إلى {{last}}.",
   dayNotInMonth: "في {{month}} {{year}} الأيام من 1 إلى {{dayCount}} فقط.",
   moonSighting:
-    "التحويل وفق تقويم أم القرى، وقد يختلف بيوم حسب رؤية الهلال في بلدك.",
+    "التحويل وفق تقويم أم القرى، وقد يختلف بيوم حسب رؤية الهلال محليًا.",
 };
 
 export const prayerStrings = {

@@ -41,7 +41,7 @@ const weatherStrings = {
 const matchStrings = {
   title: "المباريات",
   liveTitle: "مباشر",
-  liveUpdated: "آخر تحديث للنتيجة {{time}}",
+  liveUpdated: "حُدّثت النتيجة {{time}}",
   tabs: { upcoming: "القادمة", finished: "المنتهية" },
   statuses: {
     scheduled: "لم تبدأ",

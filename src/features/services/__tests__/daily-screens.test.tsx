@@ -274,7 +274,7 @@ describe("matches", () => {
     await advanceTime(15 * MINUTE_MS);
 
     expect(
-      await screen.findByText(/^آخر تحديث للنتيجة قبل 1[45] دقيقة$/),
+      await screen.findByText(/^حُدّثت النتيجة قبل 1[45] دقيقة$/),
     ).toBeOnTheScreen();
   });
 });

@@ -7,7 +7,11 @@ import {
   openService,
   selectOption,
 } from "../../../../tests/support/open-service";
-import { tap, typeText } from "../../../../tests/support/reader-actions";
+import {
+  pullToRefresh,
+  tap,
+  typeText,
+} from "../../../../tests/support/reader-actions";
 import {
   advanceTime,
   renderApp,
@@ -67,7 +71,7 @@ describe("currency", () => {
   it("converts the currency of a tapped row", async () => {
     await openConverter();
 
-    await tap("radio", "ريال سعودي، شراء 528، بيع 533");
+    await tap("button", "ريال سعودي، شراء 528، بيع 533");
 
     expect(await screen.findByText("533.00")).toBeOnTheScreen();
   });
@@ -76,7 +80,7 @@ describe("currency", () => {
     await openConverter();
     await tap("button", "تبديل العملتين");
 
-    await tap("radio", /^ريال سعودي،/);
+    await tap("button", /^ريال سعودي،/);
 
     expect(await findButton("إلى عملة: ريال سعودي")).toBeOnTheScreen();
   });
@@ -90,6 +94,15 @@ describe("currency", () => {
       "المبلغ لا يكون سالبًا.",
     );
     expect(screen.queryByText(/2000\.00/)).toBeNull();
+  });
+
+  it("converts with the new rate after a pull to refresh", async () => {
+    const { api } = await openConverter();
+    api.content.rates[0].sell = 2100;
+
+    await pullToRefresh();
+
+    expect(await screen.findByText("2100.00")).toBeOnTheScreen();
   });
 
   it("warns once the rate is older than 24 hours", async () => {
