@@ -1,0 +1,99 @@
+import { expect } from "@playwright/test";
+
+import { expectText, tap } from "../support/app-test";
+import {
+  dragMap,
+  findCenter,
+  getLabel,
+  openMap,
+  tapLabel,
+} from "../support/map-actions";
+import { defineScreenshots } from "../support/screenshot-test";
+
+defineScreenshots("Sudan map", async ({ page, capture }) => {
+  await openMap(page);
+  await expectText(page, "أخبار هذا الأسبوع");
+  await capture("map-sudan");
+
+  await tapLabel(page, "KH");
+  await expectText(page, "أخبار الخرطوم");
+  await expect(page.getByLabel("جارٍ التحميل")).toBeHidden();
+  await capture("map-state-articles");
+
+  await tap(page, "button", "رجوع");
+  await tap(page, "button", "تكبير الخريطة");
+  await dragMap(page, { x: -80, y: -50 });
+  await findCenter(getLabel(page, "GZ"));
+  await capture("map-sudan-zoomed");
+
+  await page
+    .getByRole("button", { name: /هذا الأسبوع$/ })
+    .last()
+    .evaluate((row) => row.scrollIntoView());
+  await capture("map-state-list");
+});
+
+defineScreenshots("world map", async ({ page, capture }) => {
+  await openMap(page);
+  await expectText(page, "أخبار هذا الأسبوع");
+  await tap(page, "tab", "العالم");
+  await findCenter(getLabel(page, "EG"));
+  await capture("map-world");
+
+  await dragMap(page, { x: -100, y: 85 });
+  await tap(page, "button", "تكبير الخريطة");
+  await tap(page, "button", "تكبير الخريطة");
+  await findCenter(getLabel(page, "BH"));
+  await capture("map-world-zoomed");
+
+  await tap(page, "button", "كل الدول");
+  await expectText(page, "آيسلندا");
+  await capture("map-country-list");
+
+  await page.getByLabel("ابحث عن دولة").fill("كندا");
+  await tap(page, "radio", "كندا");
+  await expectText(page, "لا توجد أخبار لهذه المنطقة بعد");
+  await capture("map-country-empty");
+});
+
+defineScreenshots("map without counts", async ({ page, api, capture }) => {
+  api.setSpecOnly(true);
+  await openMap(page);
+  await capture("map-without-counts");
+});
+
+defineScreenshots("control map", async ({ page, capture }) => {
+  await openMap(page);
+  await tap(page, "button", "خريطة السيطرة");
+  await expectText(page, "الطرف أ");
+  await capture("control-map");
+
+  await tap(page, "button", "تكبير الخريطة");
+  await findCenter(getLabel(page, "KH"));
+  await capture("control-map-zoomed");
+});
+
+defineScreenshots("control map states", async ({ page, api, capture }) => {
+  api.content.controlLayer!.updatedAt = "2026-12-29T08:00:00Z";
+  api.setFault({ type: "hang" }, "control-layer");
+  await openMap(page);
+  await tap(page, "button", "خريطة السيطرة");
+  await expect(page.getByLabel("جارٍ التحميل").last()).toBeVisible();
+  await capture("control-map-loading");
+
+  api.setFault({ type: "one-malformed" }, "control-layer");
+  await tap(page, "button", "رجوع");
+  await tap(page, "button", "خريطة السيطرة");
+  await expectText(page, "تعذّر التحميل");
+  await capture("control-map-error");
+
+  api.setFault({ type: "empty" }, "control-layer");
+  await tap(page, "button", "إعادة المحاولة");
+  await expectText(page, "لا توجد خريطة سيطرة منشورة");
+  await capture("control-map-empty");
+
+  api.clearFaults();
+  await tap(page, "button", "تحديث");
+  await expectText(page, /لم تُحدَّث هذه الخريطة/);
+  await capture("control-map-stale");
+});

@@ -1,0 +1,86 @@
+import {
+  type ComposedGesture,
+  Gesture,
+  type PanGesture,
+} from "react-native-gesture-handler";
+import { scheduleOnRN } from "react-native-worklets";
+
+import type { Point } from "@/regions/projection";
+
+import { convertScreenToMap, panCamera, zoomCamera } from "./camera";
+import type { MapCamera } from "./use-map-camera";
+
+/** Below the 8 points at which Android's ScrollView takes the touch. */
+const PAN_THRESHOLD = 6;
+
+interface MapGestureOptions extends Pick<
+  MapCamera,
+  "limits" | "liveCamera" | "commitCamera"
+> {
+  /** When true, a one-finger vertical drag scrolls the page instead. */
+  isPageScrollAllowed: boolean;
+  onTap: (mapPoint: Point, zoom: number) => void;
+}
+
+/** Every callback is a worklet. React hears only of a tap or a gesture's end. */
+export function createMapGesture({
+  limits,
+  liveCamera,
+  commitCamera,
+  isPageScrollAllowed,
+  onTap,
+}: MapGestureOptions): ComposedGesture {
+  const { viewport } = limits;
+
+  const finishGesture = (): void => {
+    "worklet";
+    scheduleOnRN(commitCamera, liveCamera.get());
+  };
+
+  function createPanGesture(): PanGesture {
+    return Gesture.Pan()
+      .onChange(({ changeX, changeY }) => {
+        const offset = { x: changeX, y: changeY };
+        liveCamera.set(panCamera(liveCamera.get(), offset, limits));
+      })
+      .onEnd(finishGesture);
+  }
+
+  const threshold: [number, number] = [-PAN_THRESHOLD, PAN_THRESHOLD];
+  const oneFingerPan = createPanGesture().withTestId("map-pan").maxPointers(1);
+  if (isPageScrollAllowed) {
+    oneFingerPan.activeOffsetX(threshold).failOffsetY(threshold);
+  } else {
+    oneFingerPan.minDistance(PAN_THRESHOLD);
+  }
+
+  // It activates at once, so that the page cannot scroll under a pinch.
+  const twoFingerPan = createPanGesture()
+    .minPointers(2)
+    .minDistance(0)
+    .averageTouches(true);
+
+  const pinch = Gesture.Pinch()
+    .withTestId("map-pinch")
+    .onChange(({ scaleChange, focalX, focalY }) => {
+      const camera = liveCamera.get();
+      const focalPoint = { x: focalX, y: focalY };
+      const focus = convertScreenToMap(focalPoint, { camera, viewport });
+      liveCamera.set(zoomCamera(camera, scaleChange, focus, limits));
+    })
+    .onEnd(finishGesture);
+
+  const tap = Gesture.Tap()
+    .withTestId("map-tap")
+    .maxDistance(PAN_THRESHOLD)
+    .onStart(({ x, y }) => {
+      const camera = liveCamera.get();
+      const mapPoint = convertScreenToMap({ x, y }, { camera, viewport });
+      scheduleOnRN(onTap, mapPoint, camera.zoom);
+    });
+
+  return Gesture.Race(
+    Gesture.Simultaneous(pinch, oneFingerPan, twoFingerPan),
+    tap,
+  );
+}

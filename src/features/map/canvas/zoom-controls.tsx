@@ -1,0 +1,48 @@
+import Minus from "lucide-react-native/icons/minus";
+import Plus from "lucide-react-native/icons/plus";
+import RotateCcw from "lucide-react-native/icons/rotate-ccw";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { IconButton } from "@/components/ui/icon-button";
+import { translate } from "@/i18n/translate";
+
+import { isSameCamera, zoomCamera } from "./camera";
+import type { MapCamera } from "./use-map-camera";
+
+const ZOOM_STEP = 2;
+
+export function ZoomControls({
+  mapCamera,
+}: {
+  mapCamera: MapCamera;
+}): ReactElement {
+  const { camera, initialCamera, limits, animateCamera } = mapCamera;
+  const zoomedIn = zoomCamera(camera, ZOOM_STEP, camera, limits);
+  const zoomedOut = zoomCamera(camera, 1 / ZOOM_STEP, camera, limits);
+
+  return (
+    <View className="absolute end-2 top-2 rounded-full bg-background">
+      <IconButton
+        icon={Plus}
+        label={translate("map.zoomIn")}
+        isDisabled={isSameCamera(camera, zoomedIn)}
+        onPress={() => animateCamera(zoomedIn)}
+      />
+      <IconButton
+        icon={Minus}
+        label={translate("map.zoomOut")}
+        isDisabled={isSameCamera(camera, zoomedOut)}
+        onPress={() => animateCamera(zoomedOut)}
+      />
+      {!isSameCamera(camera, initialCamera) && (
+        <IconButton
+          icon={RotateCcw}
+          color="primary"
+          label={translate("map.resetView")}
+          onPress={() => animateCamera(initialCamera)}
+        />
+      )}
+    </View>
+  );
+}
