@@ -6,6 +6,7 @@ import {
   findCenter,
   getLabel,
   openMap,
+  pinchOpen,
   tapLabel,
 } from "../support/map-actions";
 import { defineScreenshots } from "../support/screenshot-test";
@@ -40,9 +41,8 @@ defineScreenshots("world map", async ({ page, capture }) => {
   await findCenter(getLabel(page, "EG"));
   await capture("map-world");
 
-  await dragMap(page, { x: -100, y: 85 });
-  await tap(page, "button", "تكبير الخريطة");
-  await tap(page, "button", "تكبير الخريطة");
+  await pinchOpen(page, await findCenter(getLabel(page, "SA")));
+  await dragMap(page, { x: -110, y: 70 });
   await findCenter(getLabel(page, "BH"));
   await capture("map-world-zoomed");
 

@@ -13,7 +13,7 @@ function createLabel(
   return { ...projectCoordinates({ lat, lng }), layout, minZoom };
 }
 
-/** Khartoum's callout, and narrow states whose names may touch their borders. */
+/** Khartoum's callout, and states where the computed label is late or off centre. */
 export const STATE_LABELS: Record<string, Partial<RegionLabel>> = {
   KH: createLabel(32.53, 15.55, "above", 0),
   NR: createLabel(33.45, 18.45, "wrapped", 15),
@@ -21,6 +21,8 @@ export const STATE_LABELS: Record<string, Partial<RegionLabel>> = {
   GD: createLabel(35.45, 14.1, "line", 15),
   NW: createLabel(32.2, 13.3, "wrapped"),
   SI: createLabel(34.15, 12.95, "line", 15),
+  KN: createLabel(29.4, 15.1, "wrapped", 10),
+  DN: createLabel(25.5, 15.6, "wrapped", 10),
   DE: createLabel(26.6, 11, "wrapped"),
   DC: createLabel(23.35, 12.45, "wrapped"),
   DS: createLabel(24.55, 10.75, "wrapped", 15),

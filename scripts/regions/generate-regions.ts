@@ -3,10 +3,11 @@ import path from "node:path";
 
 import { buildRegionFiles } from "./build-region-files";
 
-const OUTPUT_DIRECTORY = path.join(__dirname, "../../src/regions/generated");
+const outputDirectory =
+  process.argv[2] ?? path.join(__dirname, "../../src/regions/generated");
 
 for (const [fileName, content] of Object.entries(buildRegionFiles())) {
   const json = JSON.stringify(content);
-  writeFileSync(path.join(OUTPUT_DIRECTORY, fileName), json);
+  writeFileSync(path.join(outputDirectory, fileName), json);
   console.log(`${fileName}: ${Buffer.byteLength(json)} bytes`);
 }

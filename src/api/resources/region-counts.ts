@@ -3,15 +3,14 @@ import { z } from "zod/v3";
 import { MINUTE_MS } from "@/lib/durations";
 
 import { regionCodeSchema } from "../field-schemas";
+import { countSchema } from "../number-schemas";
 import { parsePage } from "../parse-page";
 import type { Page, Resource } from "../resource";
 
 const regionCountSchema = z.object({
   kind: z.enum(["state", "country"]),
   code: regionCodeSchema,
-  articleCount: z
-    .union([z.number(), z.string().regex(/^\d+$/).transform(Number)])
-    .pipe(z.number().int().nonnegative()),
+  articleCount: countSchema,
 });
 
 type RegionCount = z.infer<typeof regionCountSchema>;

@@ -10,6 +10,8 @@ export interface MapArea {
   bounds: Bounds;
   initialBounds: Bounds;
   maxZoom: number;
+  /** The edge where the zoom buttons hide no region of the initial view. */
+  controlsEdge: "top" | "bottom";
 }
 
 function projectBounds(
@@ -29,6 +31,7 @@ export const SUDAN_AREA: MapArea = {
   bounds: SUDAN_BOUNDS,
   initialBounds: SUDAN_BOUNDS,
   maxZoom: 150,
+  controlsEdge: "top",
 };
 
 const WORLD_BOUNDS = projectBounds([-169, 192], [-58, 84]);
@@ -42,5 +45,6 @@ export function loadMapArea(kind: RegionKind): MapArea {
     bounds: WORLD_BOUNDS,
     initialBounds: AFRICA_AND_GULF_BOUNDS,
     maxZoom: 64,
+    controlsEdge: "bottom",
   };
 }

@@ -27,11 +27,11 @@ import {
   type Viewport,
   zoomCamera,
 } from "./camera";
-import { createMapGesture } from "./create-map-gesture";
 import type { MapArea } from "./map-area";
 import { MapLabels } from "./map-labels";
 import { RingPath } from "./ring-path";
 import { useMapCamera } from "./use-map-camera";
+import { useMapGesture } from "./use-map-gesture";
 import { useMapViewport } from "./use-map-viewport";
 import { ZoomControls } from "./zoom-controls";
 
@@ -84,7 +84,7 @@ function SizedMapCanvas({
 }: MapCanvasProps & { viewport: Viewport }): ReactElement {
   const colors = useThemeColors();
   const mapCamera = useMapCamera(area, viewport);
-  const { camera, initialCamera, liveCamera, limits, commitCamera } = mapCamera;
+  const { camera, initialCamera, liveCamera, limits } = mapCamera;
   const frame = useMemo(() => ({ camera, viewport }), [camera, viewport]);
 
   // A wider drawing, made after the sharp one, fills what a gesture uncovers.
@@ -112,29 +112,16 @@ function SizedMapCanvas({
   const isPageScrollAllowed =
     isSameCamera(camera, initialCamera) ||
     getPanRange(camera.zoom, limits).y * camera.zoom < 1;
-  const gesture = useMemo(
-    () =>
-      createMapGesture({
-        limits,
-        liveCamera,
-        commitCamera,
-        isPageScrollAllowed,
-        onTap,
-      }),
-    [limits, liveCamera, commitCamera, isPageScrollAllowed, onTap],
-  );
+  const gesture = useMapGesture({ ...mapCamera, isPageScrollAllowed, onTap });
   const animatedStyle = useAnimatedStyle(() => ({
     transform: getCameraTransform(initialCamera, liveCamera.get()),
   }));
   const selectedShape = area.shapes.find(({ code }) => code === selectedCode);
 
   return (
-    <View>
+    <View style={{ touchAction: isPageScrollAllowed ? "pan-y" : "none" }}>
       <GestureHandlerRootView style={viewport}>
-        <GestureDetector
-          gesture={gesture}
-          touchAction={isPageScrollAllowed ? "pan-y" : "none"}
-        >
+        <GestureDetector gesture={gesture} touchAction="auto">
           <View
             accessible
             role="img"
@@ -174,7 +161,7 @@ function SizedMapCanvas({
           </View>
         </GestureDetector>
       </GestureHandlerRootView>
-      <ZoomControls mapCamera={mapCamera} />
+      <ZoomControls mapCamera={mapCamera} edge={area.controlsEdge} />
     </View>
   );
 }

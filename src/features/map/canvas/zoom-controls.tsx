@@ -1,3 +1,4 @@
+import { cx } from "class-variance-authority";
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
@@ -8,33 +9,48 @@ import { IconButton } from "@/components/ui/icon-button";
 import { translate } from "@/i18n/translate";
 
 import { isSameCamera, zoomCamera } from "./camera";
+import type { MapArea } from "./map-area";
 import type { MapCamera } from "./use-map-camera";
 
 const ZOOM_STEP = 2;
 
+// Reset appears on the inner side, so the zoom buttons never move under a thumb.
+const EDGE_CLASSES = { top: "top-2", bottom: "bottom-2 flex-col-reverse" };
+
+interface ZoomControlsProps {
+  mapCamera: MapCamera;
+  edge: MapArea["controlsEdge"];
+}
+
 export function ZoomControls({
   mapCamera,
-}: {
-  mapCamera: MapCamera;
-}): ReactElement {
+  edge,
+}: ZoomControlsProps): ReactElement {
   const { camera, initialCamera, limits, animateCamera } = mapCamera;
   const zoomedIn = zoomCamera(camera, ZOOM_STEP, camera, limits);
   const zoomedOut = zoomCamera(camera, 1 / ZOOM_STEP, camera, limits);
 
   return (
-    <View className="absolute end-2 top-2 rounded-full bg-background">
-      <IconButton
-        icon={Plus}
-        label={translate("map.zoomIn")}
-        isDisabled={isSameCamera(camera, zoomedIn)}
-        onPress={() => animateCamera(zoomedIn)}
-      />
-      <IconButton
-        icon={Minus}
-        label={translate("map.zoomOut")}
-        isDisabled={isSameCamera(camera, zoomedOut)}
-        onPress={() => animateCamera(zoomedOut)}
-      />
+    <View
+      className={cx(
+        "absolute end-2 rounded-full bg-background",
+        EDGE_CLASSES[edge],
+      )}
+    >
+      <View>
+        <IconButton
+          icon={Plus}
+          label={translate("map.zoomIn")}
+          isDisabled={isSameCamera(camera, zoomedIn)}
+          onPress={() => animateCamera(zoomedIn)}
+        />
+        <IconButton
+          icon={Minus}
+          label={translate("map.zoomOut")}
+          isDisabled={isSameCamera(camera, zoomedOut)}
+          onPress={() => animateCamera(zoomedOut)}
+        />
+      </View>
       {!isSameCamera(camera, initialCamera) && (
         <IconButton
           icon={RotateCcw}

@@ -1,8 +1,10 @@
+import { useMemo } from "react";
 import {
   type ComposedGesture,
   Gesture,
   type PanGesture,
 } from "react-native-gesture-handler";
+import { type SharedValue, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 import type { Point } from "@/regions/projection";
@@ -23,13 +25,16 @@ interface MapGestureOptions extends Pick<
 }
 
 /** Every callback is a worklet. React hears only of a tap or a gesture's end. */
-export function createMapGesture({
-  limits,
-  liveCamera,
-  commitCamera,
-  isPageScrollAllowed,
-  onTap,
-}: MapGestureOptions): ComposedGesture {
+function createMapGesture(
+  {
+    limits,
+    liveCamera,
+    commitCamera,
+    isPageScrollAllowed,
+    onTap,
+  }: MapGestureOptions,
+  focalPoint: SharedValue<Point>,
+): ComposedGesture {
   const { viewport } = limits;
 
   const finishGesture = (): void => {
@@ -46,10 +51,9 @@ export function createMapGesture({
       .onEnd(finishGesture);
   }
 
-  const threshold: [number, number] = [-PAN_THRESHOLD, PAN_THRESHOLD];
   const oneFingerPan = createPanGesture().withTestId("map-pan").maxPointers(1);
   if (isPageScrollAllowed) {
-    oneFingerPan.activeOffsetX(threshold).failOffsetY(threshold);
+    oneFingerPan.activeOffsetX([-PAN_THRESHOLD, PAN_THRESHOLD]);
   } else {
     oneFingerPan.minDistance(PAN_THRESHOLD);
   }
@@ -62,10 +66,17 @@ export function createMapGesture({
 
   const pinch = Gesture.Pinch()
     .withTestId("map-pinch")
-    .onChange(({ scaleChange, focalX, focalY }) => {
+    // Unlike focalX and focalY, touches are relative to the view everywhere.
+    .onTouchesMove(({ allTouches: [first, second] }) => {
+      if (!first || !second) return;
+      focalPoint.set({
+        x: (first.x + second.x) / 2,
+        y: (first.y + second.y) / 2,
+      });
+    })
+    .onChange(({ scaleChange }) => {
       const camera = liveCamera.get();
-      const focalPoint = { x: focalX, y: focalY };
-      const focus = convertScreenToMap(focalPoint, { camera, viewport });
+      const focus = convertScreenToMap(focalPoint.get(), { camera, viewport });
       liveCamera.set(zoomCamera(camera, scaleChange, focus, limits));
     })
     .onEnd(finishGesture);
@@ -82,5 +93,24 @@ export function createMapGesture({
   return Gesture.Race(
     Gesture.Simultaneous(pinch, oneFingerPan, twoFingerPan),
     tap,
+  );
+}
+
+export function useMapGesture({
+  limits,
+  liveCamera,
+  commitCamera,
+  isPageScrollAllowed,
+  onTap,
+}: MapGestureOptions): ComposedGesture {
+  const { width, height } = limits.viewport;
+  const focalPoint = useSharedValue({ x: width / 2, y: height / 2 });
+  return useMemo(
+    () =>
+      createMapGesture(
+        { limits, liveCamera, commitCamera, isPageScrollAllowed, onTap },
+        focalPoint,
+      ),
+    [limits, liveCamera, commitCamera, isPageScrollAllowed, onTap, focalPoint],
   );
 }
