@@ -42,7 +42,8 @@ defineScreenshots("world map", async ({ page, capture }) => {
   await capture("map-world");
 
   await pinchOpen(page, await findCenter(getLabel(page, "SA")));
-  await dragMap(page, { x: -110, y: 70 });
+  await dragMap(page, { x: -120, y: 85 });
+  await tap(page, "button", "تكبير الخريطة");
   await findCenter(getLabel(page, "BH"));
   await capture("map-world-zoomed");
 

@@ -17,6 +17,7 @@ function createLabel(
 export const STATE_LABELS: Record<string, Partial<RegionLabel>> = {
   KH: createLabel(32.53, 15.55, "above", 0),
   NR: createLabel(33.45, 18.45, "wrapped", 15),
+  RS: createLabel(35.6, 20, "wrapped", 10),
   GZ: createLabel(33.25, 14.6, "line"),
   GD: createLabel(35.45, 14.1, "line", 15),
   NW: createLabel(32.2, 13.3, "wrapped"),

@@ -9,10 +9,12 @@ import type { Point } from "./projection";
 import { estimateLabelBounds, isCallout } from "./region-label";
 import type { RegionShape } from "./region-shape";
 
-// All three are in screen points.
+// These distances are in screen points.
 /** A region with less area than a square of this side takes nearby taps. */
 const SMALL_REGION_SIDE = 30;
 const SMALL_REGION_TOLERANCE = 10;
+/** A region with less area than a square of this side keeps each tap inside it. */
+const TOUCH_TARGET_SIDE = 44;
 /** How far from its edge a region takes a tap that lies in no region. */
 const COAST_TOLERANCE = 14;
 
@@ -40,12 +42,12 @@ function findNearestShape(
   return nearestShape;
 }
 
-function isCalloutAt(
+function isLabelAt(
   { nameAr, label }: RegionShape,
   point: Point,
   zoom: number,
 ): boolean {
-  if (!isCallout(label.layout) || zoom < label.minZoom) return false;
+  if (zoom < label.minZoom) return false;
   const offset = {
     x: (point.x - label.x) * zoom,
     y: (point.y - label.y) * zoom,
@@ -62,17 +64,24 @@ export function findTappedShape(
   point: Point,
   zoom: number,
 ): RegionShape | undefined {
-  const calloutShape = shapes.find((shape) => isCalloutAt(shape, point, zoom));
-  if (calloutShape) return calloutShape;
+  const labelledShape = shapes.find((shape) => isLabelAt(shape, point, zoom));
+  if (labelledShape && isCallout(labelledShape.label.layout))
+    return labelledShape;
 
-  const smallShapes = shapes.filter(
-    ({ rings }) =>
-      Math.abs(sumSignedAreas(rings)) < (SMALL_REGION_SIDE / zoom) ** 2,
-  );
+  const getSide = ({ rings }: RegionShape): number =>
+    Math.sqrt(Math.abs(sumSignedAreas(rings))) * zoom;
   const containingShape = findShapeAt(shapes, point);
-  if (containingShape && smallShapes.includes(containingShape)) {
+  if (
+    containingShape &&
+    (containingShape === labelledShape ||
+      getSide(containingShape) < TOUCH_TARGET_SIDE)
+  ) {
     return containingShape;
   }
+
+  const smallShapes = shapes.filter(
+    (shape) => getSide(shape) < SMALL_REGION_SIDE,
+  );
   return (
     findNearestShape(smallShapes, point, SMALL_REGION_TOLERANCE / zoom) ??
     containingShape ??

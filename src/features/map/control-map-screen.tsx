@@ -7,11 +7,11 @@ import { QueryStateView } from "@/components/layout/query-state-view";
 import { Screen } from "@/components/layout/screen";
 import { ScreenHeader } from "@/components/layout/screen-header";
 import { ScreenScrollView } from "@/components/layout/screen-scroll-view";
-import { Skeleton } from "@/components/ui/skeleton";
 import { useResource } from "@/hooks/use-resource";
 import { translate } from "@/i18n/translate";
 
 import { ControlLayerView } from "./control/control-layer-view";
+import { ControlMapSkeleton } from "./control/control-map-skeleton";
 
 export function ControlMapScreen(): ReactElement {
   const state = useResource(controlLayerResource);
@@ -19,15 +19,7 @@ export function ControlMapScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title={translate("map.control.title")} />
-      <QueryStateView
-        state={state}
-        skeleton={
-          <>
-            <Skeleton className="aspect-[3/4] w-full rounded-card" />
-            <Skeleton className="h-24 rounded-card" />
-          </>
-        }
-      >
+      <QueryStateView state={state} skeleton={<ControlMapSkeleton />}>
         {(layer) =>
           layer ? (
             <ScreenScrollView onRefresh={state.refresh}>

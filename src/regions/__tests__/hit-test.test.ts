@@ -52,6 +52,7 @@ describe("findTappedShape", () => {
       "BH",
     ],
     ["on the same coast when zoomed in", COUNTRY_SHAPES, 64, 26.1, 49.7, "SA"],
+    ["on Italy's label", COUNTRY_SHAPES, 8.6, 45.3, 10.5, "IT"],
     ["on Riyadh", COUNTRY_SHAPES, WORLD_ZOOM, 24.7, 46.7, "SA"],
     ["on Cairo", COUNTRY_SHAPES, WORLD_ZOOM, 30.04, 31.24, "EG"],
   ])("resolves a tap %s", (_, shapes, zoom, lat, lng, expectedCode) => {

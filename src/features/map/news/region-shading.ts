@@ -8,7 +8,7 @@ export const SHADES = ["map-0", "map-1", "map-2", "map-3", "map-4"] as const;
 const EVEN_SHADE = "map-1";
 const SUDAN_FILL = "amber-container";
 
-export type RegionFill = (typeof SHADES)[number] | typeof SUDAN_FILL;
+type RegionFill = (typeof SHADES)[number] | typeof SUDAN_FILL;
 
 /** The square root keeps quiet regions apart when one region dominates. */
 export function createFillLookup(
