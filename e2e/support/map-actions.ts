@@ -36,7 +36,7 @@ export async function tapLabel(page: Page, code: string): Promise<void> {
 }
 
 /** Moves each finger from origin plus its start offset to origin plus its end offset. */
-export async function dragFingers(
+async function dragFingers(
   page: Page,
   origin: Position,
   fingers: [start: Position, end: Position][],
