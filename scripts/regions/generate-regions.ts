@@ -1,0 +1,13 @@
+import { writeFileSync } from "node:fs";
+import path from "node:path";
+
+import { buildRegionFiles } from "./build-region-files";
+
+const outputDirectory =
+  process.argv[2] ?? path.join(__dirname, "../../src/regions/generated");
+
+for (const [fileName, content] of Object.entries(buildRegionFiles())) {
+  const json = JSON.stringify(content);
+  writeFileSync(path.join(outputDirectory, fileName), json);
+  console.log(`${fileName}: ${Buffer.byteLength(json)} bytes`);
+}
