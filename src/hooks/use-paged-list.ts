@@ -70,9 +70,10 @@ export function usePagedList<Item extends Identified>(
     if (data && fetchedAt !== undefined)
       setAcceptedPage({ url, value: data, fetchedAt });
   }
-  // An empty list has no row that could move, so it is replaced at once.
-  if (!accepted?.value.items.length && accepted?.value !== latest.data)
-    acceptLatestPage();
+  // When either list is empty, no row can move, so the latest applies at once.
+  const canReplace =
+    !accepted?.value.items.length || !latest.data?.items.length;
+  if (canReplace && accepted?.value !== latest.data) acceptLatestPage();
 
   const firstCursor = accepted?.value.nextCursor ?? "";
   const nextPages = useInfiniteQuery({

@@ -39,3 +39,20 @@ export async function loadDeviceStatusStore(
   });
   return store;
 }
+
+interface StatusChange {
+  hasReconnected: boolean;
+  hasResumed: boolean;
+}
+
+/** Calls listener when work that waited for a connection or the foreground can continue. */
+export function subscribeToRecovery(
+  store: StoreApi<DeviceStatus>,
+  listener: (change: StatusChange) => void,
+): () => void {
+  return store.subscribe((status, previousStatus) => {
+    const hasReconnected = status.isOnline && !previousStatus.isOnline;
+    const hasResumed = status.isForeground && !previousStatus.isForeground;
+    if (hasReconnected || hasResumed) listener({ hasReconnected, hasResumed });
+  });
+}

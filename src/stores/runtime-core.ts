@@ -69,11 +69,9 @@ export async function loadRuntimeCore(
     getCurrentTime: clock.getCurrentTime,
   });
 
-  deviceStatus.subscribe((status, previousStatus) => {
-    const hasReconnected = status.isOnline && !previousStatus.isOnline;
-    const hasResumed = status.isForeground && !previousStatus.isForeground;
+  subscribeToRecovery(deviceStatus, ({ hasReconnected, hasResumed }) => {
     if (hasResumed) clock.updateDisplayTime();
-    if (status.isForeground && (hasReconnected || hasResumed)) {
+    if (deviceStatus.getState().isForeground) {
       void queryClient.refetchQueries({
         queryKey: ["resource"],
         type: "active",

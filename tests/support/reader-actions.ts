@@ -8,6 +8,12 @@ export async function tap(role, name) {
   await act(async () => fireEvent.press(control));
 }
 
+/** Like tap, and several times faster, for tests that run in large tables. */
+export async function tapLabel(label) {
+  const control = await screen.findByLabelText(label);
+  await act(async () => fireEvent.press(control));
+}
+
 export async function typeText(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }

@@ -2,6 +2,7 @@ import { useEffect } from "react";
 
 import { useHasShownHeadlines } from "@/hooks/use-has-shown-headlines";
 import { useRuntime } from "@/hooks/use-runtime";
+import { subscribeToRecovery } from "@/stores/device-status-store";
 import { synchronizePush } from "@/stores/synchronize-push";
 
 /** Synchronizes after launch, on resume, on reconnection and on a new token. */
@@ -15,11 +16,10 @@ export function usePushSynchronization(): void {
 
   useEffect(
     () =>
-      runtime.deviceStatus.subscribe((status, previousStatus) => {
-        const hasReconnected = status.isOnline && !previousStatus.isOnline;
-        const hasResumed = status.isForeground && !previousStatus.isForeground;
-        if (hasReconnected || hasResumed) void synchronizePush(runtime);
-      }),
+      subscribeToRecovery(
+        runtime.deviceStatus,
+        () => void synchronizePush(runtime),
+      ),
     [runtime],
   );
 

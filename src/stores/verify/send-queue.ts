@@ -4,6 +4,7 @@ import { ApiError } from "@/api/api-error";
 import { postSubmission } from "@/api/resources/verify";
 import { createTaskQueue } from "@/lib/task-queue";
 
+import { subscribeToRecovery } from "../device-status-store";
 import type { RuntimeCore } from "../runtime-core";
 import type { RequestStore } from "./request-store";
 import { applyFailure, getRemainingBackoffMs } from "./retry-policy";
@@ -119,16 +120,11 @@ export function createSendQueue(
     return enqueue(drainQueue);
   }
 
-  const unsubscribe = deviceStatus.subscribe((status, previousStatus) => {
+  deviceStatus.subscribe((status) => {
     if (!status.isOnline || !status.isForeground) isInterrupted = true;
-    const hasReconnected = status.isOnline && !previousStatus.isOnline;
-    const hasResumed = status.isForeground && !previousStatus.isForeground;
-    if (hasReconnected || hasResumed) void sendQueuedRequests();
   });
-  signal.addEventListener("abort", () => {
-    unsubscribe();
-    clearTimeout(backoffTimer);
-  });
+  subscribeToRecovery(deviceStatus, () => void sendQueuedRequests());
+  signal.addEventListener("abort", () => clearTimeout(backoffTimer));
 
   return {
     sendingId,

@@ -1,0 +1,112 @@
+import { LEAD_TITLE, tapLabel, typeText } from "../support/reader-actions";
+
+async function openService(label) {
+  await tapLabel("خدمات");
+  await tapLabel(label);
+}
+
+/**
+ * Every screen that loads from the content API. `call` names its fault switch,
+ * and `cacheKey` its storage key. A screen with `isSingleRecord` is rejected
+ * whole when any part of it is malformed.
+ */
+export const DATA_SCREENS = [
+  {
+    name: "Home",
+    call: "articles",
+    cacheKey: "responses//articles",
+    open: async () => undefined,
+    content: LEAD_TITLE,
+    emptyTitle: "لا توجد أخبار هنا بعد",
+  },
+  {
+    name: "Article",
+    call: "article",
+    cacheKey: "opened-articles/a-1001",
+    open: () => tapLabel(LEAD_TITLE),
+    content: /^افتُتح صباح اليوم/,
+    isSingleRecord: true,
+  },
+  {
+    name: "Region news",
+    call: "articles",
+    cacheKey: "responses//articles?stateCode=KH",
+    async open() {
+      await tapLabel("الخريطة");
+      await tapLabel(/^الخرطوم/);
+    },
+    content: /^عودة الكهرباء/,
+    emptyTitle: "لا توجد أخبار لهذه المنطقة بعد",
+  },
+  {
+    name: "Control map",
+    call: "control-layer",
+    cacheKey: "responses//control-layer",
+    async open() {
+      await tapLabel("الخريطة");
+      await tapLabel("خريطة السيطرة");
+    },
+    content: "الطرف أ",
+    emptyTitle: "لا توجد خريطة سيطرة منشورة",
+    isSingleRecord: true,
+  },
+  {
+    name: "Opinion",
+    call: "articles",
+    cacheKey: "responses//articles?section=opinion",
+    open: () => tapLabel("رأي"),
+    content: /^ماذا نقول لأطفال/,
+    emptyTitle: "لا توجد مقالات بعد",
+  },
+  {
+    name: "Video",
+    call: "videos",
+    cacheKey: "responses//videos",
+    open: () => tapLabel("فيديو"),
+    content: /^صباح في جزيرة توتي/,
+    emptyTitle: "لا توجد مقاطع بعد",
+  },
+  {
+    name: "Search",
+    call: "search",
+    async open() {
+      await tapLabel("بحث");
+      await typeText("ابحث في الأخبار", "البجراوية");
+    },
+    content: /^بعثة أثرية/,
+    emptyTitle: "لا توجد نتائج",
+    connectionTitle: "البحث في الأرشيف يحتاج إلى اتصال",
+  },
+  {
+    name: "Currency",
+    call: "rates",
+    cacheKey: "responses//rates",
+    open: () => openService(/^أسعار العملات/),
+    content: "ريال سعودي",
+    emptyTitle: "لم تُنشر الأسعار بعد",
+  },
+  {
+    name: "Weather",
+    call: "weather",
+    cacheKey: "responses//weather",
+    open: () => openService(/^الطقس/),
+    content: "بقية الولايات",
+    emptyTitle: "لم تُنشر حالة الطقس بعد",
+  },
+  {
+    name: "Matches",
+    call: "matches",
+    cacheKey: "responses//matches",
+    open: () => openService(/^المباريات/),
+    content: "المواعيد بتوقيت هاتفك.",
+    emptyTitle: "لا توجد مباريات قادمة",
+  },
+  {
+    name: "BBAN",
+    call: "bank-formats",
+    cacheKey: "responses//bank-formats",
+    open: () => openService(/^رقم BBAN/),
+    content: /^يُحسب الرقم على هاتفك/,
+    emptyTitle: "لم تُنشر قائمة البنوك بعد",
+  },
+];
