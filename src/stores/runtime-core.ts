@@ -15,6 +15,7 @@ import { type Clock, loadClock } from "./clock";
 import {
   type DeviceStatus,
   loadDeviceStatusStore,
+  subscribeToRecovery,
 } from "./device-status-store";
 
 /** The network, storage and time services that every store builds on. */

@@ -35,7 +35,7 @@ export const DATA_SCREENS = [
       await tapLabel("الخريطة");
       await tapLabel(/^الخرطوم/);
     },
-    content: /^عودة الكهرباء/,
+    content: /^التيار الكهربائي يعود/,
     emptyTitle: "لا توجد أخبار لهذه المنطقة بعد",
   },
   {

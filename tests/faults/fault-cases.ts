@@ -17,8 +17,6 @@ export const FAILURES = [
 
 /** Launches the app with fault set, and opens dataScreen. */
 export async function openWithFault(app, dataScreen, fault) {
-  // The breaking bar would repeat one of the headlines.
-  app.api.content.breakingItems = [];
   if (fault) app.api.setFault(fault, dataScreen.call);
   await app.launch();
   await dataScreen.open();

@@ -25,6 +25,7 @@ beforeEach(() => {
       "setImmediate",
       "clearImmediate",
       "hrtime",
+      "performance",
     ],
   });
   AppState.currentState = "active";

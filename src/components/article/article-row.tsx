@@ -13,16 +13,20 @@ import { ArticleMetadata } from "./article-metadata";
 
 interface ArticleRowProps {
   article: ArticleSummary;
-  isOffline: boolean;
+  isOffline?: boolean;
+  /** For a list in which every article has been opened and is on the phone. */
+  isStatusHidden?: boolean;
 }
 
 /** Without a thumbnail, the excerpt takes its space. */
 export const ArticleRow = memo(function ArticleRow({
   article,
-  isOffline,
+  isOffline = false,
+  isStatusHidden = false,
 }: ArticleRowProps): ReactElement {
   const thumbnail = useImageSource(article.thumbnailUrl ?? article.imageUrl);
-  const status = useArticleStatus(article.id, isOffline);
+  const articleStatus = useArticleStatus(article.id, isOffline);
+  const status = isStatusHidden ? "unread" : articleStatus;
   const isDimmed = status !== "unread";
 
   return (

@@ -13,7 +13,7 @@ import { Text } from "@/components/ui/text";
 import { useThemeColors } from "@/theme/theme-provider";
 
 // The top bar fades in between these scroll offsets.
-const TOP_BAR_FADE_RANGE = [8, 72];
+const TOP_BAR_FADE_RANGE = [8, 20];
 
 interface ReadingScrollViewProps {
   /** Shown in the top bar once the reader scrolls. */

@@ -1,4 +1,4 @@
-import BigNumber from "bignumber.js";
+import { BigNumber } from "@/lib/big-number";
 
 const SUDAN_BBAN_LENGTH = 14;
 

@@ -1,4 +1,4 @@
-import BigNumber from "bignumber.js";
+import { BigNumber } from "@/lib/big-number";
 
 // Multiplication is exact, so the division is the only step that rounds.
 const Money = BigNumber.clone({

@@ -1,4 +1,4 @@
-import BigNumber from "bignumber.js";
+import { BigNumber } from "@/lib/big-number";
 
 import { formatDecimal } from "@/i18n/format-number";
 import { translate } from "@/i18n/translate";

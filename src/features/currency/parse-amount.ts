@@ -1,4 +1,4 @@
-import BigNumber from "bignumber.js";
+import { BigNumber } from "@/lib/big-number";
 
 import { normalizeDigits } from "../../lib/normalize-digits";
 

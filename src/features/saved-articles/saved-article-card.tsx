@@ -18,7 +18,7 @@ export const SavedArticleCard = memo(function SavedArticleCard({
   return (
     <Card className="flex-row items-center">
       <View className="-me-3 flex-1">
-        <ArticleRow article={article} isOffline={false} />
+        <ArticleRow article={article} isStatusHidden />
       </View>
       <IconButton
         icon={BookmarkX}

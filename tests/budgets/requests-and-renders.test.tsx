@@ -1,0 +1,118 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
+import { listRequests } from "../support/api-requests";
+import {
+  getListedIds,
+  LEAD_TITLE,
+  scrollToListEnd,
+  tapLabel,
+} from "../support/reader-actions";
+import { advanceTime, renderApp, setUpApp } from "../support/render-app";
+import { buildStoredArticles } from "../support/stored-articles";
+
+async function waitForLaunchRequests({ storage }) {
+  await screen.findByText(LEAD_TITLE);
+  await waitFor(() =>
+    expect(storage.values.has("responses//breaking")).toBe(true),
+  );
+}
+
+function getMountedRows() {
+  return screen.getAllByHintText("اضغط مطولًا للمشاركة");
+}
+
+it("sends three requests on a first launch, the headlines first", async () => {
+  const { api } = await renderApp();
+
+  await screen.findByText(/31°/);
+
+  expect(api.requests.map(({ path }) => path)).toEqual([
+    "/articles",
+    "/breaking",
+    "/weather",
+  ]);
+});
+
+it("loads Home in under 5 KB with data saver", async () => {
+  const app = await renderApp({
+    storedRecords: { settings: { isDataSaverEnabled: true } },
+  });
+
+  await waitForLaunchRequests(app);
+
+  expect(
+    app.api.requests.reduce(
+      (total, { responseBytes }) => total + responseBytes,
+      0,
+    ),
+  ).toBeLessThan(5000);
+});
+
+it("renders no row again after an unchanged breaking poll", async () => {
+  const app = await renderApp();
+  await waitForLaunchRequests(app);
+  await screen.findByText(/31°/);
+  const storedPoll = app.storage.values.get("responses//breaking");
+  const rowProps = getMountedRows().map((row) => row.props);
+
+  await advanceTime(60_000);
+  await waitFor(() =>
+    expect(app.storage.values.get("responses//breaking")).not.toBe(storedPoll),
+  );
+
+  expect(listRequests(app.api, "/breaking")).toHaveLength(2);
+  // React gives an element a new props object each time it renders.
+  expect(
+    getMountedRows().filter((row, index) => row.props !== rowProps[index]),
+  ).toHaveLength(0);
+});
+
+it("keeps at most 16 rows mounted while the list grows to 200", async () => {
+  await renderApp({ apiOptions: { archiveSize: 400 } });
+  await screen.findByText(LEAD_TITLE);
+
+  for (let rowCount = 40; rowCount <= 200; rowCount += 20) {
+    await scrollToListEnd();
+    await waitFor(() => expect(getListedIds()).toHaveLength(rowCount));
+  }
+
+  expect(getMountedRows().length).toBeLessThanOrEqual(16);
+});
+
+it("reads no stored article at launch", async () => {
+  const app = await setUpApp({
+    storedRecords: {
+      ...buildStoredArticles("saved-articles", 1000),
+      ...buildStoredArticles("opened-articles", 50),
+    },
+  });
+  const getItem = jest.spyOn(app.storage, "getItem");
+
+  await app.launch();
+  await waitForLaunchRequests(app);
+
+  const readKeys = getItem.mock.calls.map(([key]) => key);
+  expect(
+    readKeys.filter((key) =>
+      /^(saved|opened)-articles\/|index\/saved/.test(key),
+    ),
+  ).toEqual([]);
+});
+
+it("requests nothing for a tab that the reader has left", async () => {
+  const app = await renderApp();
+  await waitForLaunchRequests(app);
+  await tapLabel("فيديو");
+  await screen.findByText(/^صباح في جزيرة توتي/);
+  await app.setIsOnline(false);
+  app.api.requests.length = 0;
+
+  await app.setIsOnline(true);
+
+  await waitFor(() =>
+    expect(app.api.requests.map(({ path }) => path).sort()).toEqual([
+      "/breaking",
+      "/videos",
+    ]),
+  );
+});

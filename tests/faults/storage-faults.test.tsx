@@ -1,0 +1,73 @@
+import { screen } from "@testing-library/react-native";
+
+import {
+  setUpAppFromSnapshot,
+  SNAPSHOT_VALUES,
+} from "../storage-format/snapshot";
+import { LEAD_TITLE, tapLabel } from "../support/reader-actions";
+import { setUpApp } from "../support/render-app";
+import { DATA_SCREENS } from "./data-screens";
+
+// The app rewrites these while it runs.
+const DERIVED_KEY = /^(log$|index\/|opened-articles\/)/;
+
+function listReaderData(values, corruptKey) {
+  return [...values]
+    .filter(([key]) => key !== corruptKey && !DERIVED_KEY.test(key))
+    .sort();
+}
+
+it.each([...SNAPSHOT_VALUES.keys()])(
+  "loses nothing but %s when that value is corrupt",
+  async (key) => {
+    const app = await setUpAppFromSnapshot();
+    app.storage.values.set(key, SNAPSHOT_VALUES.get(key).slice(0, 25));
+
+    await app.launch();
+    await tapLabel(LEAD_TITLE);
+
+    expect(await screen.findByText(/^افتُتح صباح اليوم/)).toBeOnTheScreen();
+    expect(listReaderData(app.storage.values, key)).toEqual(
+      listReaderData(SNAPSHOT_VALUES, key),
+    );
+  },
+);
+
+it.each(DATA_SCREENS.filter(({ cacheKey }) => cacheKey))(
+  "$name loads from the server when its cache has the wrong shape",
+  async ({ cacheKey, open, content }) => {
+    const app = await setUpApp({
+      storedRecords: {
+        [cacheKey]: { value: { items: [7] }, fetchedAt: Date.now(), usedAt: 0 },
+      },
+    });
+
+    await app.launch();
+    await open();
+
+    expect(await screen.findByText(content)).toBeOnTheScreen();
+  },
+);
+
+it("resets only the invalid setting", async () => {
+  const app = await setUpApp({
+    storedRecords: { settings: { theme: "dark", textScale: 40 } },
+  });
+
+  await app.launch();
+
+  expect(await screen.findByText(/^الجماهير/)).toHaveStyle({
+    color: "#F7F5F0",
+    fontSize: 17,
+  });
+});
+
+it("reads the news when the disk is full", async () => {
+  const app = await setUpApp();
+  app.storage.isFull = true;
+
+  await app.launch();
+  await tapLabel(LEAD_TITLE);
+
+  expect(await screen.findByText(/^افتُتح صباح اليوم/)).toBeOnTheScreen();
+});
