@@ -8,7 +8,7 @@ import type {
   PushPermission,
 } from "@/platform/push-gateway";
 
-export interface FakeNotification extends NotificationTap {
+interface FakeNotification extends NotificationTap {
   title: string;
 }
 

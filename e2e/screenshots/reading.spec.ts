@@ -99,3 +99,34 @@ defineScreenshots(
   },
   { settings: { isDataSaverEnabled: true } },
 );
+
+defineScreenshots("list footers", async ({ page, api, capture }) => {
+  const scrollToText = (text: string) =>
+    expect(async () => {
+      await page
+        .getByTestId("paged-list")
+        .evaluate((list) => (list.scrollTop = list.scrollHeight));
+      await expect(page.getByText(text)).toBeInViewport({
+        ratio: 1,
+        timeout: 500,
+      });
+    }).toPass();
+  await page.goto("/");
+  await expectText(page, LEAD_TITLE);
+
+  api.setFault({ type: "status", status: 503 }, "articles");
+  await scrollToText("تعذّر تحميل المزيد");
+  await capture("home-next-page-failed");
+
+  api.clearFaults();
+  await tap(page, "button", "إعادة المحاولة");
+  await scrollToText("وصلت إلى نهاية القائمة");
+  await capture("home-list-ended");
+});
+
+defineScreenshots("render error", async ({ page, capture }) => {
+  // Only the preview can open a screen without its required params.
+  await page.goto("/RegionArticles");
+  await expectText(page, "تعذّر عرض هذه الصفحة");
+  await capture("render-error");
+});

@@ -11,7 +11,7 @@ import {
 
 const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 
-export interface HttpRequest {
+interface HttpRequest {
   method?: "GET" | "POST" | "DELETE";
   /** The encoded path and query, relative to the API's base URL. */
   url: string;

@@ -9,6 +9,7 @@ import { useBreakingItem } from "@/features/breaking-news/use-breaking-item";
 import { PushNotificationHost } from "@/features/push/push-notification-host";
 import { useThemeColorScheme } from "@/theme/theme-provider";
 
+import { ArticlePreloader } from "./article-preloader";
 import { StackNavigator } from "./stack-navigator";
 
 /** The top safe area, which turns red with the breaking bar under it. */
@@ -37,6 +38,7 @@ export function AppShell(): ReactElement {
       <StackNavigator />
       <ToastHost />
       <PushNotificationHost />
+      <ArticlePreloader />
     </View>
   );
 }

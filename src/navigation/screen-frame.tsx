@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useDeferredValue } from "react";
 
 import { ErrorBoundary } from "@/components/layout/error-boundary";
 import { MessageView } from "@/components/layout/message-view";
@@ -23,7 +23,8 @@ export function ScreenFrame({
   children,
 }: ScreenFrameProps): ReactElement {
   const { logger } = useRuntime().dependencies;
-  const isFocused = useIsFocused();
+  // Deferred, so that the screen being left does not delay the one that opens.
+  const isFocused = useDeferredValue(useIsFocused());
 
   function renderFallback(retry: () => void): ReactElement {
     return (

@@ -43,3 +43,9 @@ export const STACK_SCREEN_LOADERS: ScreenLoaders<
   Bban: () => require("@/features/bban/bban-screen").BbanScreen,
   Verify: () => require("@/features/verify/verify-screen").VerifyScreen,
 };
+
+/** Does ahead of time the module evaluation that would delay the first article. */
+export function preloadArticleScreen(): void {
+  STACK_SCREEN_LOADERS.Article();
+  require("@/features/article/body/sanitized-html-view").warmUpHtmlRenderer();
+}

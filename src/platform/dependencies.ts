@@ -23,7 +23,7 @@ export interface NativeCache {
   clear(): Promise<void>;
 }
 
-export type LogDetails = Record<string, string | number>;
+type LogDetails = Record<string, string | number>;
 
 export interface Logger {
   /** details must hold nothing that a reader typed. */

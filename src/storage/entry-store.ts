@@ -28,7 +28,7 @@ export interface Entry<Value> extends Fetched<Value> {
   usedAt: number;
 }
 
-export type WriteResult = "stored" | "over-limit" | "failed";
+type WriteResult = "stored" | "over-limit" | "failed";
 
 /** Entries under one key each, within a count and a byte limit. */
 export interface EntryStore {

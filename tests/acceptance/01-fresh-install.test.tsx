@@ -14,5 +14,7 @@ it("asks for no account", async () => {
   await renderApp();
   await findListedTitles();
 
-  expect(screen.queryByText(/تسجيل الدخول|إنشاء حساب|كلمة المرور/)).toBeNull();
+  expect(
+    screen.queryByText(/تسجيل الدخول|إنشاء حساب|كلمة المرور/),
+  ).not.toBeOnTheScreen();
 });

@@ -17,5 +17,7 @@ it("names length 10 and gives no result for 11 digits", async () => {
   await typeText("رقم الحساب", "12345678901");
 
   expect(await screen.findByRole("alert")).toHaveTextContent(/10 أرقام/);
-  expect(screen.queryByRole("button", { name: "نسخ رقم BBAN" })).toBeNull();
+  expect(
+    screen.queryByRole("button", { name: "نسخ رقم BBAN" }),
+  ).not.toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { tapLabel } from "../support/reader-actions";
 import { setUpApp, START_TIME } from "../support/render-app";
 import { DATA_SCREENS } from "./data-screens";
-import { FAILURES, findTextAfterFault, openWithFault } from "./fault-cases";
+import { FAILURES, waitForFailure, openWithFault } from "./fault-cases";
 
 const TWO_DAYS_MS = 48 * 60 * 60_000;
 const BANNERS = {
@@ -49,7 +49,7 @@ describe.each(DATA_SCREENS.filter(({ cacheKey }) => cacheKey))(
         const app = await setUpAppWithCache();
         await openWithFault(app, dataScreen, fault);
 
-        await findTextAfterFault(app, BANNERS[cause], fault);
+        await waitForFailure(app, BANNERS[cause], fault);
         expect(screen.getByText(content)).toBeOnTheScreen();
         expect(readCached(app.storage.values.get(cacheKey)).value).toEqual(
           readCached(cachedText).value,
@@ -58,7 +58,7 @@ describe.each(DATA_SCREENS.filter(({ cacheKey }) => cacheKey))(
         app.api.clearFaults();
         await tapLabel("إعادة المحاولة");
         await waitFor(() =>
-          expect(screen.queryByText(BANNERS[cause])).toBeNull(),
+          expect(screen.queryByText(BANNERS[cause])).not.toBeOnTheScreen(),
         );
       },
     );

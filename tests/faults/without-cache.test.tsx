@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { tapLabel } from "../support/reader-actions";
 import { setUpApp } from "../support/render-app";
 import { DATA_SCREENS } from "./data-screens";
-import { FAILURES, findTextAfterFault, openWithFault } from "./fault-cases";
+import { FAILURES, waitForFailure, openWithFault } from "./fault-cases";
 
 describe.each(DATA_SCREENS)("$name without a cache", (dataScreen) => {
   const titles = {
@@ -16,7 +16,7 @@ describe.each(DATA_SCREENS)("$name without a cache", (dataScreen) => {
     async (_, fault, cause) => {
       const app = await setUpApp();
       await openWithFault(app, dataScreen, fault);
-      await findTextAfterFault(app, titles[cause], fault);
+      await waitForFailure(app, titles[cause], fault);
 
       app.api.clearFaults();
       await tapLabel("إعادة المحاولة");

@@ -42,7 +42,7 @@ it("applies the stored theme and text size", async () => {
 it("keeps the dismissed breaking item hidden", async () => {
   await launchFromSnapshot();
 
-  expect(screen.queryByTestId("breaking-bar")).toBeNull();
+  expect(screen.queryByTestId("breaking-bar")).not.toBeOnTheScreen();
 });
 
 it("keeps data saver and notifications on", async () => {

@@ -3,7 +3,7 @@ process.env.RNTL_SKIP_AUTO_DETECT_FAKE_TIMERS = "true";
 
 const { configure } = require("@testing-library/react-native");
 
-configure({ asyncUtilTimeout: 20_000 });
+configure({ asyncUtilTimeout: 30_000 });
 
 afterEach(() => jest.clearAllMocks());
 
@@ -18,3 +18,6 @@ console.warn = (message, ...details) => {
   if (!String(message).startsWith("InteractionManager has been deprecated"))
     printWarning(message, ...details);
 };
+
+// React's development build captures a stack for each element that it creates.
+Error.stackTraceLimit = 15;

@@ -16,6 +16,7 @@ interface ArticleListProps {
   emptyView: ReactNode;
   /** A card shown after the first screenful of headlines. */
   offer?: ReactElement;
+  onFirstPaint?: () => void;
 }
 
 /** A featured card over rows. */
@@ -23,6 +24,7 @@ export function ArticleList({
   state,
   emptyView,
   offer,
+  onFirstPaint,
 }: ArticleListProps): ReactElement {
   const isOffline = state.failure === "connection";
 
@@ -44,6 +46,7 @@ export function ArticleList({
       getCardType={(_, index) => (index === 0 ? "featured" : "row")}
       skeleton={<ArticleListSkeleton hasFeaturedCard />}
       emptyView={emptyView}
+      onFirstPaint={onFirstPaint}
     />
   );
 }

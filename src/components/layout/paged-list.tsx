@@ -17,6 +17,8 @@ interface PagedListProps<Item> {
   getCardType?: (item: Item, index: number) => string;
   skeleton: ReactNode;
   emptyView: ReactNode;
+  /** Called once the first rows are on the screen. */
+  onFirstPaint?: () => void;
 }
 
 /** A usePagedList result in all its states, with refresh and endless paging. */
@@ -26,6 +28,7 @@ export function PagedList<Item extends { id: string }>({
   getCardType,
   skeleton,
   emptyView,
+  onFirstPaint,
 }: PagedListProps<Item>): ReactElement {
   function renderList(items: Item[]): ReactNode {
     if (items.length === 0 && state.nextPageStatus === "ended")
@@ -39,6 +42,7 @@ export function PagedList<Item extends { id: string }>({
           renderCard={renderCard}
           getItemType={getCardType}
           revision={state.revision}
+          onLoad={onFirstPaint}
           onRefresh={state.refresh}
           onEndReached={() => {
             if (state.nextPageStatus === "available") state.loadNextPage();

@@ -20,7 +20,8 @@ function selectAccent(name: string): Accent {
 
 /** Skips the definite article. An isolated haa would read as the digit five. */
 function getInitial(name: string): string {
-  const initial = name.replace(/^ال(?=\S)/, "").match(/\p{L}/u)?.[0] ?? "";
+  const initial =
+    name.replace(/^ال(?=\S)/, "").match(/[A-Za-z\u0621-\u064A]/)?.[0] ?? "";
   return initial === "ه" ? "هـ" : initial;
 }
 

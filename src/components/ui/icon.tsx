@@ -1,5 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 
 import type { ColorToken } from "@/theme/colors";
 import { useThemeColors } from "@/theme/theme-provider";
@@ -12,7 +12,7 @@ interface IconProps {
   isFilled?: boolean;
 }
 
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   color = "foreground",
   size = 20,
@@ -29,4 +29,4 @@ export function Icon({
       strokeWidth={strokeWidth}
     />
   );
-}
+});

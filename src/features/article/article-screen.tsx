@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import FileX from "lucide-react-native/icons/file-x";
-import { type ReactElement, useMemo } from "react";
+import { type ReactElement, useDeferredValue, useMemo } from "react";
 import { View } from "react-native";
 
 import { MessageView } from "@/components/layout/message-view";
@@ -53,6 +53,10 @@ export function ArticleScreen({ route }: ScreenProps<"Article">): ReactElement {
   const bodyHtml = article?.bodyHtml ?? "";
   const plainText = useMemo(() => extractPlainText(bodyHtml), [bodyHtml]);
 
+  // What surrounds the text mounts in a second render, after the text is shown.
+  const hasPaintedHeader = useDeferredValue(true, false);
+  const hasPaintedBody = useDeferredValue(article !== undefined, false);
+
   if (isWithdrawn && !(isSaved && article)) return <WithdrawnArticle />;
   if (!summary) {
     return (
@@ -83,6 +87,7 @@ export function ArticleScreen({ route }: ScreenProps<"Article">): ReactElement {
       <ReadingScrollView
         title={summary.title}
         continuation={
+          hasPaintedBody &&
           article && (
             <RelatedArticles
               article={article}
@@ -114,20 +119,24 @@ export function ArticleScreen({ route }: ScreenProps<"Article">): ReactElement {
                 canonicalUrl={article.canonicalUrl}
               />
             </View>
-            <ArticleFooter article={article} plainText={plainText} />
+            {hasPaintedBody && (
+              <ArticleFooter article={article} plainText={plainText} />
+            )}
           </>
         ) : (
           <PendingBody failure={state.failure} onRetry={state.retry} />
         )}
       </ReadingScrollView>
-      <ArticleActionBar
-        summary={summary}
-        article={
-          article && fetchedAt !== undefined
-            ? { value: article, fetchedAt }
-            : undefined
-        }
-      />
+      {hasPaintedHeader && (
+        <ArticleActionBar
+          summary={summary}
+          article={
+            article && fetchedAt !== undefined
+              ? { value: article, fetchedAt }
+              : undefined
+          }
+        />
+      )}{" "}
     </Screen>
   );
 }

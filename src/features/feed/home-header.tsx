@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { HeaderActions } from "@/components/layout/header-actions";
@@ -9,7 +9,7 @@ import { translate } from "@/i18n/translate";
 
 import { DateWeatherLine } from "./date-weather-line";
 
-export function HomeHeader(): ReactElement {
+export const HomeHeader = memo(function HomeHeader(): ReactElement {
   const hasShownHeadlines = useHasShownHeadlines();
 
   return (
@@ -26,4 +26,4 @@ export function HomeHeader(): ReactElement {
       <HeaderActions hasSavedAction />
     </View>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { type NavigationProp, useNavigation } from "@react-navigation/native";
 import Newspaper from "lucide-react-native/icons/newspaper";
-import { type ReactElement, useEffect } from "react";
+import type { ReactElement } from "react";
 
 import { ArticleList } from "@/components/article/article-list";
 import { SectionChips } from "@/components/article/section-chips";
@@ -18,15 +18,11 @@ import { HomeHeader } from "./home-header";
 function Feed({ section }: { section: Section | undefined }): ReactElement {
   const { interfaceState } = useRuntime();
   const articles = useArticleList({ section });
-  const hasHeadlines = Boolean(articles.data?.length);
-
-  useEffect(() => {
-    if (hasHeadlines) interfaceState.setState({ hasShownHeadlines: true });
-  }, [hasHeadlines, interfaceState]);
 
   return (
     <ArticleList
       state={articles}
+      onFirstPaint={() => interfaceState.setState({ hasShownHeadlines: true })}
       offer={
         section ? undefined : (
           <DownloadOffer isOffline={articles.failure === "connection"} />

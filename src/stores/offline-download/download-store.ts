@@ -15,7 +15,7 @@ const downloadRecordSchema = z.object({
 export type DownloadOutcome =
   "completed" | "cancelled" | "storage" | FailureKind;
 
-export type DownloadProgress =
+type DownloadProgress =
   | { status: "idle" | DownloadOutcome }
   | { status: "running"; processedCount: number; cancel: () => void };
 

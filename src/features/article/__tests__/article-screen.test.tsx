@@ -105,13 +105,15 @@ it("offers the section's latest articles when the API gives no related ones", as
 
   await screen.findByRole("heading", { name: "اقرأ أيضًا" });
   expect(screen.getByRole("link", { name: /^مستشفى كسلا/ })).toBeOnTheScreen();
-  expect(screen.queryByRole("link", { name: ARTICLE.title })).toBeNull();
+  expect(
+    screen.queryByRole("link", { name: ARTICLE.title }),
+  ).not.toBeOnTheScreen();
 });
 
 it("uses the section and state as tags when the API gives none", async () => {
   await renderArticle({ tags: undefined, stateCode: "KA" });
 
-  expect(screen.getByRole("button", { name: "صحة" })).toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: "صحة" })).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "كسلا" })).toBeOnTheScreen();
 });
 
@@ -151,7 +153,9 @@ describe("a withdrawn article", () => {
     await tap("button", "العودة إلى الرئيسية");
 
     await screen.findByText(LEAD_TITLE);
-    await waitFor(() => expect(screen.queryByText(ARTICLE.title)).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByText(ARTICLE.title)).not.toBeOnTheScreen(),
+    );
   });
 
   it("does not reopen from memory once the phone is offline", async () => {

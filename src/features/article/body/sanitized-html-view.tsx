@@ -1,4 +1,5 @@
 import {
+  buildTREFromConfig,
   type CustomTagRendererRecord,
   RenderHTMLConfigProvider,
   RenderHTMLSource,
@@ -13,6 +14,8 @@ import {
   useState,
 } from "react";
 import { useWindowDimensions, View } from "react-native";
+
+import { sanitizeArticleHtml } from "@/lib/sanitize-article-html";
 
 import {
   CaptionRenderer,
@@ -66,6 +69,12 @@ const RENDERERS: CustomTagRendererRecord = {
   table: TableRenderer,
   ul: ListRenderer,
 };
+
+/** Evaluates the parser's and the engine's modules, which load on first use. */
+export function warmUpHtmlRenderer(): void {
+  const html = sanitizeArticleHtml("<p>&amp;</p>", "https://localhost");
+  buildTREFromConfig(ENGINE_CONFIG).buildTTree(html);
+}
 
 /** Shows the first screenful at once, and the rest in interruptible renders. */
 export function SanitizedHtmlView({ html }: { html: string }): ReactElement {

@@ -46,7 +46,7 @@ it("shows the newest item, whatever the order of the list", async () => {
 it("is hidden when every item has expired", async () => {
   await launchWithItems([{ ...OLDER_ITEM, expiresAt: "2027-01-10T12:00:00Z" }]);
 
-  expect(screen.queryByTestId("breaking-bar")).toBeNull();
+  expect(screen.queryByTestId("breaking-bar")).not.toBeOnTheScreen();
 });
 
 it("expires an item without expiresAt six hours after its creation", async () => {
@@ -57,7 +57,7 @@ it("expires an item without expiresAt six hours after its creation", async () =>
 
   await advanceTime(2 * MINUTE_MS);
 
-  expect(screen.queryByTestId("breaking-bar")).toBeNull();
+  expect(screen.queryByTestId("breaking-bar")).not.toBeOnTheScreen();
 });
 
 it("disappears at the second of expiry, offline", async () => {
@@ -68,7 +68,7 @@ it("disappears at the second of expiry, offline", async () => {
 
   await advanceTime(21_000);
 
-  expect(screen.queryByTestId("breaking-bar")).toBeNull();
+  expect(screen.queryByTestId("breaking-bar")).not.toBeOnTheScreen();
 });
 
 it("announces the item to screen readers", async () => {
@@ -110,7 +110,7 @@ it("shows neither a dismissed item nor an older one after a restart", async () =
   await app.launch();
 
   await screen.findByText(LEAD_TITLE);
-  expect(screen.queryByTestId("breaking-bar")).toBeNull();
+  expect(screen.queryByTestId("breaking-bar")).not.toBeOnTheScreen();
 });
 
 it("shows an item that is newer than the dismissed one", async () => {

@@ -44,7 +44,7 @@ describe("first launch", () => {
     await app.launch();
     await findHeadline();
 
-    expect(screen.queryByText(SHEET_TITLE)).toBeNull();
+    expect(screen.queryByText(SHEET_TITLE)).not.toBeOnTheScreen();
     expect(app.pushGateway.promptCount).toBe(0);
   });
 
@@ -53,7 +53,7 @@ describe("first launch", () => {
 
     await screen.findByText("لا يوجد اتصال بالإنترنت");
 
-    expect(screen.queryByText(SHEET_TITLE)).toBeNull();
+    expect(screen.queryByText(SHEET_TITLE)).not.toBeOnTheScreen();
   });
 
   it("holds the sheet back while another screen covers Home", async () => {
@@ -63,7 +63,7 @@ describe("first launch", () => {
     await tap("button", "الإعدادات");
     app.api.clearFaults();
     await screen.findByText(LEAD_TITLE, { includeHiddenElements: true });
-    expect(screen.queryByText(SHEET_TITLE)).toBeNull();
+    expect(screen.queryByText(SHEET_TITLE)).not.toBeOnTheScreen();
 
     await tap("button", "رجوع");
 
@@ -186,7 +186,7 @@ describe("without a transport", () => {
     await app.launch();
     await findHeadline();
 
-    expect(screen.queryByText(SHEET_TITLE)).toBeNull();
+    expect(screen.queryByText(SHEET_TITLE)).not.toBeOnTheScreen();
   });
 
   it("reports notifications as unavailable when no token is issued", async () => {

@@ -59,7 +59,7 @@ describe("Home's header and the hub", () => {
     await resumeAt(START_TIME + DAY_MS);
 
     await screen.findByText("الاثنين 11 يناير");
-    expect(screen.queryByText(/31°/)).toBeNull();
+    expect(screen.queryByText(/31°/)).not.toBeOnTheScreen();
   });
 
   it("requests no tile value under data saver", async () => {

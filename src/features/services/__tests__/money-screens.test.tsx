@@ -93,7 +93,7 @@ describe("currency", () => {
     expect(await screen.findByRole("alert")).toHaveTextContent(
       "المبلغ لا يكون سالبًا.",
     );
-    expect(screen.queryByText(/2000\.00/)).toBeNull();
+    expect(screen.queryByText(/2000\.00/)).not.toBeOnTheScreen();
   });
 
   it("converts with the new rate after a pull to refresh", async () => {
@@ -111,7 +111,7 @@ describe("currency", () => {
         START_TIME - DAY_MS + HOUR_MS / 2,
       ).toISOString();
     });
-    expect(screen.queryByText("الأسعار أقدم من 24 ساعة")).toBeNull();
+    expect(screen.queryByText("الأسعار أقدم من 24 ساعة")).not.toBeOnTheScreen();
 
     await advanceTime(HOUR_MS);
 
@@ -170,7 +170,7 @@ describe("BBAN", () => {
   it("has no branch field when the format fixes the branch", async () => {
     await enterAccount("بنك الخرطوم", "1234567");
 
-    expect(screen.queryByLabelText("رقم الفرع")).toBeNull();
+    expect(screen.queryByLabelText("رقم الفرع")).not.toBeOnTheScreen();
   });
 
   it("names the expected length when the format cannot reach it", async () => {

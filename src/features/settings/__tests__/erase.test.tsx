@@ -94,7 +94,7 @@ it("does not cover its result with the first-launch sheet", async () => {
   await eraseData();
   await screen.findByText(LEAD_TITLE);
 
-  expect(screen.queryByText("ليس الآن")).toBeNull();
+  expect(screen.queryByText("ليس الآن")).not.toBeOnTheScreen();
 });
 
 describe("the push token", () => {

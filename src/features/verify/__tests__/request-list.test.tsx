@@ -132,7 +132,9 @@ it("keeps the last status when the server sends an unknown one", async () => {
   await tap("tab", "طلباتي");
   // The banner disappears once the unknown status has been handled.
   await tap("button", "إعادة المحاولة");
-  await waitFor(() => expect(screen.queryByText(/^تعذّر التحديث/)).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText(/^تعذّر التحديث/)).not.toBeOnTheScreen(),
+  );
   expect(screen.getByText("تم الإرسال")).toBeOnTheScreen();
 });
 
@@ -199,7 +201,9 @@ describe("a request that ran out of retries", () => {
   it("cannot be edited, because the server may hold it", async () => {
     await openScreen({ storedRecords: buildFailedRecord() });
     await screen.findByText("تعذّر الإرسال");
-    expect(screen.queryByRole("button", { name: "تعديل" })).toBeNull();
+    expect(
+      screen.queryByRole("button", { name: "تعديل" }),
+    ).not.toBeOnTheScreen();
   });
 });
 

@@ -99,7 +99,7 @@ describe("the player", () => {
 
   it("shows buffering when the stream stalls", async () => {
     await startPlayback();
-    expect(screen.queryByText(BUFFERING_TEXT)).toBeNull();
+    expect(screen.queryByText(BUFFERING_TEXT)).not.toBeOnTheScreen();
 
     await emitStatus("loading");
 
@@ -216,7 +216,7 @@ describe("offline", () => {
     const app = await startPlayback();
 
     await app.setIsOnline(false);
-    expect(screen.queryByText(OFFLINE_TEXT)).toBeNull();
+    expect(screen.queryByText(OFFLINE_TEXT)).not.toBeOnTheScreen();
     await emitStatus("loading");
 
     expect(screen.getByText(OFFLINE_TEXT)).toBeOnTheScreen();

@@ -1,0 +1,47 @@
+import { screen } from "@testing-library/react-native";
+import { LinearGradient } from "expo-linear-gradient";
+
+import { LEAD_TITLE, tap } from "../../../tests/support/reader-actions";
+import { renderApp } from "../../../tests/support/render-app";
+
+// Home's featured card uses this native view.
+jest.mock("expo-linear-gradient", () => ({ LinearGradient: jest.fn() }));
+
+async function renderFailingHome() {
+  // React prints each error that a boundary catches.
+  jest.spyOn(console, "error").mockImplementation(() => undefined);
+  LinearGradient.mockImplementation(() => {
+    throw new TypeError("نص كتبه القارئ");
+  });
+  const app = await renderApp();
+  await screen.findByText("تعذّر عرض هذه الصفحة");
+  return app;
+}
+
+it("logs a render error without its message", async () => {
+  const { logger } = await renderFailingHome();
+
+  const [line] = await logger.readLines();
+
+  expect(line).toContain(
+    'render_failed {"boundary":"Home","error":"TypeError"',
+  );
+  expect(line).not.toContain("نص كتبه القارئ");
+});
+
+it("keeps the other tabs working after a render error", async () => {
+  await renderFailingHome();
+
+  await tap("tab", "رأي");
+
+  expect(await screen.findByText(/^ماذا نقول لأطفال/)).toBeOnTheScreen();
+});
+
+it("renders the screen again on Retry", async () => {
+  await renderFailingHome();
+  LinearGradient.mockReturnValue(null);
+
+  await tap("button", "إعادة المحاولة");
+
+  expect(await screen.findByText(LEAD_TITLE)).toBeOnTheScreen();
+});
