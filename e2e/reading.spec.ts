@@ -47,8 +47,11 @@ test("loads one full image, and thumbnails only near the viewport", async ({
   api,
 }) => {
   await page.goto("/");
-  await expectText(page, LEAD_TITLE);
-  await page.waitForLoadState("networkidle");
+  // The weather is requested after the rows have been painted.
+  await expectText(page, "31°");
+  await page.waitForFunction(() =>
+    [...document.images].every((image) => image.complete),
+  );
 
   const countRequests = (prefix: string) =>
     api.requests.filter(({ path }) => path.startsWith(prefix)).length;
@@ -118,7 +121,6 @@ test.describe("with data saver", () => {
     await tap(page, "button", "رجوع");
     await tap(page, "tab", "فيديو");
     await expectText(page, /^صباح في جزيرة توتي/);
-    await page.waitForLoadState("networkidle");
 
     expect(
       api.requests.filter(({ path }) => path.startsWith("/media/")),
