@@ -30,6 +30,7 @@ function createProject(platform, testMatch) {
 
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: "100%",
   workerIdleMemoryLimit: "1500MB",
   projects: [
     createProject("android", [

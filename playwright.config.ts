@@ -9,6 +9,7 @@ const EXPORT_PORT = 8090;
 export default defineConfig({
   fullyParallel: true,
   workers: 2,
+  retries: process.env.CI ? 1 : 0,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: "list",

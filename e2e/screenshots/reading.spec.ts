@@ -125,8 +125,13 @@ defineScreenshots("list footers", async ({ page, api, capture }) => {
 });
 
 defineScreenshots("render error", async ({ page, capture }) => {
-  // Only the preview can open a screen without its required params.
-  await page.goto("/RegionArticles");
+  await page.goto("/");
+  await tap(page, "button", "الإعدادات");
+  // The state picker calls normalize while it renders.
+  await page.evaluate(() =>
+    Reflect.deleteProperty(String.prototype, "normalize"),
+  );
+  await tap(page, "button", /^ولايتي/);
   await expectText(page, "تعذّر عرض هذه الصفحة");
   await capture("render-error");
 });

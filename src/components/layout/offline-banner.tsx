@@ -23,7 +23,7 @@ export function OfflineBanner({
   const isOffline = state.failure === "connection";
   const time = formatUpdateTime(state.fetchedAt, now);
   return (
-    <View className="mx-4 mb-2.5 flex-row items-center gap-2 rounded-control bg-amber-container ps-3.5">
+    <View className="mx-4 mb-2.5 flex-row items-center gap-2 rounded-control bg-amber-container ps-3">
       <Icon
         icon={isOffline ? WifiOff : CloudAlert}
         color="on-amber"
@@ -44,7 +44,7 @@ export function OfflineBanner({
         aria-busy={state.isFetching}
         disabled={state.isFetching}
         onPress={state.retry}
-        className="justify-center px-3.5"
+        className="justify-center pe-3 ps-1"
       >
         <Text variant="captionBold" color="on-amber">
           {translate("common.retry")}
