@@ -2,7 +2,7 @@ import { type Platform, readBundle } from "./read-bundle";
 
 const BYTE_BUDGETS: Record<Platform, number> = {
   android: 5_190_000,
-  ios: 5_200_000,
+  ios: 5_180_000,
 };
 const DEVELOPMENT_MODULE = /^\/(dev|e2e|scripts|tests)\//;
 
