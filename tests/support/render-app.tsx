@@ -102,3 +102,10 @@ export function setAppState(appState) {
 export function advanceTime(durationMs) {
   return act(async () => jest.advanceTimersByTime(durationMs));
 }
+
+/** Leaves the app, moves the clock to time, and returns to the app. */
+export async function resumeAt(time) {
+  await setAppState("background");
+  jest.setSystemTime(time);
+  await setAppState("active");
+}
