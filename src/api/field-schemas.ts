@@ -29,7 +29,7 @@ export const regionCodeSchema = textSchema
   .transform((code) => code.slice(-2).toUpperCase());
 
 /** An optional field that is absent, null, empty or invalid becomes undefined. */
-export function makeOptional<Schema extends z.ZodTypeAny>(
+export function dropInvalidValue<Schema extends z.ZodTypeAny>(
   schema: Schema,
 ): z.ZodCatch<z.ZodOptional<Schema>> {
   return schema.optional().catch(undefined);

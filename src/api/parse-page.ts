@@ -1,11 +1,11 @@
 import { z } from "zod/v3";
 
-import { idSchema, makeOptional } from "./field-schemas";
+import { idSchema, dropInvalidValue } from "./field-schemas";
 import type { InvalidRecordListener, Page } from "./resource";
 
 const pageSchema = z.object({
   items: z.array(z.unknown()),
-  nextCursor: makeOptional(idSchema),
+  nextCursor: dropInvalidValue(idSchema),
 });
 
 /** Drops and reports each invalid record. Throws if every record is invalid. */

@@ -1,7 +1,7 @@
 import { translate } from "@/i18n/translate";
-import { eraseStoredData } from "@/stores/erase-stored-data";
-import type { Runtime } from "@/stores/runtime";
-import { synchronizePush } from "@/stores/synchronize-push";
+import { eraseStoredData } from "@/stores/runtime/erase-stored-data";
+import type { Runtime } from "@/stores/runtime/runtime";
+import { synchronizePush } from "@/stores/push/synchronize-push";
 
 import { useRuntime } from "./use-runtime";
 import { useRestartRuntime } from "./use-runtime-lifecycle";

@@ -6,7 +6,7 @@ import {
   type ArticleSummary,
   createArticleResource,
 } from "@/api/resources/articles";
-import { preloadResource } from "@/stores/resource-queries";
+import { preloadResource } from "@/stores/runtime/resource-queries";
 import { readStoredArticle } from "@/stores/stored-articles";
 
 import { useRuntime } from "./use-runtime";

@@ -6,12 +6,12 @@ import {
 
 import { useCurrentTime } from "./use-current-time";
 import { usePreviewResource } from "./use-preview-resource";
-import { useReaderState } from "./use-reader-state";
+import { useSelectedSudanState } from "./use-selected-sudan-state";
 
 /** The report for the reader's state, unless it is missing or stale. */
 export function useReaderWeather(): WeatherReport | undefined {
   const now = useCurrentTime();
-  const { code } = useReaderState();
+  const { code } = useSelectedSudanState();
   return usePreviewResource(weatherResource)?.items.find(
     (report) => report.stateCode === code && !isReportStale(report, now),
   );

@@ -8,7 +8,7 @@ import {
   type CacheReader,
   createResourceQuery,
   restoreResource,
-} from "@/stores/resource-queries";
+} from "@/stores/runtime/resource-queries";
 
 import { useIsOnline } from "./use-device-status";
 import { useIsScreenFocused } from "./use-is-screen-focused";

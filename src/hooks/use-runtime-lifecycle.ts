@@ -9,8 +9,8 @@ import {
 
 import { createArticleListResource } from "@/api/resources/articles";
 import type { Dependencies } from "@/platform/dependencies";
-import { preloadResource } from "@/stores/resource-queries";
-import { loadRuntime, type Runtime } from "@/stores/runtime";
+import { preloadResource } from "@/stores/runtime/resource-queries";
+import { loadRuntime, type Runtime } from "@/stores/runtime/runtime";
 import { loadFonts } from "@/theme/fonts";
 
 /**

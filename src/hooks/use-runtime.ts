@@ -1,6 +1,6 @@
 import { createContext, useContext } from "react";
 
-import type { Runtime } from "@/stores/runtime";
+import type { Runtime } from "@/stores/runtime/runtime";
 
 export const RuntimeContext = createContext<Runtime | null>(null);
 

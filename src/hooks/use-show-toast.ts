@@ -1,6 +1,6 @@
 import { useCallback } from "react";
 
-import type { Toast } from "@/stores/interface-store";
+import type { Toast } from "@/stores/runtime/interface-store";
 
 import { useRuntime } from "./use-runtime";
 

@@ -4,7 +4,7 @@ import type { StoreApi } from "zustand/vanilla";
 import { normalizeArabic } from "@/lib/normalize-arabic";
 import type { RecordStorage } from "@/storage/record-storage";
 
-import { loadPersistedStore } from "./persisted-store";
+import { loadPersistedStore } from "./runtime/persisted-store";
 
 const MAX_SEARCH_COUNT = 10;
 

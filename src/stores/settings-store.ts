@@ -1,10 +1,10 @@
 import { z } from "zod/v3";
 import type { StoreApi } from "zustand/vanilla";
 
-import { datetimeSchema, makeOptional } from "@/api/field-schemas";
+import { datetimeSchema, dropInvalidValue } from "@/api/field-schemas";
 import type { RecordStorage } from "@/storage/record-storage";
 
-import { loadPersistedStore } from "./persisted-store";
+import { loadPersistedStore } from "./runtime/persisted-store";
 
 export const MIN_TEXT_SCALE = 0.85;
 export const MAX_TEXT_SCALE = 1.5;
@@ -14,8 +14,8 @@ const settingsSchema = z.object({
   textScale: z.number().min(MIN_TEXT_SCALE).max(MAX_TEXT_SCALE).catch(1),
   stateCode: z.string().catch("KH"),
   isDataSaverEnabled: z.boolean().catch(false),
-  dismissedBreakingId: makeOptional(z.string()),
-  dismissedBreakingCreatedAt: makeOptional(datetimeSchema),
+  dismissedBreakingId: dropInvalidValue(z.string()),
+  dismissedBreakingCreatedAt: dropInvalidValue(datetimeSchema),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -7,7 +7,7 @@ import {
   datetimeSchema,
   httpUrlSchema,
   idSchema,
-  makeOptional,
+  dropInvalidValue,
   regionCodeSchema,
   textSchema,
 } from "../field-schemas";
@@ -22,22 +22,22 @@ export const articleSummarySchema = z.object({
   section: z.enum(SECTIONS),
   publishedAt: datetimeSchema,
   canonicalUrl: httpUrlSchema,
-  excerpt: makeOptional(textSchema),
-  imageUrl: makeOptional(httpUrlSchema),
-  thumbnailUrl: makeOptional(httpUrlSchema),
-  authorName: makeOptional(textSchema),
-  writerId: makeOptional(idSchema),
-  stateCode: makeOptional(regionCodeSchema),
-  countryCode: makeOptional(regionCodeSchema),
+  excerpt: dropInvalidValue(textSchema),
+  imageUrl: dropInvalidValue(httpUrlSchema),
+  thumbnailUrl: dropInvalidValue(httpUrlSchema),
+  authorName: dropInvalidValue(textSchema),
+  writerId: dropInvalidValue(idSchema),
+  stateCode: dropInvalidValue(regionCodeSchema),
+  countryCode: dropInvalidValue(regionCodeSchema),
 });
 
 export const articleSchema = articleSummarySchema.extend({
   bodyHtml: z.string(),
-  imageCaption: makeOptional(textSchema),
-  tags: makeOptional(z.array(textSchema)),
-  related: makeOptional(
+  imageCaption: dropInvalidValue(textSchema),
+  tags: dropInvalidValue(z.array(textSchema)),
+  related: dropInvalidValue(
     z
-      .array(makeOptional(articleSummarySchema))
+      .array(dropInvalidValue(articleSummarySchema))
       .transform((summaries) =>
         summaries.filter((summary) => summary !== undefined),
       ),

@@ -2,7 +2,7 @@ import { z } from "zod/v3";
 
 import { DAY_MS } from "@/lib/durations";
 
-import { idSchema, makeOptional, textSchema } from "../field-schemas";
+import { idSchema, dropInvalidValue, textSchema } from "../field-schemas";
 import { countSchema } from "../number-schemas";
 import { parsePage } from "../parse-page";
 import type { Page, Resource } from "../resource";
@@ -19,8 +19,8 @@ const bankFormatSchema = z.object({
   bbanLength: lengthSchema,
   accountLength: lengthSchema.pipe(z.number().positive()),
   branchLength: lengthSchema,
-  branchCode: makeOptional(digitsSchema),
-  accountSuffix: makeOptional(digitsSchema),
+  branchCode: dropInvalidValue(digitsSchema),
+  accountSuffix: dropInvalidValue(digitsSchema),
 });
 
 export type BankFormat = z.infer<typeof bankFormatSchema>;

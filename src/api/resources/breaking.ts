@@ -5,7 +5,7 @@ import { HOUR_MS } from "@/lib/durations";
 import {
   datetimeSchema,
   idSchema,
-  makeOptional,
+  dropInvalidValue,
   textSchema,
 } from "../field-schemas";
 import { parsePage } from "../parse-page";
@@ -18,7 +18,7 @@ const breakingItemSchema = z
     articleId: idSchema,
     title: textSchema,
     createdAt: datetimeSchema,
-    expiresAt: makeOptional(datetimeSchema),
+    expiresAt: dropInvalidValue(datetimeSchema),
   })
   .transform((item) => ({
     ...item,

@@ -5,7 +5,7 @@ import { MINUTE_MS } from "@/lib/durations";
 import {
   datetimeSchema,
   idSchema,
-  makeOptional,
+  dropInvalidValue,
   textSchema,
 } from "../field-schemas";
 import {
@@ -18,13 +18,13 @@ const partySchema = z.object({
   id: idSchema,
   labelAr: textSchema,
   color: textSchema.regex(/^#([\da-f]{3}){1,2}$/i),
-  isContested: makeOptional(z.boolean()),
+  isContested: dropInvalidValue(z.boolean()),
 });
 
 const controlLayerSchema = z.object({
   id: idSchema,
   updatedAt: datetimeSchema,
-  sourceAr: makeOptional(textSchema),
+  sourceAr: dropInvalidValue(textSchema),
   parties: z.array(partySchema),
   zones: z.array(z.object({ partyId: idSchema, polygonPath: z.string() })),
 });

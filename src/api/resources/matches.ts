@@ -5,7 +5,7 @@ import { MINUTE_MS } from "@/lib/durations";
 import {
   datetimeSchema,
   idSchema,
-  makeOptional,
+  dropInvalidValue,
   textSchema,
 } from "../field-schemas";
 import { countSchema } from "../number-schemas";
@@ -19,8 +19,8 @@ const matchSchema = z.object({
   competition: textSchema,
   kickoff: datetimeSchema,
   status: z.enum(["scheduled", "live", "finished", "postponed"]),
-  homeScore: makeOptional(countSchema),
-  awayScore: makeOptional(countSchema),
+  homeScore: dropInvalidValue(countSchema),
+  awayScore: dropInvalidValue(countSchema),
 });
 
 export type Match = z.infer<typeof matchSchema>;

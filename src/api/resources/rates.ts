@@ -2,7 +2,7 @@ import { z } from "zod/v3";
 
 import { DAY_MS, MINUTE_MS } from "@/lib/durations";
 
-import { datetimeSchema, makeOptional, textSchema } from "../field-schemas";
+import { datetimeSchema, dropInvalidValue, textSchema } from "../field-schemas";
 import { decimalSchema } from "../number-schemas";
 import { parsePage } from "../parse-page";
 import type { Page, Resource } from "../resource";
@@ -17,7 +17,7 @@ const currencyRateSchema = z.object({
   updatedAt: datetimeSchema,
 });
 
-const marketSchema = z.object({ marketLabelAr: makeOptional(textSchema) });
+const marketSchema = z.object({ marketLabelAr: dropInvalidValue(textSchema) });
 
 /** buy and sell are decimal strings, in SDG for one unit of the currency. */
 export type CurrencyRate = z.infer<typeof currencyRateSchema>;

@@ -3,13 +3,13 @@ import type { z } from "zod/v3";
 import { MINUTE_MS } from "@/lib/durations";
 import type { Section } from "@/lib/sections";
 
-import { makeOptional, textSchema } from "../field-schemas";
+import { dropInvalidValue, textSchema } from "../field-schemas";
 import { parsePage } from "../parse-page";
 import type { Page, Resource } from "../resource";
 import { articleSummarySchema } from "./articles";
 
 const searchResultSchema = articleSummarySchema.extend({
-  snippet: makeOptional(textSchema),
+  snippet: dropInvalidValue(textSchema),
 });
 
 type SearchResult = z.infer<typeof searchResultSchema>;

@@ -1,7 +1,7 @@
 import { z } from "zod/v3";
 
 import { ApiError } from "../api-error";
-import { idSchema, makeOptional, textSchema } from "../field-schemas";
+import { idSchema, dropInvalidValue, textSchema } from "../field-schemas";
 import type { HttpClient } from "../http-client";
 import type { Resource } from "../resource";
 
@@ -18,18 +18,18 @@ export const reviewStatusSchema = z.enum([
 /** The body of POST /verify. */
 export const submissionSchema = z.object({
   claimText: textSchema,
-  source: makeOptional(textSchema),
-  contactName: makeOptional(textSchema),
-  contactPhone: makeOptional(textSchema),
-  contactEmail: makeOptional(textSchema),
+  source: dropInvalidValue(textSchema),
+  contactName: dropInvalidValue(textSchema),
+  contactPhone: dropInvalidValue(textSchema),
+  contactEmail: dropInvalidValue(textSchema),
 });
 
 const receiptSchema = z.object({ serverRef: idSchema });
 
 const reviewSchema = z.object({
   /** Undefined when the server sends a status that this version lacks. */
-  status: makeOptional(reviewStatusSchema),
-  verdictNote: makeOptional(textSchema),
+  status: dropInvalidValue(reviewStatusSchema),
+  verdictNote: dropInvalidValue(textSchema),
 });
 
 export type Submission = z.infer<typeof submissionSchema>;

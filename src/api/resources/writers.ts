@@ -5,7 +5,7 @@ import { HOUR_MS } from "@/lib/durations";
 import {
   httpUrlSchema,
   idSchema,
-  makeOptional,
+  dropInvalidValue,
   textSchema,
 } from "../field-schemas";
 import { parsePage } from "../parse-page";
@@ -16,7 +16,7 @@ const writerSchema = z.object({
   id: idSchema,
   name: textSchema,
   columnTitle: textSchema,
-  avatarUrl: makeOptional(httpUrlSchema),
+  avatarUrl: dropInvalidValue(httpUrlSchema),
 });
 
 export type Writer = z.infer<typeof writerSchema>;

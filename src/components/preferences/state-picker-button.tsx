@@ -3,13 +3,13 @@ import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
 import { DropdownButton } from "@/components/ui/dropdown-button";
-import { useReaderState } from "@/hooks/use-reader-state";
+import { useSelectedSudanState } from "@/hooks/use-selected-sudan-state";
 import { translate } from "@/i18n/translate";
 
 import { StatePickerSheet } from "./state-picker-sheet";
 
 export function StatePickerButton(): ReactElement {
-  const { nameAr } = useReaderState();
+  const { nameAr } = useSelectedSudanState();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (

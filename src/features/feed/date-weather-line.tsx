@@ -5,7 +5,7 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { describeCondition } from "@/components/weather/describe-condition";
 import { useCurrentTime } from "@/hooks/use-current-time";
-import { useReaderState } from "@/hooks/use-reader-state";
+import { useSelectedSudanState } from "@/hooks/use-selected-sudan-state";
 import { useReaderWeather } from "@/hooks/use-reader-weather";
 import { formatTemperature } from "@/i18n/format-number";
 import { formatInstant } from "@/i18n/format-time";
@@ -18,7 +18,7 @@ export function DateWeatherLine(): ReactElement {
   const hasWeekday = width >= MIN_WEEKDAY_WINDOW_WIDTH;
   const now = useCurrentTime();
   const date = formatInstant(now, hasWeekday ? "EEEE d MMMM" : "d MMMM");
-  const { nameAr } = useReaderState();
+  const { nameAr } = useSelectedSudanState();
   const report = useReaderWeather();
   const weather = report && {
     ...describeCondition(report.condition),

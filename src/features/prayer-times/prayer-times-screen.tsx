@@ -7,7 +7,7 @@ import { Button } from "@/components/ui/button";
 import { Footnote } from "@/components/ui/footnote";
 import { RowGroup } from "@/components/ui/row-group";
 import { useCurrentTime } from "@/hooks/use-current-time";
-import { useReaderState } from "@/hooks/use-reader-state";
+import { useSelectedSudanState } from "@/hooks/use-selected-sudan-state";
 import { translate } from "@/i18n/translate";
 import { getSudanDate } from "@/lib/calendar-date";
 import {
@@ -22,7 +22,7 @@ import { PrayerRow } from "./prayer-row";
 
 export function PrayerTimesScreen(): ReactElement {
   const now = useCurrentTime();
-  const state = useReaderState();
+  const state = useSelectedSudanState();
   // null follows Sudan's current date across midnight.
   const [selectedDate, setSelectedDate] = useState<string | null>(null);
 

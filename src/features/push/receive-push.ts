@@ -4,7 +4,7 @@ import { idSchema, textSchema } from "@/api/field-schemas";
 import { queryKeys } from "@/api/query-keys";
 import { breakingResource } from "@/api/resources/breaking";
 import type { NotificationTap } from "@/platform/push-gateway";
-import type { Runtime } from "@/stores/runtime";
+import type { Runtime } from "@/stores/runtime/runtime";
 
 const MAX_STORED_ID_COUNT = 200;
 

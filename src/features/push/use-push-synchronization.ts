@@ -2,8 +2,8 @@ import { useEffect } from "react";
 
 import { useHasShownHeadlines } from "@/hooks/use-has-shown-headlines";
 import { useRuntime } from "@/hooks/use-runtime";
-import { subscribeToRecovery } from "@/stores/device-status-store";
-import { synchronizePush } from "@/stores/synchronize-push";
+import { subscribeToRecovery } from "@/stores/runtime/device-status-store";
+import { synchronizePush } from "@/stores/push/synchronize-push";
 
 /** Synchronizes after launch, on resume, on reconnection and on a new token. */
 export function usePushSynchronization(): void {

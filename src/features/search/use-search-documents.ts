@@ -2,7 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 
 import { useIsScreenFocused } from "@/hooks/use-is-screen-focused";
 import { useRuntime } from "@/hooks/use-runtime";
-import type { Runtime } from "@/stores/runtime";
+import type { Runtime } from "@/stores/runtime/runtime";
 import {
   listStoredArticleIds,
   readStoredArticle,

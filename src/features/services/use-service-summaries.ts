@@ -10,7 +10,7 @@ import type { WeatherReport } from "@/api/resources/weather";
 import { describeCondition } from "@/components/weather/describe-condition";
 import { useCurrentTime } from "@/hooks/use-current-time";
 import { usePreviewResource } from "@/hooks/use-preview-resource";
-import { useReaderState } from "@/hooks/use-reader-state";
+import { useSelectedSudanState } from "@/hooks/use-selected-sudan-state";
 import { useReaderWeather } from "@/hooks/use-reader-weather";
 import { formatHijriDate, formatTimeOfDay } from "@/i18n/format-calendar";
 import { formatDecimal, formatTemperature } from "@/i18n/format-number";
@@ -68,7 +68,7 @@ function summarizeDate(now: number): string {
 /** Each tile's live value, or a description when the app has no value. */
 export function useServiceSummaries(): ServiceSummaries {
   const now = useCurrentTime();
-  const state = useReaderState();
+  const state = useSelectedSudanState();
   const rates = usePreviewResource(ratesResource)?.items ?? [];
   const matches = usePreviewResource(matchesResource)?.items ?? [];
   const report = useReaderWeather();

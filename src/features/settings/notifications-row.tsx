@@ -10,7 +10,7 @@ import { usePushActions } from "@/hooks/use-push-actions";
 import { usePushStatus } from "@/hooks/use-push-status";
 import { useRuntime } from "@/hooks/use-runtime";
 import { translate } from "@/i18n/translate";
-import { synchronizePush } from "@/stores/synchronize-push";
+import { synchronizePush } from "@/stores/push/synchronize-push";
 
 export function NotificationsRow(): ReactElement {
   const runtime = useRuntime();

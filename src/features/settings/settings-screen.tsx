@@ -14,7 +14,7 @@ import { ConfirmationSheet } from "@/components/ui/confirmation-sheet";
 import { ListRow } from "@/components/ui/list-row";
 import { RowGroup } from "@/components/ui/row-group";
 import { useEraseData } from "@/hooks/use-erase-data";
-import { useReaderState } from "@/hooks/use-reader-state";
+import { useSelectedSudanState } from "@/hooks/use-selected-sudan-state";
 import { useSetting, useUpdateSettings } from "@/hooks/use-settings";
 import { translate } from "@/i18n/translate";
 
@@ -26,7 +26,7 @@ export function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
   const isDataSaverEnabled = useSetting("isDataSaverEnabled");
   const updateSettings = useUpdateSettings();
-  const readerState = useReaderState();
+  const readerState = useSelectedSudanState();
   const eraseData = useEraseData();
   const [openSheet, setOpenSheet] = useState<"state" | "erase" | null>(null);
   const closeSheet = (): void => setOpenSheet(null);

@@ -10,7 +10,7 @@ import { Screen } from "@/components/layout/screen";
 import { ScreenHeader } from "@/components/layout/screen-header";
 import { Skeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
-import { useReaderState } from "@/hooks/use-reader-state";
+import { useSelectedSudanState } from "@/hooks/use-selected-sudan-state";
 import { useResource } from "@/hooks/use-resource";
 import { translate } from "@/i18n/translate";
 import { SUDAN_STATES } from "@/regions/regions";
@@ -24,7 +24,7 @@ interface WeatherListProps {
 }
 
 function WeatherList({ reports, onRefresh }: WeatherListProps): ReactElement {
-  const readerState = useReaderState();
+  const readerState = useSelectedSudanState();
   const findReport = (code: string): WeatherReport | undefined =>
     reports.find((report) => report.stateCode === code);
   const otherStates = SUDAN_STATES.flatMap(({ code, nameAr }) => {

@@ -13,7 +13,7 @@ import {
 } from "@/api/resources/articles";
 import { DOWNLOAD_ARTICLE_COUNT } from "@/storage/content-stores";
 
-import type { RuntimeCore } from "../runtime-core";
+import type { RuntimeCore } from "../runtime/runtime-core";
 
 const PAGE_SIZE = 20;
 const PAGE_COUNT = DOWNLOAD_ARTICLE_COUNT / PAGE_SIZE;

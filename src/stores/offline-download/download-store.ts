@@ -2,14 +2,14 @@ import { z } from "zod/v3";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { FailureKind } from "@/api/api-error";
-import { makeOptional } from "@/api/field-schemas";
+import { dropInvalidValue } from "@/api/field-schemas";
 import type { RecordStorage } from "@/storage/record-storage";
 
-import { loadPersistedStore } from "../persisted-store";
+import { loadPersistedStore } from "../runtime/persisted-store";
 
 const downloadRecordSchema = z.object({
   /** When the newest downloaded page was current, in epoch milliseconds. */
-  downloadedAt: makeOptional(z.number()),
+  downloadedAt: dropInvalidValue(z.number()),
 });
 
 export type DownloadOutcome =

@@ -6,7 +6,7 @@ import { controlLayerResource } from "@/api/resources/control-layer";
 import { ratesResource } from "@/api/resources/rates";
 import { weatherResource } from "@/api/resources/weather";
 
-import type { Runtime } from "../runtime";
+import type { Runtime } from "../runtime/runtime";
 import {
   type DownloadContext,
   downloadArticles,

@@ -1,7 +1,7 @@
 import { z } from "zod/v3";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { makeOptional, textSchema } from "@/api/field-schemas";
+import { dropInvalidValue, textSchema } from "@/api/field-schemas";
 import { createTaskQueue } from "@/lib/task-queue";
 import type { RecordStorage } from "@/storage/record-storage";
 
@@ -18,7 +18,7 @@ const draftSchema = z.object({
     contactEmail: fieldSchema,
   }),
   /** The request that exactly these fields became. Any edit clears it. */
-  localId: makeOptional(textSchema),
+  localId: dropInvalidValue(textSchema),
 });
 
 type Draft = z.infer<typeof draftSchema>;

@@ -1,7 +1,7 @@
 import { type FailureKind, getFailureKind } from "@/api/api-error";
 import { createReviewResource } from "@/api/resources/verify";
 
-import type { RuntimeCore } from "../runtime-core";
+import type { RuntimeCore } from "../runtime/runtime-core";
 import type { RequestStore } from "./request-store";
 import { isAwaitingVerdict } from "./verify-request";
 

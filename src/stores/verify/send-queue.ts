@@ -4,8 +4,8 @@ import { ApiError } from "@/api/api-error";
 import { postSubmission } from "@/api/resources/verify";
 import { createTaskQueue } from "@/lib/task-queue";
 
-import { subscribeToRecovery } from "../device-status-store";
-import type { RuntimeCore } from "../runtime-core";
+import { subscribeToRecovery } from "../runtime/device-status-store";
+import type { RuntimeCore } from "../runtime/runtime-core";
 import type { RequestStore } from "./request-store";
 import { applyFailure, getRemainingBackoffMs } from "./retry-policy";
 import {

@@ -1,6 +1,10 @@
 import { z } from "zod/v3";
 
-import { datetimeSchema, makeOptional, textSchema } from "@/api/field-schemas";
+import {
+  datetimeSchema,
+  dropInvalidValue,
+  textSchema,
+} from "@/api/field-schemas";
 import { reviewStatusSchema, submissionSchema } from "@/api/resources/verify";
 
 const identitySchema = z.object({
@@ -14,7 +18,7 @@ export const unsentRequestSchema = identitySchema.extend({
   submission: submissionSchema,
   failureCount: z.number().catch(0),
   /** The interval after the last failure in which no attempt may start. */
-  backoff: makeOptional(z.object({ start: z.number(), end: z.number() })),
+  backoff: dropInvalidValue(z.object({ start: z.number(), end: z.number() })),
   /** The server refused the last attempt with a 4xx that a retry cannot fix. */
   isRejected: z.boolean().catch(false),
   /** An attempt has an unknown outcome, so the server may hold the request. */
@@ -25,7 +29,7 @@ export const acceptedRequestSchema = identitySchema.extend({
   status: reviewStatusSchema,
   submission: submissionSchema.pick({ claimText: true, source: true }),
   serverRef: textSchema,
-  verdictNote: makeOptional(textSchema),
+  verdictNote: dropInvalidValue(textSchema),
   /** When the server last confirmed status, in epoch milliseconds. */
   checkedAt: z.number(),
 });

@@ -3,7 +3,7 @@ import { randomUUID } from "expo-crypto";
 import type { FailureKind } from "@/api/api-error";
 import type { Submission } from "@/api/resources/verify";
 
-import type { RuntimeCore } from "../runtime-core";
+import type { RuntimeCore } from "../runtime/runtime-core";
 import {
   createDraft,
   createDraftStore,

@@ -1,4 +1,4 @@
-import type { Runtime } from "./runtime";
+import type { Runtime } from "../runtime/runtime";
 
 async function registerCurrentToken(runtime: Runtime): Promise<void> {
   const { pushGateway } = runtime.dependencies;

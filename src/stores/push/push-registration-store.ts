@@ -1,12 +1,12 @@
 import { z } from "zod/v3";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { makeOptional } from "@/api/field-schemas";
+import { dropInvalidValue } from "@/api/field-schemas";
 import { createTaskQueue, type TaskQueue } from "@/lib/task-queue";
 import type { PushPermission } from "@/platform/push-gateway";
 import type { RecordStorage } from "@/storage/record-storage";
 
-import { loadPersistedStore } from "./persisted-store";
+import { loadPersistedStore } from "../runtime/persisted-store";
 
 export const PUSH_RECORD_KEY = "push-registration";
 
@@ -19,7 +19,7 @@ const pushRecordSchema = z.object({
   /** Every token that the server may hold, even if its response was lost. */
   sentTokens: stringListSchema,
   /** The one of sentTokens that the server has confirmed. */
-  registeredToken: makeOptional(z.string()),
+  registeredToken: dropInvalidValue(z.string()),
   notifiedArticleIds: stringListSchema,
   tappedNotificationIds: stringListSchema,
 });

@@ -1,7 +1,10 @@
 import type { Dependencies } from "@/platform/dependencies";
 import { createRecordStorage } from "@/storage/record-storage";
 
-import { PUSH_RECORD_KEY, type PushRecord } from "./push-registration-store";
+import {
+  PUSH_RECORD_KEY,
+  type PushRecord,
+} from "../push/push-registration-store";
 
 /** Overwrites the record in one write, so that a kill cannot lose the tokens. */
 async function resetPushRecord(

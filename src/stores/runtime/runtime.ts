@@ -7,21 +7,21 @@ import { createInterfaceStore, type InterfaceState } from "./interface-store";
 import {
   loadOfflineDownload,
   type OfflineDownload,
-} from "./offline-download/download-store";
+} from "../offline-download/download-store";
 import {
   loadPushRegistrationStore,
   type PushRegistrationStore,
-} from "./push-registration-store";
+} from "../push/push-registration-store";
 import {
   loadRecentSearchesStore,
   type RecentSearchesStore,
-} from "./recent-searches-store";
+} from "../recent-searches-store";
 import { loadRuntimeCore, type RuntimeCore } from "./runtime-core";
-import { loadSettingsStore, type Settings } from "./settings-store";
+import { loadSettingsStore, type Settings } from "../settings-store";
 import {
   createVerifyService,
   type VerifyService,
-} from "./verify/verify-service";
+} from "../verify/verify-service";
 
 /** All in-memory state of one run of the app. Erasing data replaces it. */
 export interface Runtime extends RuntimeCore {
