@@ -136,7 +136,7 @@ export function ArticleScreen({ route }: ScreenProps<"Article">): ReactElement {
               : undefined
           }
         />
-      )}{" "}
+      )}
     </Screen>
   );
 }
