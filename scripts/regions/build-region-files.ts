@@ -2,6 +2,7 @@ import type { Ring } from "../../src/regions/geometry";
 import type { EncodedShape } from "../../src/regions/region-shape";
 import { COUNTRY_NAMES, sortCountryCodes } from "./country-names";
 import stateRecords from "./data/sudan-states.json";
+import { towns } from "./data/sudan-towns.json";
 import { encodeRings } from "./encode-rings";
 import { COUNTRY_LABELS, STATE_LABELS } from "./fixed-labels";
 import {
@@ -93,6 +94,13 @@ export function buildRegionFiles(): Record<string, unknown> {
 
   return {
     "states.json": states,
+    "towns.json": towns.map(({ id, nameAr, stateCode, lat, lng }) => [
+      id,
+      nameAr,
+      stateCode,
+      lat,
+      lng,
+    ]),
     "country-names.json": COUNTRY_NAMES,
     "sudan-paths.json": {
       stepsPerUnit: STATE_DETAIL.stepsPerUnit,
