@@ -4,10 +4,9 @@ import "tsx/cjs";
 import type { ExpoConfig } from "expo/config";
 
 import { version } from "./package.json";
+import { PUBLISHER } from "./publisher.config";
 import { THEME_COLORS } from "./src/theme/colors";
 
-const DISPLAY_NAME = "المقرن";
-const APPLICATION_ID = "news.mogran.app";
 /** Both stores reject an upload whose build number is not higher than the last. */
 const BUILD_NUMBER = 1;
 const ASYNC_STORAGE_SIZE_MB = 64;
@@ -45,17 +44,18 @@ export function createBaseConfig(repositoryRoot: string): ExpoConfig {
   const pluginDirectory = `${repositoryRoot}/config-plugins`;
   const { light, dark } = THEME_COLORS;
   return {
-    // Expo derives the native project names from name, so it is ASCII.
+    // Expo derives the native project names from name, so it is ASCII. Readers
+    // see PUBLISHER.name instead.
     name: "Mogran",
     slug: "mogran",
-    scheme: "mogran",
+    scheme: PUBLISHER.linkScheme,
     version,
     platforms: ["android", "ios"],
     orientation: "portrait",
     userInterfaceStyle: "automatic",
     icon: `${assetDirectory}/icon.png`,
     android: {
-      package: APPLICATION_ID,
+      package: PUBLISHER.applicationId,
       versionCode: BUILD_NUMBER,
       allowBackup: false,
       blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
@@ -67,7 +67,7 @@ export function createBaseConfig(repositoryRoot: string): ExpoConfig {
       },
     },
     ios: {
-      bundleIdentifier: APPLICATION_ID,
+      bundleIdentifier: PUBLISHER.applicationId,
       buildNumber: String(BUILD_NUMBER),
       config: { usesNonExemptEncryption: false },
       infoPlist: {
@@ -127,7 +127,7 @@ export function createBaseConfig(repositoryRoot: string): ExpoConfig {
         "expo-video",
         { supportsBackgroundPlayback: false, supportsPictureInPicture: false },
       ],
-      [`${pluginDirectory}/with-display-name.ts`, DISPLAY_NAME],
+      [`${pluginDirectory}/with-display-name.ts`, PUBLISHER.name],
       [`${pluginDirectory}/with-async-storage-size.ts`, ASYNC_STORAGE_SIZE_MB],
       `${pluginDirectory}/without-push-auto-init.ts`,
     ],

@@ -4,6 +4,7 @@ import "tsx/cjs";
 import type { ExpoConfig } from "expo/config";
 
 import { createBaseConfig } from "../app.config";
+import { PUBLISHER } from "../publisher.config";
 
 export default {
   ...createBaseConfig(".."),
@@ -12,7 +13,7 @@ export default {
   platforms: ["android", "ios", "web"],
   web: {
     output: "single",
-    name: "المقرن",
+    name: PUBLISHER.name,
     lang: "ar",
     dir: "rtl",
     favicon: "../assets/brand/favicon.png",

@@ -11,6 +11,7 @@ const CONFIG_INPUTS = [
   "assets/brand",
   "config-plugins",
   "package.json",
+  "publisher.config.ts",
   "src/theme/colors.ts",
 ];
 const ANDROID_MAIN = "android/app/src/main";

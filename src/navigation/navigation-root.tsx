@@ -8,11 +8,16 @@ import { type ReactElement, type ReactNode, useMemo } from "react";
 import type { StackRoutes } from "@/lib/routes";
 import { useThemeColors } from "@/theme/theme-provider";
 
-const ARTICLE_LINK = /^mogran:\/\/article\/[^/?#]+/;
+import { PUBLISHER } from "../../publisher.config";
+
+const LINK_PREFIX = `${PUBLISHER.linkScheme}://`;
+const ARTICLE_PATH = /^article\/[^/?#]+/;
 
 const LINKING: LinkingOptions<StackRoutes> = {
-  prefixes: ["mogran://"],
-  filter: (url) => ARTICLE_LINK.test(url),
+  prefixes: [LINK_PREFIX],
+  filter: (url) =>
+    url.startsWith(LINK_PREFIX) &&
+    ARTICLE_PATH.test(url.slice(LINK_PREFIX.length)),
   config: {
     initialRouteName: "Tabs",
     screens: { Tabs: "", Article: "article/:articleId" },

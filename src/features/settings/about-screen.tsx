@@ -1,6 +1,8 @@
 import Constants from "expo-constants";
 import Bell from "lucide-react-native/icons/bell";
 import FileText from "lucide-react-native/icons/file-text";
+import Lock from "lucide-react-native/icons/lock";
+import Mail from "lucide-react-native/icons/mail";
 import Newspaper from "lucide-react-native/icons/newspaper";
 import Search from "lucide-react-native/icons/search";
 import SearchCheck from "lucide-react-native/icons/search-check";
@@ -17,11 +19,14 @@ import { ListRow } from "@/components/ui/list-row";
 import { Notice } from "@/components/ui/notice";
 import { RowGroup } from "@/components/ui/row-group";
 import { Text } from "@/components/ui/text";
+import { useOpenUrl } from "@/hooks/use-open-url";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useShare } from "@/hooks/use-share";
 import { useShowToast } from "@/hooks/use-show-toast";
 import { translate } from "@/i18n/translate";
 import { isolateLeftToRight } from "@/lib/bidi";
+
+import { PUBLISHER } from "../../../publisher.config";
 
 const APP_VERSION = Constants.expoConfig?.version ?? "";
 
@@ -66,6 +71,34 @@ function AppIdentity(): ReactElement {
   );
 }
 
+function PublisherLinks(): ReactElement | null {
+  const openUrl = useOpenUrl();
+  const { contactEmail, privacyPolicyUrl } = PUBLISHER;
+  if (!contactEmail && !privacyPolicyUrl) return null;
+
+  return (
+    <RowGroup>
+      {contactEmail && (
+        <ListRow
+          icon={Mail}
+          accent="blue"
+          title={translate("settings.about.contact")}
+          subtitle={isolateLeftToRight(contactEmail)}
+          onPress={() => openUrl(`mailto:${contactEmail}`)}
+        />
+      )}
+      {privacyPolicyUrl && (
+        <ListRow
+          icon={Lock}
+          accent="green"
+          title={translate("settings.about.privacyPolicy")}
+          onPress={() => openUrl(privacyPolicyUrl)}
+        />
+      )}
+    </RowGroup>
+  );
+}
+
 function ShareLogRow(): ReactElement {
   const { logger } = useRuntime().dependencies;
   const share = useShare();
@@ -78,7 +111,7 @@ function ShareLogRow(): ReactElement {
       showToast(translate("settings.about.log.empty"));
     else
       share(
-        `Mogran ${APP_VERSION} ${Platform.OS} ${Platform.Version}`,
+        `${PUBLISHER.applicationId} ${APP_VERSION} ${Platform.OS} ${Platform.Version}`,
         ...lines,
       );
   }
@@ -106,6 +139,7 @@ export function AboutScreen(): ReactElement {
           title={translate("settings.about.privacyTitle")}
           message={translate("settings.about.privacy")}
         />
+        <PublisherLinks />
 
         <SectionHeading title={translate("settings.about.sentDataTitle")} />
         <RowGroup>

@@ -1,5 +1,7 @@
+import { PUBLISHER } from "../../../publisher.config";
+
 export const commonStrings = {
-  appName: "المقرن",
+  appName: PUBLISHER.name,
   all: "الكل",
   back: "رجوع",
   cancel: "إلغاء",

@@ -1,3 +1,5 @@
+import { PUBLISHER } from "../../../publisher.config";
+
 export const pushStrings = {
   title: "إشعارات الأخبار العاجلة",
   channelName: "الأخبار العاجلة",
@@ -13,7 +15,7 @@ export const pushStrings = {
   enableFailed: "تعذّر تفعيل الإشعارات. حاول مرة أخرى من الإعدادات.",
   openSettings: "فتح إعدادات النظام",
   openSettingsShort: "فتح",
-  openSettingsFailed: "افتح إعدادات هاتفك واسمح بإشعارات المقرن.",
+  openSettingsFailed: `افتح إعدادات هاتفك واسمح بإشعارات ${PUBLISHER.name}.`,
   explanation: {
     title: "اعرف العاجل فور وقوعه",
     breakingTitle: "للعاجل فقط",

@@ -1,6 +1,8 @@
+import { PUBLISHER } from "../../../publisher.config";
+
 export const searchStrings = {
   fieldLabel: "ابحث في الأخبار",
-  startTitle: "ابحث في أرشيف المقرن",
+  startTitle: `ابحث في أرشيف ${PUBLISHER.name}`,
   startMessage: "اكتب كلمة أو اسمًا أو مكانًا. لا تهمّ الهمزات ولا التشكيل.",
   tooShort: "اكتب حرفين على الأقل لبدء البحث.",
   tooLong: "النص أطول من {{maxLength}} حرف. اختصره لبدء البحث.",

@@ -1,3 +1,5 @@
+import { PUBLISHER } from "../../../publisher.config";
+
 export const settingsStrings = {
   theme: {
     title: "المظهر",
@@ -27,12 +29,14 @@ export const settingsStrings = {
     failed: "تعذّر محو بعض بياناتك",
   },
   about: {
-    title: "عن المقرن",
+    title: `عن ${PUBLISHER.name}`,
     tagline: "أخبار السودان، معك حتى حين ينقطع الاتصال.",
     version: "الإصدار {{version}}",
     privacyTitle: "بلا حساب ولا تتبّع",
     privacy:
-      "لا يصل المقرن إلى موقعك ولا صورك ولا جهات اتصالك. محفوظاتك وإعداداتك تبقى على هاتفك.",
+      "لا يصل التطبيق إلى موقعك الجغرافي ولا صورك ولا جهات اتصالك. محفوظاتك وإعداداتك تبقى على هاتفك.",
+    contact: "اتصل بنا",
+    privacyPolicy: "سياسة الخصوصية",
     sentDataTitle: "ما الذي يغادر هاتفك؟",
     sentData: {
       searches: {
@@ -49,7 +53,7 @@ export const settingsStrings = {
       },
       requests: {
         title: "طلبات الأخبار والصور",
-        text: "كما في أي موقع، يرى الخادم عنوان اتصالك وما طلبته منه، دون اسم أو معرّف.",
+        text: "كما في أي موقع، يرى الخادم عنوان الإنترنت (IP) وما طلبته منه، دون اسم أو معرّف.",
       },
     },
     log: {

@@ -154,7 +154,9 @@ describe("About", () => {
 
     await waitFor(() =>
       expect(app.shareSheet.shareText).toHaveBeenCalledWith(
-        expect.stringMatching(/^Mogran 2\.3\.4 android .*\n.* record_dropped/),
+        expect.stringMatching(
+          /^news\.mogran\.app 2\.3\.4 android .*\n.* record_dropped/,
+        ),
       ),
     );
   });
