@@ -6,12 +6,15 @@ import {
   useContext,
   useMemo,
 } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { type ColorScheme, THEME_COLORS, type ThemeColors } from "./colors";
 
 const ColorSchemeContext = createContext<ColorScheme>("light");
 const TextScaleContext = createContext(1);
+const LargeTextContext = createContext(false);
+
+const MIN_LARGE_TEXT_SCALE = 1.3;
 
 interface ThemeProviderProps {
   colorScheme: ColorScheme;
@@ -25,6 +28,7 @@ export function ThemeProvider({
   textScale,
   children,
 }: ThemeProviderProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const colorVariables = useMemo(
     () =>
       vars(
@@ -41,9 +45,11 @@ export function ThemeProvider({
   return (
     <ColorSchemeContext value={colorScheme}>
       <TextScaleContext value={textScale}>
-        <View className="flex-1" style={colorVariables}>
-          {children}
-        </View>
+        <LargeTextContext value={textScale * fontScale >= MIN_LARGE_TEXT_SCALE}>
+          <View className="flex-1" style={colorVariables}>
+            {children}
+          </View>
+        </LargeTextContext>
       </TextScaleContext>
     </ColorSchemeContext>
   );
@@ -60,4 +66,9 @@ export function useThemeColors(): ThemeColors {
 
 export function useTextScale(): number {
   return useContext(TextScaleContext);
+}
+
+/** Whether the setting and the system font scale together reach 130%. */
+export function useIsLargeText(): boolean {
+  return useContext(LargeTextContext);
 }

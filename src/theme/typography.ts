@@ -12,68 +12,87 @@ interface TypeStyle {
   fontFamily: string;
   fontSize: number;
   lineHeight: number;
-  /** Whether the reader's text size setting applies. */
-  isScalable?: boolean;
+}
+
+/** A style, and the font sizes between which the text size setting keeps it. */
+interface TypeRule extends TypeStyle {
+  minFontSize: number;
+  maxFontSize: number;
+}
+
+/** Headlines and article text follow the whole range of the setting. */
+function defineReadingText(
+  fontFamily: string,
+  fontSize: number,
+  lineHeight: number,
+): TypeRule {
+  return {
+    fontFamily,
+    fontSize,
+    lineHeight,
+    minFontSize: 0,
+    maxFontSize: Infinity,
+  };
+}
+
+/** Interface text grows up to maxFontSize, and never shrinks. */
+function defineInterfaceText(
+  fontFamily: string,
+  fontSize: number,
+  lineHeight: number,
+  maxFontSize = Infinity,
+): TypeRule {
+  return {
+    fontFamily,
+    fontSize,
+    lineHeight,
+    minFontSize: fontSize,
+    maxFontSize,
+  };
 }
 
 const { serif, serifBold, sans, sansBold } = FONT_FAMILIES;
 
 const TYPE_SCALE = {
-  screenTitle: { fontFamily: serifBold, fontSize: 26, lineHeight: 41 },
-  sectionTitle: { fontFamily: serifBold, fontSize: 19, lineHeight: 31 },
-  articleTitle: {
-    fontFamily: serifBold,
-    fontSize: 26,
-    lineHeight: 41,
-    isScalable: true,
-  },
-  featuredTitle: {
-    fontFamily: serifBold,
-    fontSize: 22,
-    lineHeight: 35,
-    isScalable: true,
-  },
-  rowTitle: {
-    fontFamily: serifBold,
-    fontSize: 17,
-    lineHeight: 28,
-    isScalable: true,
-  },
-  articleBody: {
-    fontFamily: serif,
-    fontSize: 19,
-    lineHeight: 35,
-    isScalable: true,
-  },
-  excerpt: {
-    fontFamily: serif,
-    fontSize: 16,
-    lineHeight: 28,
-    isScalable: true,
-  },
-  display: { fontFamily: sansBold, fontSize: 32, lineHeight: 52 },
-  value: { fontFamily: sansBold, fontSize: 20, lineHeight: 33 },
-  label: { fontFamily: sansBold, fontSize: 15, lineHeight: 25 },
-  input: { fontFamily: sans, fontSize: 16, lineHeight: 28 },
-  body: { fontFamily: sans, fontSize: 14, lineHeight: 24 },
-  bodyBold: { fontFamily: sansBold, fontSize: 14, lineHeight: 24 },
-  caption: { fontFamily: sans, fontSize: 12, lineHeight: 20 },
-  captionBold: { fontFamily: sansBold, fontSize: 12, lineHeight: 20 },
-} satisfies Record<string, TypeStyle>;
+  articleTitle: defineReadingText(serifBold, 26, 41),
+  featuredTitle: defineReadingText(serifBold, 22, 35),
+  rowTitle: defineReadingText(serifBold, 17, 28),
+  cardTitle: defineReadingText(serifBold, 16, 26),
+  articleBody: defineReadingText(serif, 19, 35),
+  excerpt: defineReadingText(serif, 16, 28),
+  masthead: defineInterfaceText(serifBold, 34, 48, 34),
+  screenTitle: defineInterfaceText(serifBold, 26, 41, 34),
+  sectionTitle: defineInterfaceText(serifBold, 19, 31, 25),
+  display: defineInterfaceText(sansBold, 32, 52, 42),
+  value: defineInterfaceText(sansBold, 20, 33, 26),
+  label: defineInterfaceText(sansBold, 15, 25, 21),
+  input: defineInterfaceText(sans, 16, 28, 21),
+  body: defineInterfaceText(sans, 14, 24),
+  bodyBold: defineInterfaceText(sansBold, 14, 24),
+  chip: defineInterfaceText(sans, 14, 24, 18),
+  chipBold: defineInterfaceText(sansBold, 14, 24, 18),
+  caption: defineInterfaceText(sans, 12, 20, 16),
+  captionBold: defineInterfaceText(sansBold, 12, 20, 16),
+  tab: defineInterfaceText(sans, 12, 20, 13),
+  tabBold: defineInterfaceText(sansBold, 12, 20, 13),
+};
 
 export type TextVariant = keyof typeof TYPE_SCALE;
 
 export function getTypeStyle(
   variant: TextVariant,
   textScale: number,
-): Omit<TypeStyle, "isScalable"> {
-  const { fontFamily, fontSize, lineHeight, isScalable }: TypeStyle =
+): TypeStyle {
+  const { fontFamily, fontSize, lineHeight, minFontSize, maxFontSize } =
     TYPE_SCALE[variant];
-  const scale = isScalable ? textScale : 1;
+  const scaledSize = Math.min(
+    Math.max(fontSize * textScale, minFontSize),
+    maxFontSize,
+  );
   return {
     fontFamily,
-    fontSize: Math.round(fontSize * scale),
-    lineHeight: Math.round(lineHeight * scale),
+    fontSize: Math.round(scaledSize),
+    lineHeight: Math.round((lineHeight * scaledSize) / fontSize),
   };
 }
 

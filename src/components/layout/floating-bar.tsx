@@ -1,21 +1,28 @@
 import { cx } from "class-variance-authority";
+import { LinearGradient } from "expo-linear-gradient";
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement, ReactNode } from "react";
-import { View, type ViewProps } from "react-native";
+import { useWindowDimensions, View, type ViewProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { useThemeColors } from "@/theme/theme-provider";
 
 const BAR_HEIGHT = 66;
 const BAR_MARGIN = 12;
+const MAX_NARROW_WINDOW_WIDTH = 320;
+// The fade starts FADE_OFFSET above the bar and is opaque after FADE_LENGTH.
+const FADE_OFFSET = 32;
+const FADE_LENGTH = 44;
 // Five labels must fit the bar's fixed height on a narrow phone.
 const MAX_LABEL_SCALE = 1.2;
 
 /** The space above the bottom safe area that the bar covers. */
 export const FLOATING_BAR_CLEARANCE = BAR_HEIGHT + BAR_MARGIN;
 
+/** A pill above the bottom safe area. Content fades out under it. */
 export function FloatingBar({
   role,
   children,
@@ -24,18 +31,39 @@ export function FloatingBar({
   children: ReactNode;
 }): ReactElement {
   const insets = useSafeAreaInsets();
+  const { background } = useThemeColors();
+  const isNarrow = useWindowDimensions().width <= MAX_NARROW_WINDOW_WIDTH;
+  const fadeHeight = insets.bottom + FLOATING_BAR_CLEARANCE + FADE_OFFSET;
+
   return (
-    <View
-      role={role}
-      className="absolute inset-x-4 flex-row rounded-full border border-border bg-surface-raised p-1"
-      style={{
-        bottom: insets.bottom + BAR_MARGIN,
-        height: BAR_HEIGHT,
-        boxShadow: "0 6px 20px #0000002E",
-      }}
-    >
-      {children}
-    </View>
+    <>
+      <LinearGradient
+        colors={[`${background}00`, background]}
+        locations={[0, FADE_LENGTH / fadeHeight]}
+        style={{
+          position: "absolute",
+          start: 0,
+          end: 0,
+          bottom: 0,
+          height: fadeHeight,
+          pointerEvents: "none",
+        }}
+      />
+      <View
+        role={role}
+        className={cx(
+          "absolute flex-row rounded-full border border-border bg-surface-raised p-1",
+          isNarrow ? "inset-x-2" : "inset-x-4",
+        )}
+        style={{
+          bottom: insets.bottom + BAR_MARGIN,
+          height: BAR_HEIGHT,
+          boxShadow: "0 6px 20px #0000002E",
+        }}
+      >
+        {children}
+      </View>
+    </>
   );
 }
 
@@ -73,7 +101,7 @@ export function FloatingBarItem({
     >
       <Icon icon={icon} color={color} size={21} isFilled={isIconFilled} />
       <Text
-        variant={isHighlighted ? "captionBold" : "caption"}
+        variant={isHighlighted ? "tabBold" : "tab"}
         color={color}
         align="center"
         numberOfLines={1}

@@ -15,24 +15,24 @@ export function HeaderActions({
 }): ReactElement {
   const navigation = useNavigation();
   return (
-    <View className="flex-row rounded-full bg-primary px-0.5">
+    <View className="flex-row rounded-full bg-blue-container px-0.5">
       <IconButton
         icon={Search}
-        color="on-primary"
+        color="on-blue"
         label={translate("common.search")}
         onPress={() => navigation.navigate("Search")}
       />
       {hasSavedAction && (
         <IconButton
           icon={Bookmark}
-          color="on-primary"
+          color="on-blue"
           label={translate("saved.title")}
           onPress={() => navigation.navigate("SavedArticles")}
         />
       )}
       <IconButton
         icon={Settings}
-        color="on-primary"
+        color="on-blue"
         label={translate("common.settings")}
         onPress={() => navigation.navigate("Settings")}
       />

@@ -10,6 +10,12 @@ import { Text } from "./text";
 
 const AVATAR_ACCENTS: Accent[] = ["violet", "amber", "teal", "green", "blue"];
 
+const SIZES = {
+  small: { className: "h-6 w-6", fontSize: 12 },
+  regular: { className: "h-11 w-11", fontSize: 15 },
+  large: { className: "h-[72px] w-[72px]", fontSize: 26 },
+};
+
 function selectAccent(name: string): Accent {
   const codeSum = [...name].reduce(
     (sum, letter) => sum + letter.charCodeAt(0),
@@ -28,20 +34,26 @@ function getInitial(name: string): string {
 export function Avatar({
   name,
   imageUrl,
+  size = "regular",
 }: {
   name: string;
   imageUrl?: string;
+  size?: keyof typeof SIZES;
 }): ReactElement {
   const source = useImageSource(imageUrl);
+  const { className, fontSize } = SIZES[size];
   if (source)
-    return <RemoteImage source={source} className="h-11 w-11 rounded-full" />;
+    return (
+      <RemoteImage source={source} className={`${className} rounded-full`} />
+    );
 
   const accent = selectAccent(name);
   return (
     <View
       aria-hidden
       className={cx(
-        "h-11 w-11 items-center justify-center rounded-full",
+        "items-center justify-center rounded-full",
+        className,
         ACCENT_BACKGROUND_CLASSES[accent],
       )}
     >
@@ -50,6 +62,7 @@ export function Avatar({
         color={`on-${accent}`}
         align="center"
         allowFontScaling={false}
+        style={{ fontSize, lineHeight: fontSize * 1.7 }}
       >
         {getInitial(name)}
       </Text>

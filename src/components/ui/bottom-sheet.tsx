@@ -1,4 +1,5 @@
 import X from "lucide-react-native/icons/x";
+import { vars } from "nativewind";
 import type { ReactElement, ReactNode } from "react";
 import { Modal, ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
@@ -9,6 +10,7 @@ import { translate } from "@/i18n/translate";
 import {
   ThemeProvider,
   useTextScale,
+  useThemeColors,
   useThemeColorScheme,
 } from "@/theme/theme-provider";
 
@@ -20,6 +22,8 @@ interface BottomSheetProps {
   onClose: () => void;
   /** Stays above the scrolling children, such as a search field. */
   header?: ReactNode;
+  /** Takes the full height, whatever the height of children. */
+  isExpanded?: boolean;
   children: ReactNode;
 }
 
@@ -28,10 +32,12 @@ export function BottomSheet({
   title,
   onClose,
   header,
+  isExpanded = false,
   children,
 }: BottomSheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const colorScheme = useThemeColorScheme();
+  const colors = useThemeColors();
   const textScale = useTextScale();
   const isMotionReduced = useIsMotionReduced();
 
@@ -54,10 +60,15 @@ export function BottomSheet({
           <View
             aria-modal
             onAccessibilityEscape={onClose}
-            className="shrink rounded-t-3xl bg-background"
-            style={{ marginTop: insets.top + 40 }}
+            className="shrink rounded-t-3xl bg-sheet"
+            style={[
+              { marginTop: insets.top + 40, flexGrow: isExpanded ? 1 : 0 },
+              // The dark sheet has the colour of a card, so its cards are raised.
+              vars({ "--color-surface": colors["surface-raised"] }),
+            ]}
           >
-            <View className="flex-row items-center gap-2 pb-2 pe-3 ps-5 pt-3">
+            <View className="mt-2 h-1 w-9 self-center rounded-full bg-control-border" />
+            <View className="flex-row items-center gap-2 pb-1 pe-3 ps-5">
               <Text role="heading" variant="sectionTitle" className="flex-1">
                 {title}
               </Text>

@@ -70,7 +70,7 @@ export function Button({
         icon && <Icon icon={icon} color={color} size={18} />
       )}
       <Text
-        variant={size === "regular" ? "label" : "bodyBold"}
+        variant={size === "regular" ? "label" : "chipBold"}
         color={color}
         align="center"
         className="shrink"

@@ -30,12 +30,12 @@ export function Chip({
       className="max-w-full justify-center py-0.5"
     >
       <Text
-        variant={isSelected ? "bodyBold" : "body"}
+        variant={isSelected ? "chipBold" : "chip"}
         color={isSelected ? "on-primary" : "foreground"}
         align="center"
         numberOfLines={1}
         className={cx(
-          "overflow-hidden rounded-full px-4 py-2",
+          "overflow-hidden rounded-full px-4 py-[7px]",
           isSelected ? "bg-primary" : unselectedClass,
         )}
       >

@@ -6,7 +6,14 @@ import { Text } from "./text";
 import { Touchable } from "./touchable";
 
 interface SegmentedControlProps<Value> {
-  options: { value: Value; label: string }[];
+  options: {
+    value: Value;
+    label: string;
+    /** Follows the label in regular weight. */
+    count?: number;
+    /** Follows the label in a filled circle, unless it is 0. */
+    badgeCount?: number;
+  }[];
   selectedValue: Value;
   onSelect: (value: Value) => void;
 }
@@ -18,12 +25,14 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactElement {
   return (
     <View role="tablist" className="flex-row rounded-full bg-surface-muted">
-      {options.map(({ value, label }) => {
+      {options.map(({ value, label, count, badgeCount }) => {
         const isSelected = value === selectedValue;
+        const color = isSelected ? "on-primary" : "subtle";
         return (
           <Touchable
             key={value}
             label={label}
+            aria-valuetext={(count ?? (badgeCount || undefined))?.toString()}
             role="tab"
             aria-selected={isSelected}
             onPress={() => onSelect(value)}
@@ -31,17 +40,36 @@ export function SegmentedControl<Value extends string>({
           >
             <View
               className={cx(
-                "grow justify-center rounded-full px-2 py-1.5",
+                "grow flex-row flex-wrap content-center items-center justify-center gap-x-1.5 rounded-full px-1 py-1.5",
                 isSelected ? "bg-primary" : "bg-surface-muted",
               )}
             >
               <Text
-                variant="bodyBold"
-                color={isSelected ? "on-primary" : "subtle"}
+                variant="chipBold"
+                color={color}
                 align="center"
+                className="shrink"
               >
                 {label}
               </Text>
+              {count !== undefined && (
+                <Text variant="chip" color={color}>
+                  {count}
+                </Text>
+              )}
+              {badgeCount ? (
+                <Text
+                  variant="captionBold"
+                  color={isSelected ? "primary" : "on-primary"}
+                  align="center"
+                  className={cx(
+                    "min-w-5 overflow-hidden rounded-full px-1",
+                    isSelected ? "bg-on-primary" : "bg-primary",
+                  )}
+                >
+                  {badgeCount}
+                </Text>
+              ) : null}
             </View>
           </Touchable>
         );

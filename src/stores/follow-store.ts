@@ -1,0 +1,85 @@
+import { z } from "zod/v3";
+import type { StoreApi } from "zustand/vanilla";
+
+import { dropInvalidValue } from "@/api/field-schemas";
+import type { ArticleFilter, ArticleSummary } from "@/api/resources/articles";
+import { isColumnByWriter } from "@/api/resources/writers";
+import type { RecordStorage } from "@/storage/record-storage";
+
+import { loadPersistedStore } from "./runtime/persisted-store";
+
+export const MAX_FOLLOW_COUNT = 10;
+
+const followSchema = z.object({
+  kind: z.enum(["state", "country", "writer"]),
+  /** A region's code or a writer's id. */
+  id: z.string(),
+  name: z.string(),
+  avatarUrl: dropInvalidValue(z.string()),
+});
+
+const followRecordSchema = z.object({
+  /** In the order in which the reader followed them. */
+  follows: z
+    .array(dropInvalidValue(followSchema))
+    .transform((follows) => follows.filter((follow) => follow !== undefined))
+    .catch([]),
+});
+
+/** A region or a writer that the reader follows. */
+export type Follow = z.infer<typeof followSchema>;
+
+export type FollowStore = StoreApi<{ follows: Follow[] }>;
+
+export function loadFollowStore(storage: RecordStorage): Promise<FollowStore> {
+  return loadPersistedStore(storage, "follows", followRecordSchema);
+}
+
+/** The index of follow in follows, or -1. State and country codes collide. */
+export function findFollowIndex(follows: Follow[], follow: Follow): number {
+  return follows.findIndex(
+    ({ kind, id }) => kind === follow.kind && id === follow.id,
+  );
+}
+
+/** Inserts follow at index, or last. Returns false at MAX_FOLLOW_COUNT. */
+export function addFollow(
+  store: FollowStore,
+  follow: Follow,
+  index = MAX_FOLLOW_COUNT,
+): boolean {
+  const { follows } = store.getState();
+  if (findFollowIndex(follows, follow) >= 0) return true;
+  if (follows.length >= MAX_FOLLOW_COUNT) return false;
+  store.setState({
+    follows: [...follows.slice(0, index), follow, ...follows.slice(index)],
+  });
+  return true;
+}
+
+/** Returns the index that follow had, with which addFollow restores it. */
+export function removeFollow(store: FollowStore, follow: Follow): number {
+  const { follows } = store.getState();
+  const removedIndex = findFollowIndex(follows, follow);
+  store.setState({
+    follows: follows.filter((_, index) => index !== removedIndex),
+  });
+  return removedIndex;
+}
+
+/** A server may ignore writerId, so check its articles with matchesFollow. */
+export function getFollowFilter({ kind, id }: Follow): ArticleFilter {
+  if (kind === "writer") return { section: "opinion", writerId: id };
+  return kind === "state" ? { stateCode: id } : { countryCode: id };
+}
+
+export function matchesFollow(
+  article: ArticleSummary,
+  follow: Follow,
+): boolean {
+  if (follow.kind === "writer")
+    return article.section === "opinion" && isColumnByWriter(article, follow);
+  const code =
+    follow.kind === "state" ? article.stateCode : article.countryCode;
+  return code === follow.id;
+}
