@@ -8,6 +8,7 @@ import {
   tabStrings,
   timeStrings,
 } from "./strings/common";
+import { bulletinStrings, followingStrings, homeStrings } from "./strings/home";
 import { mapStrings } from "./strings/map";
 import { opinionStrings } from "./strings/opinion";
 import { pushStrings } from "./strings/push";
@@ -28,9 +29,12 @@ const ARABIC_STRINGS = {
   article: articleStrings,
   articleBody: articleBodyStrings,
   breaking: breakingStrings,
+  bulletin: bulletinStrings,
   common: commonStrings,
   download: downloadStrings,
   feed: feedStrings,
+  following: followingStrings,
+  home: homeStrings,
   map: mapStrings,
   opinion: opinionStrings,
   push: pushStrings,

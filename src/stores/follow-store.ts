@@ -3,20 +3,26 @@ import type { StoreApi } from "zustand/vanilla";
 
 import { dropInvalidValue } from "@/api/field-schemas";
 import type { ArticleFilter, ArticleSummary } from "@/api/resources/articles";
-import { isColumnByWriter } from "@/api/resources/writers";
+import { isColumnByWriter, isSameWriter } from "@/lib/writer-identity";
 import type { RecordStorage } from "@/storage/record-storage";
 
 import { loadPersistedStore } from "./runtime/persisted-store";
 
 export const MAX_FOLLOW_COUNT = 10;
 
-const followSchema = z.object({
-  kind: z.enum(["state", "country", "writer"]),
-  /** A region's code or a writer's id. */
-  id: z.string(),
-  name: z.string(),
-  avatarUrl: dropInvalidValue(z.string()),
-});
+const followSchema = z.union([
+  z.object({
+    kind: z.enum(["state", "country"]),
+    code: z.string(),
+    name: z.string(),
+  }),
+  z.object({
+    kind: z.literal("writer"),
+    id: z.string().optional(),
+    name: z.string(),
+    avatarUrl: z.string().optional(),
+  }),
+]);
 
 const followRecordSchema = z.object({
   /** In the order in which the reader followed them. */
@@ -35,11 +41,14 @@ export function loadFollowStore(storage: RecordStorage): Promise<FollowStore> {
   return loadPersistedStore(storage, "follows", followRecordSchema);
 }
 
-/** The index of follow in follows, or -1. State and country codes collide. */
+function isSameFollow(first: Follow, second: Follow): boolean {
+  if (first.kind === "writer")
+    return second.kind === "writer" && isSameWriter(first, second);
+  return first.kind === second.kind && first.code === second.code;
+}
+
 export function findFollowIndex(follows: Follow[], follow: Follow): number {
-  return follows.findIndex(
-    ({ kind, id }) => kind === follow.kind && id === follow.id,
-  );
+  return follows.findIndex((candidate) => isSameFollow(candidate, follow));
 }
 
 /** Inserts follow at index, or last. Returns false at MAX_FOLLOW_COUNT. */
@@ -68,9 +77,12 @@ export function removeFollow(store: FollowStore, follow: Follow): number {
 }
 
 /** A server may ignore writerId, so check its articles with matchesFollow. */
-export function getFollowFilter({ kind, id }: Follow): ArticleFilter {
-  if (kind === "writer") return { section: "opinion", writerId: id };
-  return kind === "state" ? { stateCode: id } : { countryCode: id };
+export function getFollowFilter(follow: Follow): ArticleFilter {
+  if (follow.kind === "writer")
+    return { section: "opinion", writerId: follow.id };
+  return follow.kind === "state"
+    ? { stateCode: follow.code }
+    : { countryCode: follow.code };
 }
 
 export function matchesFollow(
@@ -81,5 +93,5 @@ export function matchesFollow(
     return article.section === "opinion" && isColumnByWriter(article, follow);
   const code =
     follow.kind === "state" ? article.stateCode : article.countryCode;
-  return code === follow.id;
+  return code === follow.code;
 }

@@ -3,6 +3,11 @@ process.env.RNTL_SKIP_AUTO_DETECT_FAKE_TIMERS = "true";
 
 const { configure } = require("@testing-library/react-native");
 
+// React Native's Jest preset reports a system font scale of 2.
+const { Dimensions } = require("react-native");
+
+Dimensions.set({ window: { ...Dimensions.get("window"), fontScale: 1 } });
+
 configure({ asyncUtilTimeout: 30_000 });
 
 afterEach(() => jest.clearAllMocks());

@@ -79,7 +79,7 @@ export function BufferingOverlay({
         aria-busy
         role="progressbar"
         aria-label={translate("video.buffering")}
-        className="flex-1 items-center justify-center gap-2 bg-scrim"
+        className="flex-1 items-center justify-center gap-2 bg-media-scrim"
       >
         <ActivityIndicator size="large" color={colors["on-media"]} />
         <Text

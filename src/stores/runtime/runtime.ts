@@ -3,6 +3,7 @@ import type { StoreApi } from "zustand/vanilla";
 import type { Dependencies } from "@/platform/dependencies";
 import { createRecordStorage } from "@/storage/record-storage";
 
+import { type FollowStore, loadFollowStore } from "../follow-store";
 import { createInterfaceStore, type InterfaceState } from "./interface-store";
 import {
   loadOfflineDownload,
@@ -25,6 +26,7 @@ import {
 
 /** All in-memory state of one run of the app. Erasing data replaces it. */
 export interface Runtime extends RuntimeCore {
+  follows: FollowStore;
   interfaceState: StoreApi<InterfaceState>;
   offlineDownload: OfflineDownload;
   pushRegistration: PushRegistrationStore;
@@ -40,17 +42,25 @@ export async function loadRuntime(
 ): Promise<Runtime> {
   const { keyValueStorage, logger } = dependencies;
   const storage = createRecordStorage({ keyValueStorage, logger, signal });
-  const [core, offlineDownload, pushRegistration, recentSearches, settings] =
-    await Promise.all([
-      loadRuntimeCore(dependencies, storage, signal),
-      loadOfflineDownload(storage),
-      loadPushRegistrationStore(storage),
-      loadRecentSearchesStore(storage),
-      loadSettingsStore(storage),
-    ]);
+  const [
+    core,
+    follows,
+    offlineDownload,
+    pushRegistration,
+    recentSearches,
+    settings,
+  ] = await Promise.all([
+    loadRuntimeCore(dependencies, storage, signal),
+    loadFollowStore(storage),
+    loadOfflineDownload(storage),
+    loadPushRegistrationStore(storage),
+    loadRecentSearchesStore(storage),
+    loadSettingsStore(storage),
+  ]);
 
   return {
     ...core,
+    follows,
     interfaceState: createInterfaceStore(),
     offlineDownload,
     pushRegistration,
