@@ -2,7 +2,7 @@ import "./theme/global.css";
 
 import { QueryClientProvider } from "@tanstack/react-query";
 import { hide as hideSplashScreen } from "expo-splash-screen";
-import { type ReactElement, useEffect } from "react";
+import { type ReactElement, type ReactNode, useEffect } from "react";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import {
   initialWindowMetrics,
@@ -19,11 +19,17 @@ import { AppShell } from "./navigation/app-shell";
 import { NavigationRoot } from "./navigation/navigation-root";
 import type { Dependencies } from "./platform/dependencies";
 
-export function App({
-  dependencies,
-}: {
+interface AppProvidersProps {
   dependencies: Dependencies;
-}): ReactElement {
+  /** Called once the runtime has loaded. hasRestarted is true after an erase. */
+  children: (hasRestarted: boolean) => ReactNode;
+}
+
+/** The runtime, the query cache, the theme and the device's metrics. */
+export function AppProviders({
+  dependencies,
+  children,
+}: AppProvidersProps): ReactElement {
   const { runtime, hasRestarted, restartRuntime } =
     useRuntimeLifecycle(dependencies);
   useEffect(() => {
@@ -38,9 +44,7 @@ export function App({
             <RestartRuntimeContext value={restartRuntime}>
               <QueryClientProvider client={runtime.queryClient}>
                 <ReaderThemeProvider>
-                  <NavigationRoot shouldIgnoreLaunchLink={hasRestarted}>
-                    <AppShell />
-                  </NavigationRoot>
+                  {children(hasRestarted)}
                 </ReaderThemeProvider>
               </QueryClientProvider>
             </RestartRuntimeContext>
@@ -48,5 +52,21 @@ export function App({
         )}
       </KeyboardProvider>
     </SafeAreaProvider>
+  );
+}
+
+export function App({
+  dependencies,
+}: {
+  dependencies: Dependencies;
+}): ReactElement {
+  return (
+    <AppProviders dependencies={dependencies}>
+      {(hasRestarted) => (
+        <NavigationRoot shouldIgnoreLaunchLink={hasRestarted}>
+          <AppShell />
+        </NavigationRoot>
+      )}
+    </AppProviders>
   );
 }

@@ -27,12 +27,7 @@ export class ApiChecker {
   private readonly httpClient: HttpClient;
 
   constructor(private readonly baseUrl: string) {
-    this.httpClient = createHttpClient({
-      baseUrl,
-      getIsOnline: () => true,
-      onServerTime: () => undefined,
-      signal: new AbortController().signal,
-    });
+    this.httpClient = createHttpClient({ baseUrl });
   }
 
   /** Resolves to the value that the app would use, if there is one. */

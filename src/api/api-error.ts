@@ -1,9 +1,14 @@
-/** "connection": no response arrived. "server": the response was unusable. */
+/**
+ * "connection": no response came from the server, which includes a captive
+ * portal's page. "server": the server's response was unusable.
+ */
 export type FailureKind = "connection" | "server";
 
 interface ResponseDetails {
   status?: number;
   retryAfterMs?: number;
+  isHtmlPage?: boolean;
+  bodyText?: string;
 }
 
 export class ApiError extends Error {
@@ -11,6 +16,10 @@ export class ApiError extends Error {
   /** The HTTP status, when it was outside 200-299. */
   readonly status?: number;
   readonly retryAfterMs?: number;
+  /** The body is a web page: a host or a firewall answered instead of the API. */
+  readonly isHtmlPage: boolean;
+  /** The unvalidated body of a response with an error status. */
+  readonly bodyText?: string;
 
   constructor(
     kind: FailureKind,
@@ -22,6 +31,8 @@ export class ApiError extends Error {
     this.kind = kind;
     this.status = details.status;
     this.retryAfterMs = details.retryAfterMs;
+    this.isHtmlPage = details.isHtmlPage ?? false;
+    this.bodyText = details.bodyText;
   }
 }
 

@@ -3,21 +3,20 @@ import { type AxiosResponse, create as createAxios } from "axios";
 import { SECOND_MS } from "@/lib/durations";
 
 import { ApiError } from "./api-error";
-import {
-  createOversizedResponseError,
-  MAX_RESPONSE_BYTES,
-  parseResponseText,
-} from "./parse-response-text";
+import { parseResponseText } from "./parse-response-text";
 
-const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
+const DEFAULT_TIMEOUT_MS = 10 * SECOND_MS;
+const NETWORK_AUTHENTICATION_REQUIRED = 511;
+const FORBIDS_REPLAY = /no-store|no-cache|max-age=0\b/i;
 
 interface HttpRequest {
   method?: "GET" | "POST" | "DELETE";
-  /** The encoded path and query, relative to the API's base URL. */
+  /** The encoded path and query, relative to the client's base URL. */
   url: string;
   body?: unknown;
   headers?: Record<string, string>;
   signal?: AbortSignal;
+  timeoutMs?: number;
 }
 
 export interface HttpClient {
@@ -25,95 +24,121 @@ export interface HttpClient {
   sendRequest(request: HttpRequest): Promise<unknown>;
 }
 
-interface HttpClientOptions {
-  baseUrl: string;
-  getIsOnline: () => boolean;
-  onServerTime: (serverTime: number) => void;
-  /** Aborts every request of this client. */
-  signal: AbortSignal;
+/** The bounds of the server's clock, in epoch milliseconds. */
+export interface ServerTime {
+  earliest: number;
+  latest: number;
 }
 
-/** The server's clock in epoch milliseconds, or NaN without a Date header. */
-function readServerTime({ headers }: AxiosResponse): number {
-  // A CDN repeats the origin's Date and reports the seconds since then in Age.
-  return Date.parse(headers.date) + Number(headers.age ?? 0) * SECOND_MS;
+/** A response that came from the server, and so proves the connection. */
+export interface ResponseEvent {
+  /** When the request was sent, on the clock of performance.now(). */
+  sentAt: number;
+  isSuccess: boolean;
+  serverTime?: ServerTime;
+}
+
+interface HttpClientOptions {
+  baseUrl: string;
+  onResponse?: (event: ResponseEvent) => void;
+  /** Aborts every request of this client. */
+  signal?: AbortSignal;
+}
+
+/** undefined if the phone's HTTP cache may have replayed the Date header. */
+function readServerTime(
+  { method = "GET", headers: requestHeaders }: HttpRequest,
+  { headers }: AxiosResponse,
+): ServerTime | undefined {
+  const directives = `${requestHeaders?.["Cache-Control"]},${headers["cache-control"]}`;
+  if (method === "GET" && !FORBIDS_REPLAY.test(directives)) return undefined;
+
+  // Beside Age, some CDNs repeat the origin's Date and others send their own.
+  const earliest = Date.parse(headers.date);
+  const latest = earliest + Number(headers.age ?? 0) * SECOND_MS;
+  return Number.isFinite(latest) ? { earliest, latest } : undefined;
 }
 
 /** Retry-After holds either seconds or an HTTP date. */
-function readRetryAfterMs(response: AxiosResponse): number | undefined {
-  const header = response.headers["retry-after"];
+function readRetryAfterMs({ headers }: AxiosResponse): number | undefined {
+  const header = headers["retry-after"];
   const delayMs = /^\d+$/.test(header)
     ? Number(header) * SECOND_MS
-    : Date.parse(header) - readServerTime(response);
+    : Date.parse(header) - Date.parse(headers.date);
   return delayMs >= 0 ? delayMs : undefined;
+}
+
+/** Throws an ApiError unless response is a success with a JSON or empty body. */
+function readBody(response: AxiosResponse<string>): unknown {
+  const { status, data: bodyText } = response;
+  const isSuccess = status >= 200 && status <= 299;
+  const isHtmlPage = /^\s*</.test(bodyText);
+
+  if (status === NETWORK_AUTHENTICATION_REQUIRED || (isSuccess && isHtmlPage))
+    throw new ApiError("connection", "response is a web page, not JSON", {
+      isHtmlPage,
+    });
+  if (!isSuccess)
+    throw new ApiError("server", `response has status ${status}`, {
+      status,
+      retryAfterMs: readRetryAfterMs(response),
+      isHtmlPage,
+      bodyText,
+    });
+  return parseResponseText(bodyText);
 }
 
 export function createHttpClient(options: HttpClientOptions): HttpClient {
   const axios = createAxios({
     baseURL: options.baseUrl,
-    timeout: REQUEST_TIMEOUT_MS,
     withCredentials: false,
     responseType: "text",
     validateStatus: null,
   });
 
-  async function fetchResponse(
-    request: HttpRequest,
-  ): Promise<AxiosResponse<string>> {
-    const signals = [options.signal, request.signal];
-    if (!options.getIsOnline() || signals.some((signal) => signal?.aborted)) {
-      throw new ApiError("connection", "request was not sent");
-    }
-
-    const controller = new AbortController();
-    const abortRequest = (): void => controller.abort();
+  // Pass no progress callback: Android then decodes the body in increments,
+  // which keeps a byte order mark.
+  async function fetchResponse({
+    body,
+    signal,
+    timeoutMs = DEFAULT_TIMEOUT_MS,
+    ...request
+  }: HttpRequest): Promise<AxiosResponse<string>> {
     // The timeout option of axios is unreliable on Android.
-    const timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
-    signals.forEach((signal) =>
-      signal?.addEventListener("abort", abortRequest),
-    );
-    let isOversized = false;
+    const timeout = new AbortController();
+    const timer = setTimeout(() => timeout.abort(), timeoutMs);
+    const signals = [timeout.signal, signal, options.signal];
 
     try {
       return await axios.request<string>({
-        method: request.method,
-        url: request.url,
-        data: request.body,
-        headers: request.headers,
-        signal: controller.signal,
-        onDownloadProgress({ loaded, total = 0 }) {
-          isOversized = Math.max(loaded, total) > MAX_RESPONSE_BYTES;
-          if (isOversized) abortRequest();
-        },
+        ...request,
+        data: body,
+        timeout: timeoutMs,
+        signal: AbortSignal.any(signals.filter((item) => item !== undefined)),
       });
     } catch {
-      throw isOversized
-        ? createOversizedResponseError()
-        : new ApiError("connection", "no response arrived");
+      throw new ApiError("connection", "no response arrived");
     } finally {
       clearTimeout(timer);
-      signals.forEach((signal) =>
-        signal?.removeEventListener("abort", abortRequest),
-      );
+      // Expo's AbortSignal.any removes its listeners only on an abort.
+      timeout.abort();
     }
   }
 
   return {
     async sendRequest(request) {
+      const sentAt = performance.now();
       const response = await fetchResponse(request);
-      const { status } = response;
-      if (status < 200 || status > 299) {
-        throw new ApiError("server", `response has status ${status}`, {
-          status,
-          retryAfterMs: readRetryAfterMs(response),
-        });
+      try {
+        const body = readBody(response);
+        const serverTime = readServerTime(request, response);
+        options.onResponse?.({ sentAt, isSuccess: true, serverTime });
+        return body;
+      } catch (error) {
+        if (error instanceof ApiError && error.kind === "server")
+          options.onResponse?.({ sentAt, isSuccess: false });
+        throw error;
       }
-
-      const body = parseResponseText(response.data);
-      // Read after parsing, so that a captive portal cannot set the clock.
-      const serverTime = readServerTime(response);
-      if (Number.isFinite(serverTime)) options.onServerTime(serverTime);
-      return body;
     },
   };
 }

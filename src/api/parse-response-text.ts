@@ -4,7 +4,7 @@ import { countUtf8Bytes, MEGABYTE } from "@/lib/byte-size";
 
 import { ApiError } from "./api-error";
 
-export const MAX_RESPONSE_BYTES = 5 * MEGABYTE;
+const MAX_RESPONSE_BYTES = 5 * MEGABYTE;
 
 const FIELDS_WITH_ENTITIES = new Set([
   "title",
@@ -21,17 +21,16 @@ function decodeEntities(value: unknown): unknown {
     : value;
 }
 
-export function createOversizedResponseError(): ApiError {
-  return new ApiError("server", `response exceeds ${MAX_RESPONSE_BYTES} bytes`);
-}
-
 /**
  * Parses a JSON response and decodes the HTML entities in its text fields.
  * The schemas do not decode them, because they also run on stored values.
  */
 export function parseResponseText(text: string): unknown {
   if (countUtf8Bytes(text) > MAX_RESPONSE_BYTES)
-    throw createOversizedResponseError();
+    throw new ApiError(
+      "server",
+      `response exceeds ${MAX_RESPONSE_BYTES} bytes`,
+    );
   if (text === "") return undefined;
   try {
     return JSON.parse(text, (field, value: unknown) =>

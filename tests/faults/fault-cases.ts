@@ -11,7 +11,7 @@ export const FAILURES = [
   ["a hang", { type: "hang" }, "connection"],
   ["a 503", { type: "status", status: 503 }, "server"],
   ["a 429", { type: "status", status: 429 }, "server"],
-  ["a captive portal", { type: "captive-portal" }, "server"],
+  ["a captive portal", { type: "captive-portal" }, "connection"],
   ["truncated JSON", { type: "truncated-json" }, "server"],
   ["malformed records", { type: "all-malformed" }, "server"],
 ];

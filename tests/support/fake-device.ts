@@ -1,4 +1,8 @@
+import { Agent } from "node:http";
+import { connect, Socket } from "node:net";
+
 import { act } from "@testing-library/react-native";
+import axios from "axios";
 
 /** In-memory AsyncStorage. Set isFull to make writes fail. */
 export function createMemoryStorage(initialRecords = {}) {
@@ -39,4 +43,16 @@ export function createFakeNetworkMonitor(isInitiallyOnline = true) {
         listeners.forEach((listener) => listener(value));
       }),
   };
+}
+
+/** The phone's data link. While isUp is false, no new request reaches a server. */
+export function createFakeLink(isUp = true) {
+  const link = { isUp };
+  axios.defaults.httpAgent = Object.assign(new Agent(), {
+    createConnection: (options) =>
+      link.isUp
+        ? connect(options)
+        : new Socket().destroy(new Error("network is unreachable")),
+  });
+  return link;
 }

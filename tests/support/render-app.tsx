@@ -1,12 +1,20 @@
+import { NavigationContainer } from "@react-navigation/native";
 import { act, render, screen } from "@testing-library/react-native";
 import { AppState } from "react-native";
 
-import { App } from "@/app";
+import { App, AppProviders } from "@/app";
+import { ToastHost } from "@/components/layout/toast-host";
+import { TAB_SCREEN_LOADERS } from "@/navigation/screen-loaders";
+import { StackNavigator } from "@/navigation/stack-navigator";
 import { createDeviceLogger } from "@/platform/device-logger";
 
 import { startFakeApi } from "../../dev/fake-api/start-fake-api";
 import { createFakePushGateway } from "../../dev/fakes/fake-push-gateway";
-import { createFakeNetworkMonitor, createMemoryStorage } from "./fake-device";
+import {
+  createFakeLink,
+  createFakeNetworkMonitor,
+  createMemoryStorage,
+} from "./fake-device";
 
 /** 14:08 in Khartoum, which is the time zone of every test. */
 export const START_TIME = Date.parse("2027-01-10T12:08:00Z");
@@ -49,6 +57,7 @@ export async function setUpApp({
 } = {}) {
   const api = await startFakeApi(apiOptions);
   runningApis.push(api);
+  const link = createFakeLink(isOnline);
   const storage = createMemoryStorage({
     "push-registration": { hasSeenExplanation: true },
     ...storedRecords,
@@ -76,13 +85,50 @@ export async function setUpApp({
     });
   }
 
+  /** Like launch, but opens one screen, without Home, the breaking bar or push. */
+  async function launchScreen(name, params?) {
+    if (!screen.isDetached) screen.unmount();
+    const route =
+      name in TAB_SCREEN_LOADERS
+        ? { name: "Tabs", state: { routes: [{ name, params }] } }
+        : { name, params };
+    await new Promise((onReady) => {
+      render(
+        <AppProviders dependencies={dependencies}>
+          {() => (
+            <NavigationContainer
+              direction="rtl"
+              initialState={{ routes: [route] }}
+              onReady={onReady}
+            >
+              <StackNavigator />
+              <ToastHost />
+            </NavigationContainer>
+          )}
+        </AppProviders>,
+      );
+    });
+  }
+
   return {
     ...dependencies,
     api,
     storage,
+    link,
     launch,
-    setIsOnline: dependencies.networkMonitor.setIsOnline,
+    launchScreen,
+    /** Switches airplane mode: both the link and the monitor's answer. */
+    setIsOnline(value) {
+      link.isUp = value;
+      return dependencies.networkMonitor.setIsOnline(value);
+    },
   };
+}
+
+export async function renderScreen(name, { params, ...options } = {}) {
+  const app = await setUpApp(options);
+  await app.launchScreen(name, params);
+  return app;
 }
 
 export async function renderApp(options) {

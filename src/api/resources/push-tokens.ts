@@ -10,12 +10,7 @@ export function createPushTokenRegistry(
   platform: string,
 ): PushTokenRegistry {
   // The registry outlives every runtime, so each call brings its own signal.
-  const httpClient = createHttpClient({
-    baseUrl: apiBaseUrl,
-    getIsOnline: () => true,
-    onServerTime: () => undefined,
-    signal: new AbortController().signal,
-  });
+  const httpClient = createHttpClient({ baseUrl: apiBaseUrl });
 
   return {
     async registerToken(token, signal) {

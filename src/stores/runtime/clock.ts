@@ -1,15 +1,25 @@
 import { z } from "zod/v3";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import type { ServerTime } from "@/api/http-client";
 import { MINUTE_MS } from "@/lib/durations";
 import type { RecordStorage } from "@/storage/record-storage";
 
 import { loadPersistedStore } from "./persisted-store";
 
-// A smaller difference can come from latency or from an HTTP cache.
-const MIN_CORRECTION_MS = 2 * MINUTE_MS;
+// A smaller difference can come from latency.
+const TOLERANCE_MS = 2 * MINUTE_MS;
+// A phone with Sudan's former time zone stays an hour wrong. A reader notices
+// and fixes a larger error, so its correction lasts for one launch only.
+const MAX_RESTORED_OFFSET_MS = 70 * MINUTE_MS;
 
-const correctionSchema = z.object({ offsetMs: z.number().catch(0) });
+const correctionSchema = z.object({
+  offsetMs: z
+    .number()
+    .min(-MAX_RESTORED_OFFSET_MS)
+    .max(MAX_RESTORED_OFFSET_MS)
+    .catch(0),
+});
 
 /** The phone's clock, corrected by the server's. Times are epoch milliseconds. */
 export interface Clock {
@@ -17,7 +27,11 @@ export interface Clock {
   displayTime: StoreApi<number>;
   getCurrentTime(): number;
   updateDisplayTime(): void;
-  synchronize(serverTime: number): void;
+  synchronize(serverTime: ServerTime): void;
+}
+
+function agreesWith({ earliest, latest }: ServerTime, time: number): boolean {
+  return time > earliest - TOLERANCE_MS && time < latest + TOLERANCE_MS;
 }
 
 export async function loadClock(
@@ -42,9 +56,16 @@ export async function loadClock(
     timer = setTimeout(updateDisplayTime, MINUTE_MS - (now % MINUTE_MS));
   }
 
-  function synchronize(serverTime: number): void {
-    if (Math.abs(serverTime - getCurrentTime()) < MIN_CORRECTION_MS) return;
-    correction.setState({ offsetMs: serverTime - Date.now() });
+  function synchronize(serverTime: ServerTime): void {
+    if (agreesWith(serverTime, getCurrentTime())) return;
+    const phoneTime = Date.now();
+    const nearestBound =
+      phoneTime < serverTime.earliest ? serverTime.earliest : serverTime.latest;
+    correction.setState({
+      offsetMs: agreesWith(serverTime, phoneTime)
+        ? 0
+        : nearestBound - phoneTime,
+    });
     updateDisplayTime();
   }
 

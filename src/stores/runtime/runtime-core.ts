@@ -1,9 +1,8 @@
-import { QueryClient } from "@tanstack/react-query";
+import type { QueryClient } from "@tanstack/react-query";
 import type { StoreApi } from "zustand/vanilla";
 
 import { type ContentApi, createContentApi } from "@/api/content-api";
 import { createHttpClient, type HttpClient } from "@/api/http-client";
-import { MINUTE_MS } from "@/lib/durations";
 import type { Dependencies } from "@/platform/dependencies";
 import {
   type ContentStores,
@@ -17,6 +16,7 @@ import {
   loadDeviceStatusStore,
   subscribeToRecovery,
 } from "./device-status-store";
+import { createQueryClient } from "./query-client";
 
 /** The network, storage and time services that every store builds on. */
 export interface RuntimeCore {
@@ -32,20 +32,6 @@ export interface RuntimeCore {
   queryClient: QueryClient;
 }
 
-function createQueryClient(): QueryClient {
-  return new QueryClient({
-    defaultOptions: {
-      // deviceStatus replaces React Query's process-wide online and focus state.
-      queries: {
-        networkMode: "always",
-        refetchOnWindowFocus: false,
-        retry: false,
-        gcTime: 10 * MINUTE_MS,
-      },
-    },
-  });
-}
-
 export async function loadRuntimeCore(
   dependencies: Dependencies,
   storage: RecordStorage,
@@ -56,11 +42,13 @@ export async function loadRuntimeCore(
     loadDeviceStatusStore(dependencies.networkMonitor, signal),
   ]);
   const contentStores = createContentStores(storage);
-  const queryClient = createQueryClient();
+  const queryClient = createQueryClient(deviceStatus, signal);
   const httpClient = createHttpClient({
     baseUrl: dependencies.apiBaseUrl,
-    getIsOnline: () => deviceStatus.getState().isOnline,
-    onServerTime: clock.synchronize,
+    onResponse(event) {
+      if (event.serverTime) clock.synchronize(event.serverTime);
+      deviceStatus.recordResponse(event);
+    },
     signal,
   });
   const contentApi = createContentApi({
@@ -70,18 +58,9 @@ export async function loadRuntimeCore(
     getCurrentTime: clock.getCurrentTime,
   });
 
-  subscribeToRecovery(deviceStatus, ({ hasReconnected, hasResumed }) => {
+  subscribeToRecovery(deviceStatus, ({ hasResumed }) => {
     if (hasResumed) clock.updateDisplayTime();
-    if (deviceStatus.getState().isForeground) {
-      void queryClient.refetchQueries({
-        queryKey: ["resource"],
-        type: "active",
-        predicate: (query) =>
-          hasReconnected || query.isStale() || query.state.status === "error",
-      });
-    }
   });
-  signal.addEventListener("abort", () => queryClient.clear());
 
   return {
     dependencies,
