@@ -4,6 +4,7 @@ import type {
 } from "@react-navigation/native";
 
 import type { Section } from "./sections";
+import type { WriterIdentity } from "./writer-identity";
 
 export type TabRoutes = {
   Home: { section?: Section } | undefined;
@@ -22,7 +23,16 @@ export type StackRoutes = {
   About: undefined;
   RegionArticles: { kind: "state" | "country"; code: string };
   ControlMap: undefined;
-  VideoPlayer: { videoId: string };
+  Writer: WriterIdentity;
+  /** The whole record, because the API has no call for one video. */
+  VideoPlayer: {
+    id: string;
+    title: string;
+    thumbnailUrl: string;
+    durationSec: number;
+    publishedAt: string;
+    streamUrl: string;
+  };
   Currency: undefined;
   PrayerTimes: undefined;
   Weather: undefined;

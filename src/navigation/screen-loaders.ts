@@ -30,6 +30,7 @@ export const STACK_SCREEN_LOADERS: ScreenLoaders<
     require("@/features/map/region-articles-screen").RegionArticlesScreen,
   ControlMap: () =>
     require("@/features/map/control-map-screen").ControlMapScreen,
+  Writer: () => require("@/features/opinion/writer-screen").WriterScreen,
   VideoPlayer: () =>
     require("@/features/video/video-player-screen").VideoPlayerScreen,
   Currency: () => require("@/features/currency/currency-screen").CurrencyScreen,

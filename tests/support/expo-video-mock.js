@@ -5,6 +5,7 @@ const { View } = require("react-native");
 class FakeVideoPlayer {
   playing = false;
   currentTime = 0;
+  bufferedPosition = 0;
   isReleased = false;
   statusListeners = new Set();
 
@@ -28,6 +29,13 @@ class FakeVideoPlayer {
   pause() {
     this.assertNotReleased();
     this.playing = false;
+  }
+
+  async replaceAsync(source) {
+    this.assertNotReleased();
+    this.source = source;
+    this.currentTime = 0;
+    this.emitStatus("idle");
   }
 
   seekBy(seconds) {

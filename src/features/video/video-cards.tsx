@@ -1,6 +1,6 @@
 import { cx } from "class-variance-authority";
 import Play from "lucide-react-native/icons/play";
-import { memo, type ReactElement, type ReactNode } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import type { Video } from "@/api/resources/videos";
@@ -10,42 +10,32 @@ import { RemoteImage } from "@/components/ui/remote-image";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useElapsedTime } from "@/hooks/use-current-time";
-import { useIsOnline } from "@/hooks/use-device-status";
 import { useImageSource } from "@/hooks/use-image-source";
 import type { ColorToken } from "@/theme/colors";
+import { useIsLargeText } from "@/theme/theme-provider";
 
 import { describeDuration, formatDuration } from "./format-duration";
-import { useOpenVideo } from "./use-opened-video";
 
-interface VideoProps {
+interface VideoCardProps {
   video: Video;
+  isOffline: boolean;
+  onOpen: (video: Video) => void;
 }
 
-function VideoLink({
-  video,
-  className,
-  children,
-}: VideoProps & { className: string; children: ReactNode }): ReactElement {
-  const openVideo = useOpenVideo();
+function describeVideo({ title, durationSec }: Video): string {
+  return `${title}، ${describeDuration(durationSec)}`;
+}
+
+function DurationBadge({ video }: { video: Video }): ReactElement {
   return (
-    <Touchable
-      role="link"
-      label={`${video.title}، ${describeDuration(video.durationSec)}`}
-      onPress={() => openVideo(video)}
-      className={cx("overflow-hidden rounded-card", className)}
+    <Text
+      variant="captionBold"
+      color="on-media"
+      maxFontSizeMultiplier={1.3}
+      className="absolute bottom-1.5 end-1.5 overflow-hidden rounded-lg bg-media px-2 py-0.5"
     >
-      {children}
-    </Touchable>
-  );
-}
-
-function DurationBadge({ video }: VideoProps): ReactElement {
-  return (
-    <View className="absolute bottom-1.5 end-1.5 rounded-lg bg-media px-2 py-0.5">
-      <Text variant="captionBold" color="on-media" maxFontSizeMultiplier={1.3}>
-        {formatDuration(video.durationSec)}
-      </Text>
-    </View>
+      {formatDuration(video.durationSec)}
+    </Text>
   );
 }
 
@@ -64,7 +54,9 @@ function PlayMark({
   );
 }
 
-interface VideoMetadataProps extends VideoProps {
+interface VideoMetadataProps {
+  video: Video;
+  isOffline: boolean;
   /** Set where no thumbnail shows the duration. */
   hasDuration: boolean;
   color?: ColorToken;
@@ -72,82 +64,106 @@ interface VideoMetadataProps extends VideoProps {
 
 function VideoMetadata({
   video,
+  isOffline,
   hasDuration,
   color = "muted",
 }: VideoMetadataProps): ReactElement {
   const elapsedTime = useElapsedTime(video.publishedAt);
-  const isOnline = useIsOnline();
   return (
-    <View className="flex-row flex-wrap items-center gap-x-2.5">
+    <>
       <Text variant="caption" color={color}>
-        {elapsedTime}
-        {hasDuration && ` · ${describeDuration(video.durationSec)}`}
+        {hasDuration
+          ? `${elapsedTime} · ${describeDuration(video.durationSec)}`
+          : elapsedTime}
       </Text>
-      {!isOnline && <ArticleStatusMark status="unavailable" />}
-    </View>
+      {isOffline && <ArticleStatusMark status="unavailable" />}
+    </>
   );
 }
 
 export const FeaturedVideoCard = memo(function FeaturedVideoCard({
   video,
-}: VideoProps): ReactElement {
+  isOffline,
+  onOpen,
+}: VideoCardProps): ReactElement {
   const thumbnail = useImageSource(video.thumbnailUrl);
-
-  if (!thumbnail) {
-    return (
-      <VideoLink video={video} className="gap-1 bg-blue-container p-4">
-        <PlayMark className="mb-2 h-14 w-14 bg-surface" iconSize={22} />
-        <Text variant="featuredTitle" color="on-blue" numberOfLines={4}>
-          {video.title}
-        </Text>
-        <VideoMetadata video={video} color="on-blue" hasDuration />
-      </VideoLink>
-    );
-  }
   return (
-    <VideoLink video={video} className="bg-surface">
-      <RemoteImage
-        source={thumbnail}
-        className="aspect-video items-center justify-center"
-      >
-        <PlayMark className="h-16 w-16 bg-surface" iconSize={26} />
-        <DurationBadge video={video} />
-      </RemoteImage>
+    <Touchable
+      role="link"
+      label={describeVideo(video)}
+      onPress={() => onOpen(video)}
+      className={cx(
+        "overflow-hidden rounded-card",
+        thumbnail ? "bg-surface" : "bg-blue-container",
+      )}
+    >
+      {thumbnail ? (
+        <RemoteImage
+          source={thumbnail}
+          className="aspect-video items-center justify-center"
+        >
+          <PlayMark className="h-16 w-16 bg-surface" iconSize={26} />
+          <DurationBadge video={video} />
+        </RemoteImage>
+      ) : (
+        <PlayMark className="mx-4 mt-4 h-14 w-14 bg-surface" iconSize={22} />
+      )}
       <View className="gap-0.5 px-4 py-3">
-        <Text variant="rowTitle" numberOfLines={4}>
+        <Text
+          variant={thumbnail ? "rowTitle" : "featuredTitle"}
+          color={thumbnail ? "foreground" : "on-blue"}
+        >
           {video.title}
         </Text>
-        <VideoMetadata video={video} hasDuration={false} />
+        <VideoMetadata
+          video={video}
+          isOffline={isOffline}
+          hasDuration={!thumbnail}
+          color={thumbnail ? "muted" : "on-blue"}
+        />
       </View>
-    </VideoLink>
+    </Touchable>
   );
 });
 
 export const VideoRow = memo(function VideoRow({
   video,
-}: VideoProps): ReactElement {
+  isOffline,
+  onOpen,
+}: VideoCardProps): ReactElement {
   const thumbnail = useImageSource(video.thumbnailUrl);
+  const isStacked = useIsLargeText();
   return (
-    <VideoLink
-      video={video}
-      className="flex-row items-center gap-3 bg-surface p-2.5"
+    <Touchable
+      role="link"
+      label={describeVideo(video)}
+      onPress={() => onOpen(video)}
+      className={cx(
+        "gap-3 rounded-card bg-surface p-2.5",
+        isStacked ? "flex-col" : "flex-row items-center",
+      )}
     >
       {thumbnail ? (
         <RemoteImage
           source={thumbnail}
-          className="aspect-video w-2/5 rounded-thumbnail"
+          className={cx(
+            "aspect-video rounded-thumbnail",
+            isStacked ? "w-full" : "w-2/5",
+          )}
         >
           <DurationBadge video={video} />
         </RemoteImage>
       ) : (
         <PlayMark className="ms-1 h-11 w-11 bg-blue-container" iconSize={16} />
       )}
-      <View className="flex-1 gap-0.5">
-        <Text variant="rowTitle" numberOfLines={4}>
-          {video.title}
-        </Text>
-        <VideoMetadata video={video} hasDuration={!thumbnail} />
+      <View className={cx("gap-0.5", isStacked ? "px-1.5" : "flex-1")}>
+        <Text variant="rowTitle">{video.title}</Text>
+        <VideoMetadata
+          video={video}
+          isOffline={isOffline}
+          hasDuration={!thumbnail}
+        />
       </View>
-    </VideoLink>
+    </Touchable>
   );
 });

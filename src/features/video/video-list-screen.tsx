@@ -1,8 +1,8 @@
+import { useNavigation } from "@react-navigation/native";
 import CirclePlay from "lucide-react-native/icons/circle-play";
-import type { ReactElement } from "react";
-import { View } from "react-native";
+import { type ReactElement, useCallback } from "react";
 
-import { videosResource } from "@/api/resources/videos";
+import { type Video, videosResource } from "@/api/resources/videos";
 import { MessageView } from "@/components/layout/message-view";
 import { PagedList } from "@/components/layout/paged-list";
 import { Screen } from "@/components/layout/screen";
@@ -19,16 +19,12 @@ function VideosSkeleton(): ReactElement {
     <>
       <Card>
         <Skeleton className="aspect-video" />
-        <Skeleton className="m-4 mb-0 h-4 w-3/4 rounded-full" />
-        <Skeleton className="m-4 h-3 w-1/4 rounded-full" />
+        <Skeleton className="m-4 mb-10 h-4 w-3/4 rounded-full" />
       </Card>
-      {Array.from({ length: 3 }, (_, index) => (
+      {Array.from({ length: 2 }, (_, index) => (
         <Card key={index} className="flex-row items-center gap-3 p-2.5">
           <Skeleton className="aspect-video w-2/5 rounded-thumbnail" />
-          <View className="flex-1 gap-3">
-            <Skeleton className="h-4 w-5/6 rounded-full" />
-            <Skeleton className="h-3 w-1/3 rounded-full" />
-          </View>
+          <Skeleton className="me-4 h-4 flex-1 rounded-full" />
         </Card>
       ))}
     </>
@@ -37,6 +33,12 @@ function VideosSkeleton(): ReactElement {
 
 export function VideoListScreen(): ReactElement {
   const videos = usePagedList(videosResource);
+  const isOffline = videos.failure === "connection";
+  const navigation = useNavigation();
+  const openVideo = useCallback(
+    (video: Video) => navigation.navigate("VideoPlayer", video),
+    [navigation],
+  );
 
   return (
     <Screen>
@@ -46,13 +48,12 @@ export function VideoListScreen(): ReactElement {
       />
       <PagedList
         state={videos}
-        renderCard={(video, index) =>
-          index === 0 ? (
-            <FeaturedVideoCard video={video} />
-          ) : (
-            <VideoRow video={video} />
-          )
-        }
+        renderCard={(video, index) => {
+          const VideoCard = index === 0 ? FeaturedVideoCard : VideoRow;
+          return (
+            <VideoCard video={video} isOffline={isOffline} onOpen={openVideo} />
+          );
+        }}
         getCardType={(_, index) => (index === 0 ? "featured" : "row")}
         skeleton={<VideosSkeleton />}
         emptyView={

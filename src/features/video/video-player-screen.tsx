@@ -1,13 +1,15 @@
+import { CommonActions, useNavigation } from "@react-navigation/native";
 import Share2 from "lucide-react-native/icons/share-2";
-import type { ReactElement } from "react";
+import { type ReactElement, useCallback } from "react";
 import { View } from "react-native";
 
-import { videosResource } from "@/api/resources/videos";
+import { type Video, videosResource } from "@/api/resources/videos";
 import { CardList } from "@/components/layout/card-list";
 import { Screen } from "@/components/layout/screen";
 import { ScreenHeader } from "@/components/layout/screen-header";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
+import { useIsOnline } from "@/hooks/use-device-status";
 import { useResource } from "@/hooks/use-resource";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useShare } from "@/hooks/use-share";
@@ -18,16 +20,23 @@ import { upgradeToHttps } from "@/lib/upgrade-to-https";
 
 import { describeDuration } from "./format-duration";
 import { PlayerFrame } from "./player-frame";
-import { useOpenedVideo } from "./use-opened-video";
 import { VideoRow } from "./video-cards";
 
 export function VideoPlayerScreen({
   route,
 }: ScreenProps<"VideoPlayer">): ReactElement {
-  const video = useOpenedVideo(route.params.videoId);
+  const video = route.params;
   const { apiBaseUrl } = useRuntime().dependencies;
   const streamUrl = upgradeToHttps(video.streamUrl, apiBaseUrl);
   const share = useShare();
+  const isOffline = !useIsOnline();
+  const navigation = useNavigation();
+  // The open player changes its video, so Back always returns to the list.
+  const openVideo = useCallback(
+    (otherVideo: Video) =>
+      navigation.dispatch(CommonActions.setParams(otherVideo)),
+    [navigation],
+  );
   // The list screen has just loaded this page.
   const firstPage = useResource(videosResource, { isEnabled: false });
   const moreVideos =
@@ -52,7 +61,13 @@ export function VideoPlayerScreen({
       <CardList
         data={moreVideos}
         keyExtractor={({ id }) => id}
-        renderCard={(otherVideo) => <VideoRow video={otherVideo} />}
+        renderCard={(otherVideo) => (
+          <VideoRow
+            video={otherVideo}
+            isOffline={isOffline}
+            onOpen={openVideo}
+          />
+        )}
         revision={video.id}
         ListHeaderComponent={
           <View className="gap-1 px-5 pb-2.5 pt-3.5">
