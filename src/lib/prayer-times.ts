@@ -1,12 +1,15 @@
-import { CalculationMethod, Coordinates, Madhab, PrayerTimes } from "adhan";
-
 import {
-  addDays,
-  createLocalNoon,
-  getSudanDate,
-  SUDAN_UTC_OFFSET_MS,
-} from "./calendar-date";
+  CalculationMethod,
+  Coordinates,
+  HighLatitudeRule,
+  Madhab,
+  PrayerTimes,
+} from "adhan";
+
+import { addDays, createLocalNoon, getDateFields } from "./calendar-date";
 import { MINUTE_MS } from "./durations";
+import { convertGregorianToHijri } from "./hijri-date";
+import { getZonedDateTime } from "./time-zones";
 
 export const PRAYER_NAMES = [
   "fajr",
@@ -17,83 +20,110 @@ export const PRAYER_NAMES = [
 ] as const;
 
 export type PrayerName = (typeof PRAYER_NAMES)[number];
+type TimeName = PrayerName | "sunrise";
 
-interface PrayerLocation {
+export interface PrayerLocation {
   lat: number;
   lng: number;
   timezone: string;
+  /** DEFAULT_METHOD when absent. */
+  method?: Exclude<
+    keyof typeof CalculationMethod,
+    "Singapore" | "Tehran" | "Other"
+  >;
+  /** Minutes that replace the method's own adjustment of each listed time. */
+  methodAdjustments?: Partial<Record<TimeName, number>>;
+  highLatitudeRule?: keyof typeof HighLatitudeRule;
 }
 
 export interface NextPrayer {
   name: PrayerName;
+  /** The day whose timetable lists it. An isha can begin on the next day. */
   isoDate: string;
-  /** HH:mm in Sudan. */
+  /** HH:mm at the location. */
   time: string;
   /** 0 during the minute in which the prayer begins. */
   remainingMinutes: number;
 }
 
-const SUDAN_TIME_ZONE = "Africa/Khartoum";
+export const DEFAULT_METHOD = "Egyptian";
+
+const RAMADAN = 9;
+const UMM_AL_QURA_RAMADAN_ISHA_MINUTES = 120;
 
 function calculateInstants(
-  { lat, lng, timezone }: PrayerLocation,
+  location: PrayerLocation,
   isoDate: string,
-): Record<PrayerName, Date> {
-  if (timezone !== SUDAN_TIME_ZONE) {
-    throw new RangeError(
-      `timezone must be ${SUDAN_TIME_ZONE}, received ${timezone}`,
-    );
-  }
-  const parameters = CalculationMethod.Egyptian();
-  parameters.madhab = Madhab.Shafi;
+): Record<TimeName, Date> {
+  const { method = DEFAULT_METHOD, highLatitudeRule } = location;
   // adhan reads the local year, month and day from the date, so pass local noon.
+  const date = createLocalNoon(isoDate);
+  const parameters = CalculationMethod[method]();
+  parameters.madhab = Madhab.Shafi;
+  Object.assign(parameters.methodAdjustments, location.methodAdjustments);
+  if (highLatitudeRule) {
+    parameters.highLatitudeRule = HighLatitudeRule[highLatitudeRule];
+  }
+  if (
+    method === "UmmAlQura" &&
+    convertGregorianToHijri(getDateFields(date))?.month === RAMADAN
+  ) {
+    parameters.ishaInterval = UMM_AL_QURA_RAMADAN_ISHA_MINUTES;
+  }
   return new PrayerTimes(
-    new Coordinates(lat, lng),
-    createLocalNoon(isoDate),
+    new Coordinates(location.lat, location.lng),
+    date,
     parameters,
   );
 }
 
-function formatSudanTime(instant: Date): string {
-  return new Date(instant.getTime() + SUDAN_UTC_OFFSET_MS)
-    .toISOString()
-    .slice(11, 16);
+function formatLocalTime({ timezone }: PrayerLocation, instant: Date): string {
+  return getZonedDateTime(timezone, instant.getTime()).timeOfDay;
 }
 
-/** The five times of isoDate as HH:mm in Sudan, in any device time zone. */
+/**
+ * The times of isoDate as HH:mm at location, in any device time zone. An isha
+ * earlier than maghrib begins after midnight.
+ */
 export function calculatePrayerTimes(
   location: PrayerLocation,
   isoDate: string,
-): Record<PrayerName, string> {
+): Record<TimeName, string> {
   const instants = calculateInstants(location, isoDate);
   return {
-    fajr: formatSudanTime(instants.fajr),
-    dhuhr: formatSudanTime(instants.dhuhr),
-    asr: formatSudanTime(instants.asr),
-    maghrib: formatSudanTime(instants.maghrib),
-    isha: formatSudanTime(instants.isha),
+    fajr: formatLocalTime(location, instants.fajr),
+    sunrise: formatLocalTime(location, instants.sunrise),
+    dhuhr: formatLocalTime(location, instants.dhuhr),
+    asr: formatLocalTime(location, instants.asr),
+    maghrib: formatLocalTime(location, instants.maghrib),
+    isha: formatLocalTime(location, instants.isha),
   };
 }
 
-/** After isha, the next prayer is the following day's fajr. */
 export function findNextPrayer(
   location: PrayerLocation,
   now: number,
 ): NextPrayer {
   const minuteStart = now - (now % MINUTE_MS);
-  const today = getSudanDate(now);
-  const todayInstants = calculateInstants(location, today);
-  const nameToday = PRAYER_NAMES.find(
-    (name) => todayInstants[name].getTime() >= minuteStart,
-  );
 
-  const name = nameToday ?? "fajr";
-  const isoDate = nameToday ? today : addDays(today, 1);
-  const instant = calculateInstants(location, isoDate)[name];
-  return {
-    name,
-    isoDate,
-    time: formatSudanTime(instant),
-    remainingMinutes: (instant.getTime() - minuteStart) / MINUTE_MS,
-  };
+  function findOnDate(isoDate: string): NextPrayer | undefined {
+    const instants = calculateInstants(location, isoDate);
+    const name = PRAYER_NAMES.find(
+      (prayerName) => instants[prayerName].getTime() >= minuteStart,
+    );
+    return (
+      name && {
+        name,
+        isoDate,
+        time: formatLocalTime(location, instants[name]),
+        remainingMinutes: (instants[name].getTime() - minuteStart) / MINUTE_MS,
+      }
+    );
+  }
+
+  const today = getZonedDateTime(location.timezone, now).isoDate;
+  const prayer = findOnDate(today);
+  if (!prayer) return findOnDate(addDays(today, 1))!;
+  // Before fajr, the previous day's isha may still be ahead.
+  return (prayer.name === "fajr" && findOnDate(addDays(today, -1))) || prayer;
 }

@@ -5,6 +5,7 @@ import { FormScrollView } from "@/components/layout/form-scroll-view";
 import { Card } from "@/components/ui/card";
 import { Footnote } from "@/components/ui/footnote";
 import { SelectField } from "@/components/ui/select-field";
+import { Text } from "@/components/ui/text";
 import { translate } from "@/i18n/translate";
 
 import { BbanResult, MissingResultNotice } from "./bban-result";
@@ -36,6 +37,9 @@ export function BbanForm({
 
   return (
     <FormScrollView keyboardClearance={KEYBOARD_CLEARANCE}>
+      <Text color="subtle" className="px-1">
+        {translate("services.bban.purpose")}
+      </Text>
       <Card className="gap-3 p-3.5">
         <SelectField
           label={translate("services.bban.bank")}
@@ -50,14 +54,14 @@ export function BbanForm({
         />
         {bankFormat && requiresBranchInput(bankFormat) && (
           <DigitsField
-            label={translate("services.bban.branch")}
+            name="branch"
             value={branchCode}
             expectedLength={bankFormat.branchLength}
             onChangeText={setBranchCode}
           />
         )}
         <DigitsField
-          label={translate("services.bban.account")}
+          name="account"
           value={accountNumber}
           expectedLength={bankFormat?.accountLength}
           onChangeText={setAccountNumber}

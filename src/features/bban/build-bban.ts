@@ -1,11 +1,10 @@
 import type { BankFormat } from "@/api/resources/bank-formats";
-
-import { normalizeDigits } from "../../lib/normalize-digits";
+import { normalizeDigits } from "@/lib/normalize-digits";
 
 const SPACES_AND_DASHES = /[\s\-\u2010-\u2015\u2212]/g;
 
 export interface BbanError {
-  kind: "empty" | "notDigits" | "tooLong" | "wrongBbanLength";
+  kind: "empty" | "notDigits" | "tooLong" | "allZeros" | "wrongBbanLength";
   expectedLength: number;
 }
 
@@ -28,8 +27,8 @@ function padField(text: string, length: number): string {
   return normalizeField(text).padStart(length, "0");
 }
 
-/** Checks an account or branch number of at most expectedLength digits. */
-export function findFieldError(
+/** Checks a branch number of at most expectedLength digits. */
+export function findBranchError(
   text: string,
   expectedLength: number,
 ): BbanError | null {
@@ -41,6 +40,16 @@ export function findFieldError(
   return null;
 }
 
+/** Like findBranchError, but only a branch can be numbered zero. */
+export function findAccountError(
+  text: string,
+  expectedLength: number,
+): BbanError | null {
+  const error = findBranchError(text, expectedLength);
+  if (error || /[1-9]/.test(normalizeField(text))) return error;
+  return { kind: "allZeros", expectedLength };
+}
+
 /** Joins the bank code, padded branch, padded account and account suffix. */
 export function buildBban({
   bankFormat,
@@ -50,8 +59,8 @@ export function buildBban({
   const { accountLength, branchLength, bbanLength } = bankFormat;
   const hasBranchInput = requiresBranchInput(bankFormat);
   const error =
-    findFieldError(accountNumber, accountLength) ??
-    (hasBranchInput ? findFieldError(branchCode, branchLength) : null);
+    findAccountError(accountNumber, accountLength) ??
+    (hasBranchInput ? findBranchError(branchCode, branchLength) : null);
   if (error) return { error };
 
   const branch = hasBranchInput ? branchCode : (bankFormat.branchCode ?? "");

@@ -1,12 +1,14 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
 import { TextField } from "@/components/ui/text-field";
 import { translate } from "@/i18n/translate";
 
-import { findFieldError } from "./build-bban";
+import { findAccountError, findBranchError } from "./build-bban";
+
+const VALIDATORS = { account: findAccountError, branch: findBranchError };
 
 interface DigitsFieldProps {
-  label: string;
+  name: keyof typeof VALIDATORS;
   value: string;
   /** undefined until a bank is chosen. Longer input is kept and reported. */
   expectedLength?: number;
@@ -14,15 +16,27 @@ interface DigitsFieldProps {
 }
 
 export function DigitsField({
+  name,
   expectedLength = Infinity,
   ...inputProps
 }: DigitsFieldProps): ReactElement {
-  const errorKind = findFieldError(inputProps.value, expectedLength)?.kind;
+  const [isFocused, setIsFocused] = useState(false);
+  const label = translate(`services.bban.${name}`);
+  const errorKind = VALIDATORS[name](inputProps.value, expectedLength)?.kind;
+  // An account that is still being typed may start with zeros.
+  const isErrorVisible =
+    errorKind === "notDigits" ||
+    errorKind === "tooLong" ||
+    (errorKind === "allZeros" &&
+      (!isFocused || inputProps.value.length >= expectedLength));
   const length = translate("services.bban.digits", { count: expectedLength });
 
   return (
     <TextField
       {...inputProps}
+      label={label}
+      onFocus={() => setIsFocused(true)}
+      onBlur={() => setIsFocused(false)}
       inputMode="numeric"
       isLeftToRight
       autoComplete="off"
@@ -34,9 +48,9 @@ export function DigitsField({
           : undefined
       }
       error={
-        errorKind === "notDigits" || errorKind === "tooLong"
+        isErrorVisible
           ? translate(`services.bban.${errorKind}`, {
-              field: inputProps.label,
+              field: label,
               length,
             })
           : undefined

@@ -1,5 +1,4 @@
 import { BigNumber } from "@/lib/big-number";
-
 import { formatDecimal } from "@/i18n/format-number";
 import { translate } from "@/i18n/translate";
 
@@ -30,16 +29,20 @@ export function describeMagnitude(
   if (!magnitude) return null;
 
   const count = roundedAmount.dividedBy(magnitude.size).toNumber();
-  const quantity = translate(`services.currency.magnitudes.${magnitude.name}`, {
-    count,
-    number: formatDecimal(count),
-  });
+  const isExact = roundedAmount.eq(amount);
+  const quantity =
+    count === 2 && !isExact
+      ? translate(`services.currency.genitiveDuals.${magnitude.name}`)
+      : translate(`services.currency.magnitudes.${magnitude.name}`, {
+          count,
+          number: formatDecimal(count),
+        });
   const unit =
     currency === SUDANESE_POUND
       ? translate("services.currency.pound")
       : currency.nameAr;
   const words = `${quantity} ${unit}`;
-  return roundedAmount.eq(amount)
+  return isExact
     ? words
     : translate("services.currency.approximately", { amount: words });
 }

@@ -40,6 +40,11 @@ export function findEquivalentDates(
   return gregorian && { gregorian, hijri: date };
 }
 
+/** «ذو القعدة» becomes «ذي القعدة» after a preposition. */
+function inflectGenitive(monthName: string): string {
+  return monthName.replace(/^ذو /, "ذي ");
+}
+
 /** Names the limit that an unconvertible date exceeds. */
 function describeLimit(calendarName: CalendarName, date: DateFields): string {
   const { first, last } = DATE_RANGES[calendarName];
@@ -47,7 +52,7 @@ function describeLimit(calendarName: CalendarName, date: DateFields): string {
   const dayCount = countDaysInMonth(calendarName, date);
   if (isYearInRange && (date.day < 1 || date.day > dayCount)) {
     return translate("services.dates.dayNotInMonth", {
-      month: MONTH_NAMES[calendarName][date.month - 1]!,
+      month: inflectGenitive(MONTH_NAMES[calendarName][date.month - 1]!),
       year: date.year,
       dayCount,
     });

@@ -24,11 +24,18 @@ export const FIELD_NAMES: FieldName[] = [
 const MIN_CLAIM_LENGTH = 10;
 export const MAX_TEXT_LENGTH = 2000;
 
+// Between two visible characters, a joiner forms an emoji or shapes a word.
+const INNER_JOINER = /(?<=[^\s\u200B-\u200F])([\u200C\u200D])(?=\S)/;
+
 function cleanText(text: string): string {
-  return removeInvisibleMarks(text).trim();
+  return text
+    .split(INNER_JOINER)
+    .map((part, index) => (index % 2 === 1 ? part : removeInvisibleMarks(part)))
+    .join("")
+    .trim();
 }
 
-/** Counts the code points that would be sent, so an emoji counts once. */
+/** Counts the code points that would be sent, as the server does. */
 export function countCharacters(text: string): number {
   return [...cleanText(text)].length;
 }

@@ -17,6 +17,13 @@ export const currencyStrings = {
   atBuyRate: "بسعر الشراء {{buy}}",
   atBothRates: "بسعر البيع {{sell}} وسعر الشراء {{buy}}",
   approximately: "نحو {{amount}}",
+  /** The dual after «نحو», which takes the genitive. */
+  genitiveDuals: {
+    thousand: "ألفي",
+    million: "مليوني",
+    billion: "ملياري",
+    trillion: "تريليوني",
+  },
   magnitudes: {
     thousand: {
       one: "ألف",
@@ -56,6 +63,8 @@ export const currencyStrings = {
 
 export const bbanStrings = {
   title: "رقم BBAN",
+  purpose:
+    "رقم BBAN هو الصيغة الموحّدة لرقم حسابك، يحتاج إليه من يحوّل لك مالًا من بنك آخر.",
   bank: "البنك",
   chooseBank: "اختر البنك",
   searchBanks: "ابحث عن بنك",
@@ -71,6 +80,7 @@ export const bbanStrings = {
   maxLength: "{{length}} على الأكثر",
   notDigits: "اكتب أرقامًا فقط. المسافات والشرطات مقبولة.",
   tooLong: "{{field}} في هذا البنك {{length}} على الأكثر.",
+  allZeros: "رقم الحساب لا يكون أصفارًا فقط.",
   wrongLengthTitle: "تعذّر تكوين الرقم",
   wrongLength:
     "الطول المطلوب {{length}}، وصيغة هذا البنك لا تعطي هذا الطول. اطلب الرقم من البنك.",

@@ -56,11 +56,8 @@ describe.each([
 
 it("rejects a time zone whose offset is unknown", () => {
   expect(() =>
-    calculatePrayerTimes(
-      { ...KHARTOUM, timezone: "Africa/Cairo" },
-      "2026-01-01",
-    ),
-  ).toThrow("received Africa/Cairo");
+    calculatePrayerTimes({ ...KHARTOUM, timezone: "Asia/Tokyo" }, "2026-01-01"),
+  ).toThrow("received Asia/Tokyo");
 });
 
 it.each([

@@ -46,6 +46,16 @@ it("pads the entered branch", () => {
   ).toEqual({ bban: "29010501234001" });
 });
 
+it("accepts a branch numbered zero", () => {
+  expect(
+    buildBban({
+      bankFormat: BRANCH_FORMAT,
+      accountNumber: "501234001",
+      branchCode: "0",
+    }),
+  ).toEqual({ bban: "29000501234001" });
+});
+
 it("uses the format's own branch and suffix, not an entered branch", () => {
   expect(
     buildBban({
@@ -59,6 +69,8 @@ it("uses the format's own branch and suffix, not an entered branch", () => {
 it.each([
   ["", "empty"],
   ["- -", "empty"],
+  ["0", "allZeros"],
+  ["٠٠٠-0000", "allZeros"],
   ["12a", "notDigits"],
   ["12.3", "notDigits"],
   ["12/3", "notDigits"],
