@@ -3,27 +3,28 @@ import { registerRootComponent } from "expo";
 import { createElement } from "react";
 import { Platform } from "react-native";
 
+import { createContentApiNews } from "./src/api/content-api/content-api-news";
 import { createPushTokenRegistry } from "./src/api/resources/push-tokens";
 import { App } from "./src/app";
-import type { Dependencies } from "./src/platform/dependencies";
 import { createDeviceLogger } from "./src/platform/device-logger";
 import { expoNativeCache } from "./src/platform/expo-native-cache";
 import { expoNetworkMonitor } from "./src/platform/expo-network-monitor";
 import { createExpoPushGateway } from "./src/platform/expo-push-gateway";
 import { prepareNativeUi } from "./src/platform/prepare-native-ui";
 import { systemShareSheet } from "./src/platform/system-share-sheet";
+import type { AppDependencies } from "./src/stores/runtime/runtime-core";
 
 // app.config.ts fails the build unless this is an HTTPS URL.
-const apiBaseUrl = process.env.EXPO_PUBLIC_CONTENT_API_URL!;
+const contentApiUrl = process.env.EXPO_PUBLIC_CONTENT_API_URL!;
 
-const dependencies: Dependencies = {
-  apiBaseUrl,
+const dependencies: AppDependencies = {
+  sources: { news: createContentApiNews(contentApiUrl), contentApiUrl },
   keyValueStorage: AsyncStorage,
   logger: createDeviceLogger(AsyncStorage),
   nativeCache: expoNativeCache,
   networkMonitor: expoNetworkMonitor,
   pushGateway: createExpoPushGateway(
-    createPushTokenRegistry(apiBaseUrl, Platform.OS),
+    createPushTokenRegistry(contentApiUrl, Platform.OS),
   ),
   shareSheet: systemShareSheet,
 };

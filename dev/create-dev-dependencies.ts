@@ -2,11 +2,12 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import Constants from "expo-constants";
 import { Platform } from "react-native";
 
-import type { Dependencies } from "@/platform/dependencies";
+import { createContentApiNews } from "@/api/content-api/content-api-news";
 import { createDeviceLogger } from "@/platform/device-logger";
 import { expoNativeCache } from "@/platform/expo-native-cache";
 import { expoNetworkMonitor } from "@/platform/expo-network-monitor";
 import { systemShareSheet } from "@/platform/system-share-sheet";
+import type { AppDependencies } from "@/stores/runtime/runtime-core";
 
 import { FAKE_API_PORT } from "./fake-api-port";
 import { browserNativeCache, browserShareSheet } from "./fakes/browser-fakes";
@@ -19,16 +20,17 @@ declare global {
 }
 
 /** The fake API runs on the computer that serves the bundle. */
-function getApiBaseUrl(): string {
+export function getFakeApiUrl(): string {
   const host = isBrowser
     ? window.location.hostname
     : Constants.expoConfig?.hostUri?.split(":")[0];
   return globalThis.fakeApiBaseUrl ?? `http://${host}:${FAKE_API_PORT}`;
 }
 
-export function createDevDependencies(): Omit<Dependencies, "pushGateway"> {
+export function createDevDependencies(): Omit<AppDependencies, "pushGateway"> {
+  const contentApiUrl = getFakeApiUrl();
   return {
-    apiBaseUrl: getApiBaseUrl(),
+    sources: { news: createContentApiNews(contentApiUrl), contentApiUrl },
     keyValueStorage: AsyncStorage,
     logger: createDeviceLogger(AsyncStorage),
     nativeCache: isBrowser ? browserNativeCache : expoNativeCache,

@@ -3,7 +3,10 @@ import { View } from "react-native";
 
 import { App } from "@/app";
 
-import { createDevDependencies } from "./create-dev-dependencies";
+import {
+  createDevDependencies,
+  getFakeApiUrl,
+} from "./create-dev-dependencies";
 import { FakeNotificationBanner } from "./fakes/fake-notification-banner";
 import { createFakePushGateway } from "./fakes/fake-push-gateway";
 import { pollAdminPush } from "./fakes/poll-admin-push";
@@ -14,8 +17,8 @@ declare global {
 }
 
 const devDependencies = createDevDependencies();
-const { apiBaseUrl } = devDependencies;
-const pushGateway = createFakePushGateway(apiBaseUrl);
+const fakeApiUrl = getFakeApiUrl();
+const pushGateway = createFakePushGateway(fakeApiUrl);
 pushGateway.isConfigured = globalThis.isFakePushConfigured ?? true;
 // The admin page's initial value, until the first poll arrives.
 pushGateway.permission = "granted";
@@ -25,7 +28,7 @@ const dependencies = { ...devDependencies, pushGateway };
 const BROWSER_DIRECTION = { dir: "rtl" };
 
 export function DevApp(): ReactElement {
-  useEffect(() => pollAdminPush(apiBaseUrl, pushGateway), []);
+  useEffect(() => pollAdminPush(fakeApiUrl, pushGateway), []);
 
   return (
     <View {...BROWSER_DIRECTION} style={{ flex: 1 }}>

@@ -17,10 +17,10 @@ import {
 } from "./hooks/use-runtime-lifecycle";
 import { AppShell } from "./navigation/app-shell";
 import { NavigationRoot } from "./navigation/navigation-root";
-import type { Dependencies } from "./platform/dependencies";
+import type { AppDependencies } from "./stores/runtime/runtime-core";
 
 interface AppProvidersProps {
-  dependencies: Dependencies;
+  dependencies: AppDependencies;
   /** Called once the runtime has loaded. hasRestarted is true after an erase. */
   children: (hasRestarted: boolean) => ReactNode;
 }
@@ -58,7 +58,7 @@ export function AppProviders({
 export function App({
   dependencies,
 }: {
-  dependencies: Dependencies;
+  dependencies: AppDependencies;
 }): ReactElement {
   return (
     <AppProviders dependencies={dependencies}>

@@ -1,8 +1,11 @@
 import axios from "axios";
 
 import { type ApiError, isNotFoundError } from "@/api/api-error";
+import {
+  createEndpointResource,
+  type EndpointResource,
+} from "@/api/content-api/endpoint";
 import { createHttpClient, type HttpClient } from "@/api/http-client";
-import { buildResourceUrl, type Resource } from "@/api/resource";
 import { SECOND_MS } from "@/lib/durations";
 
 import { inspectBody } from "./inspect-body";
@@ -21,6 +24,16 @@ export interface Report {
 /** Describes what is wrong with a response that the app's schema accepts. */
 type Rule<Value> = (value: Value, body: unknown) => string[];
 
+export function createNextPageEndpoint<Value>(
+  firstPage: EndpointResource<Value>,
+  cursor: string,
+): EndpointResource<Value> {
+  return createEndpointResource({
+    ...firstPage,
+    params: { ...firstPage.params, cursor },
+  });
+}
+
 /** Sends GET requests with the app's HTTP client, and collects the report. */
 export class ApiChecker {
   readonly report: Report = { calls: [], features: {} };
@@ -32,10 +45,10 @@ export class ApiChecker {
 
   /** Resolves to the value that the app would use, if there is one. */
   async checkCall<Value>(
-    resource: Resource<Value>,
+    resource: EndpointResource<Value>,
     rule?: Rule<Value>,
   ): Promise<Value | undefined> {
-    const url = buildResourceUrl(resource);
+    const url = resource.key;
     let body: unknown = null;
     try {
       body = await this.httpClient.sendRequest({ url });
@@ -46,7 +59,7 @@ export class ApiChecker {
       }
     }
 
-    const { value, problems } = inspectBody(resource, body);
+    const { value, problems } = inspectBody(resource, body, this.baseUrl);
     this.addProblems(url, problems);
     if (value !== undefined && rule) this.addProblems(url, rule(value, body));
     return value;
@@ -54,10 +67,10 @@ export class ApiChecker {
 
   /** The response headers, which the app's client hides. Undefined on failure. */
   async fetchHeaders(
-    resource: Resource<unknown>,
+    resource: EndpointResource<unknown>,
   ): Promise<Record<string, unknown> | undefined> {
     const response = await axios
-      .get(buildResourceUrl(resource), {
+      .get(resource.key, {
         baseURL: this.baseUrl,
         signal: AbortSignal.timeout(10 * SECOND_MS),
       })

@@ -1,17 +1,18 @@
+import {
+  breakingEndpoint,
+  regionCountsEndpoint,
+  writersEndpoint,
+} from "@/api/content-api/news-endpoints";
 import { datetimeSchema } from "@/api/field-schemas";
-import { createNextPageResource } from "@/api/resource";
 import { bankFormatsResource } from "@/api/resources/bank-formats";
-import { breakingResource } from "@/api/resources/breaking";
 import { controlLayerResource } from "@/api/resources/control-layer";
 import { matchesResource } from "@/api/resources/matches";
 import { ratesResource } from "@/api/resources/rates";
-import { regionCountsResource } from "@/api/resources/region-counts";
 import { createReviewResource } from "@/api/resources/verify";
 import { videosResource } from "@/api/resources/videos";
 import { weatherResource } from "@/api/resources/weather";
-import { writersResource } from "@/api/resources/writers";
 
-import { ApiChecker, type Report } from "./api-checker";
+import { ApiChecker, createNextPageEndpoint, type Report } from "./api-checker";
 import { checkArticles } from "./check-articles";
 import { describeRecord, getField, getItems, isAbsent } from "./inspect-body";
 
@@ -26,10 +27,10 @@ function findExpiryProblems(body: unknown): string[] {
 }
 
 async function checkBreaking(checker: ApiChecker): Promise<void> {
-  await checker.checkCall(breakingResource, (_, body) =>
+  await checker.checkCall(breakingEndpoint, (_, body) =>
     findExpiryProblems(body),
   );
-  const headers = await checker.fetchHeaders(breakingResource);
+  const headers = await checker.fetchHeaders(breakingEndpoint);
   checker.recordFeature("ETag header", Boolean(headers?.etag));
   checker.recordFeature(
     "Cache-Control: no-cache",
@@ -42,7 +43,7 @@ async function checkVideos(checker: ApiChecker): Promise<void> {
   const page = await checker.checkCall(videosResource);
   if (!page?.nextCursor) return;
   await checker.checkCall(
-    createNextPageResource(videosResource, page.nextCursor),
+    createNextPageEndpoint(videosResource, page.nextCursor),
   );
 }
 
@@ -52,7 +53,7 @@ async function checkMap(checker: ApiChecker): Promise<void> {
   checker.recordFields("ControlLayer", [layer], ["sourceAr"]);
   checker.recordFields("ControlLayer.parties", layer?.parties, ["isContested"]);
 
-  const counts = await checker.checkCall(regionCountsResource);
+  const counts = await checker.checkCall(regionCountsEndpoint);
   checker.recordFeature("/region-counts", Boolean(counts));
 }
 
@@ -88,7 +89,7 @@ export async function checkApi(
   const checker = new ApiChecker(baseUrl);
   await checkArticles(checker);
   await checkBreaking(checker);
-  await checker.checkCall(writersResource);
+  await checker.checkCall(writersEndpoint);
   await checkVideos(checker);
   await checkMap(checker);
   await checkServices(checker);

@@ -1,20 +1,15 @@
 import {
-  buildResourceUrl,
-  createNextPageResource,
-  type Page,
-} from "@/api/resource";
-import {
-  type ArticleFilter,
-  type ArticleSummary,
-  articlesWithBodyResource,
-  createArticleListResource,
-  createArticleResource,
-} from "@/api/resources/articles";
-import { createSearchResource } from "@/api/resources/search";
+  createArticleEndpoint,
+  createArticleListEndpoint,
+  createFullArticleListEndpoint,
+  createSearchEndpoint,
+} from "@/api/content-api/news-endpoints";
+import type { Page } from "@/api/resource";
+import type { ArticleFilter, ArticleSummary } from "@/api/resources/articles";
 import { normalizeArabic } from "@/lib/normalize-arabic";
 import { SECTIONS } from "@/lib/sections";
 
-import type { ApiChecker } from "./api-checker";
+import { type ApiChecker, createNextPageEndpoint } from "./api-checker";
 
 const UNKNOWN_ID = "0";
 const ARTICLE_SAMPLE_SIZE = 5;
@@ -55,7 +50,7 @@ async function checkList(
   filter: ArticleFilter,
 ): Promise<ArticleSummary[]> {
   const page = await checker.checkCall(
-    createArticleListResource(filter),
+    createArticleListEndpoint(filter),
     (value) => [
       ...findFilterProblems(value, filter),
       ...findOrderProblems(value),
@@ -65,7 +60,7 @@ async function checkList(
 }
 
 async function checkLatest(checker: ApiChecker): Promise<ArticleSummary[]> {
-  const resource = createArticleListResource({});
+  const resource = createArticleListEndpoint({});
   const page = await checker.checkCall(resource, (value) => [
     ...findOrderProblems(value),
     ...(value.items.length === 0
@@ -77,7 +72,7 @@ async function checkLatest(checker: ApiChecker): Promise<ArticleSummary[]> {
   ]);
   if (page?.nextCursor) {
     await checker.checkCall(
-      createNextPageResource(resource, page.nextCursor),
+      createNextPageEndpoint(resource, page.nextCursor),
       ({ items }) =>
         items[0]?.id === page.items[0]?.id
           ? ["cursor is ignored: the response repeats the first page"]
@@ -93,7 +88,7 @@ async function checkDetails(
 ): Promise<void> {
   for (const { id } of summaries.slice(0, ARTICLE_SAMPLE_SIZE)) {
     const article = await checker.checkCall(
-      createArticleResource(id),
+      createArticleEndpoint(id),
       (value) => (value.id === id ? [] : [`id is ${value.id}, expected ${id}`]),
     );
     checker.recordFields(
@@ -105,9 +100,9 @@ async function checkDetails(
 
   await checker.checkCall(
     {
-      ...createArticleResource(UNKNOWN_ID),
+      ...createArticleEndpoint(UNKNOWN_ID),
       isOptional: true,
-      parse: (body) => body,
+      decode: (body) => body,
     },
     (body) => (body === null ? [] : ["an unknown id must answer 404 or 410"]),
   );
@@ -117,7 +112,7 @@ async function checkOptionalParameters(
   checker: ApiChecker,
   summaries: ArticleSummary[],
 ): Promise<void> {
-  const page = await checker.checkCall(articlesWithBodyResource);
+  const page = await checker.checkCall(createFullArticleListEndpoint({}));
   checker.recordFeature(
     "/articles?include=body",
     page?.items.some((item) => "bodyHtml" in item) ?? false,
@@ -144,21 +139,21 @@ async function checkSearch(
   const word =
     words.find((candidate) => normalizeArabic(candidate) !== candidate) ??
     "السودان";
-  const resource = createSearchResource({ query: word });
+  const resource = createSearchEndpoint({ query: word });
   const page = await checker.checkCall(resource);
   checker.recordFields("SearchResult", page?.items, ["snippet"]);
   if (!page) return;
 
   const headers = await checker.fetchHeaders(resource);
   if (headers && !/no-store/i.test(String(headers["cache-control"]))) {
-    checker.addProblems(buildResourceUrl(resource), [
+    checker.addProblems(resource.key, [
       "Cache-Control lacks no-store, so the phone keeps what a reader searched for",
     ]);
   }
 
   if (normalizeArabic(word) === word) return;
   await checker.checkCall(
-    createSearchResource({ query: normalizeArabic(word) }),
+    createSearchEndpoint({ query: normalizeArabic(word) }),
     ({ items }) =>
       items.length === 0 && page.items.length > 0
         ? [`q is not normalised: no results, though ${word} has some`]

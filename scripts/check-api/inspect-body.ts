@@ -1,6 +1,7 @@
 import { ZodError } from "zod/v3";
 
-import type { InvalidRecord, Resource } from "@/api/resource";
+import type { EndpointResource } from "@/api/content-api/endpoint";
+import type { InvalidRecord } from "@/api/resource";
 
 interface Inspection<Value> {
   /** Undefined if the app would reject the whole response. */
@@ -102,14 +103,18 @@ function describeRejection(body: unknown, error: unknown): string[] {
 
 /** Parses body as the app does, and describes everything that the app loses. */
 export function inspectBody<Value>(
-  resource: Resource<Value>,
+  resource: EndpointResource<Value>,
   body: unknown,
+  baseUrl: string,
 ): Inspection<Value> {
   const invalidRecords: InvalidRecord[] = [];
   let value: Value | undefined;
   let problems: string[];
   try {
-    value = resource.parse(body, (record) => invalidRecords.push(record));
+    value = resource.decode(body, {
+      baseUrl,
+      onInvalidRecord: (record) => invalidRecords.push(record),
+    });
     problems = describeOmissions(body, value, invalidRecords);
   } catch (error) {
     problems = describeRejection(body, error);

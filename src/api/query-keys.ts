@@ -1,13 +1,13 @@
-import { buildResourceUrl, type Resource } from "./resource";
+import type { Resource } from "./resource";
 
 export const queryKeys = {
   resource: (resource: Resource<unknown>) =>
-    ["resource", resource.path, buildResourceUrl(resource)] as const,
-  resourcesAtPath: (path: string) => ["resource", path] as const,
+    ["resource", resource.name, resource.key] as const,
+  resourcesByName: (name: string) => ["resource", name] as const,
   restoredResource: (resource: Resource<unknown>) =>
-    ["restored-resource", buildResourceUrl(resource)] as const,
+    ["restored-resource", resource.key] as const,
   nextPages: (resource: Resource<unknown>, firstPageFetchedAt?: number) =>
-    ["next-pages", buildResourceUrl(resource), firstPageFetchedAt] as const,
+    ["next-pages", resource.key, firstPageFetchedAt] as const,
   articleSummary: (articleId: string) =>
     ["article-summary", articleId] as const,
   savedArticleSummary: (articleId: string) =>

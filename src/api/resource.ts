@@ -1,26 +1,37 @@
+import { z } from "zod/v3";
+
+import { dropInvalidValue, idSchema } from "./field-schemas";
+
+export type Schema<Value> = z.ZodType<Value, z.ZodTypeDef, unknown>;
+
 export interface InvalidRecord {
-  /** The record's index in the response's `items`. */
+  /** The record's index in the response's list. */
   index: number;
   fields: string[];
 }
 
 export type InvalidRecordListener = (record: InvalidRecord) => void;
 
-/** One GET call of the content API. */
+export interface LoadContext {
+  /** Undefined when the publisher has no content API. */
+  contentApiUrl: string | undefined;
+  /** Resolves to the unvalidated JSON body, or rejects with an ApiError. */
+  fetchJson(url: string): Promise<unknown>;
+  onInvalidRecord: InvalidRecordListener;
+}
+
+/** A value that a server supplies, in one request or several. */
 export interface Resource<Value> {
-  path: string;
-  params?: Record<string, string | undefined>;
-  /**
-   * Validates a response body, and throws if it is unusable. It also validates
-   * the cached copy, so it must accept its own result.
-   */
-  parse(body: unknown, onInvalidRecord?: InvalidRecordListener): Value;
-  /** How long a response is shown before the next use requests it again. */
+  /** The kind of resource, for logs and invalidation. It holds no parameter. */
+  name: string;
+  /** Identifies the value in the query cache and in storage. */
+  key: string;
+  /** Requests and decodes the value. cursor selects a later page of a list. */
+  load(context: LoadContext, cursor?: string): Promise<Value>;
+  /** Validates the stored value. Without it, the value is never stored. */
+  storedSchema?: Schema<Value>;
+  /** How long a value is shown before the next use requests it again. */
   staleTimeMs: number;
-  /** A 404 is passed to parse as null instead of failing. */
-  isOptional?: boolean;
-  /** The response is never written to storage. */
-  isTransient?: boolean;
 }
 
 export interface Page<Item> {
@@ -28,10 +39,43 @@ export interface Page<Item> {
   nextCursor?: string;
 }
 
-export function buildResourceUrl({
-  path,
-  params = {},
-}: Resource<unknown>): string {
+/** Drops and reports each invalid record. Throws if every record is invalid. */
+export function parseRecords<Item>(
+  recordSchema: Schema<Item>,
+  records: unknown[],
+  onInvalidRecord?: InvalidRecordListener,
+): Item[] {
+  const items = records.flatMap((record, index) => {
+    const result = recordSchema.safeParse(record);
+    if (result.success) return [result.data];
+    onInvalidRecord?.({
+      index,
+      fields: result.error.issues.map((issue) => issue.path.join(".")),
+    });
+    return [];
+  });
+  if (items.length === 0 && records.length > 0) {
+    throw new Error(`all ${records.length} records in items are invalid`);
+  }
+  return items;
+}
+
+/** The schema of a stored page. A corrupt item costs only itself. */
+export function createPageSchema<Item>(
+  itemSchema: Schema<Item>,
+): Schema<Page<Item>> {
+  return z.object({
+    items: z
+      .array(z.unknown())
+      .transform((items) => parseRecords(itemSchema, items)),
+    nextCursor: dropInvalidValue(idSchema),
+  });
+}
+
+export type QueryParams = Record<string, string | number | undefined>;
+
+/** Appends the params that have a value to path, as an encoded query. */
+export function buildUrl(path: string, params: QueryParams = {}): string {
   const query = Object.entries(params)
     .flatMap(([name, value]) =>
       value ? `${name}=${encodeURIComponent(value)}` : [],
@@ -40,13 +84,15 @@ export function buildResourceUrl({
   return query ? `${path}?${query}` : path;
 }
 
+/** The page at cursor, which is never stored. An empty cursor is page 1. */
 export function createNextPageResource<Value>(
   firstPage: Resource<Value>,
   cursor: string,
 ): Resource<Value> {
   return {
-    ...firstPage,
-    params: { ...firstPage.params, cursor },
-    isTransient: true,
+    name: firstPage.name,
+    key: `${firstPage.key} ${cursor}`,
+    load: (context) => firstPage.load(context, cursor || undefined),
+    staleTimeMs: firstPage.staleTimeMs,
   };
 }

@@ -1,19 +1,17 @@
 import { useMemo } from "react";
 
-import {
-  type ArticleFilter,
-  type ArticleSummary,
-  createArticleListResource,
-} from "@/api/resources/articles";
+import type { ArticleFilter, ArticleSummary } from "@/api/resources/articles";
 
 import { useDownloadedArticles } from "./use-downloaded-articles";
 import { type PagedListState, usePagedList } from "./use-paged-list";
+import { useRuntime } from "./use-runtime";
 
 /** The server's list. When that fails, the offline download replaces or extends it. */
 export function useArticleList(
   filter: ArticleFilter,
 ): PagedListState<ArticleSummary> {
-  const list = usePagedList(createArticleListResource(filter));
+  const { news } = useRuntime();
+  const list = usePagedList(news.createArticleListResource(filter));
   const hasFailed = list.failure !== null;
   const { summaries, downloadedAt = 0 } = useDownloadedArticles(hasFailed);
   const isDownloadNewer = downloadedAt > (list.fetchedAt ?? -1);

@@ -18,14 +18,14 @@ export function useImageSource(
   url: string | undefined,
   isRequestedByReader = false,
 ): ImageSource | null {
-  const { apiBaseUrl } = useRuntime().dependencies;
+  const { news, contentApiUrl } = useRuntime().dependencies.sources;
   const isDataSaverEnabled = useSetting("isDataSaverEnabled");
   const [failedUrl, setFailedUrl] = useState<string>();
 
   if (!url || url === failedUrl) return null;
   if (isDataSaverEnabled && !isRequestedByReader) return null;
   return {
-    uri: upgradeToHttps(url, apiBaseUrl),
+    uri: upgradeToHttps(url, news.baseUrl, contentApiUrl),
     onError: () => setFailedUrl(url),
   };
 }

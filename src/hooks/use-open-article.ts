@@ -2,10 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useCallback } from "react";
 
 import { queryKeys } from "@/api/query-keys";
-import {
-  type ArticleSummary,
-  createArticleResource,
-} from "@/api/resources/articles";
+import type { ArticleSummary } from "@/api/resources/articles";
 import { preloadResource } from "@/stores/runtime/resource-queries";
 import { readStoredArticle } from "@/stores/stored-articles";
 
@@ -24,8 +21,10 @@ export function useOpenArticle(): (summary: ArticleSummary) => void {
         summary,
       );
       // The request starts first, so that it overlaps the screen's render.
-      await preloadResource(runtime, createArticleResource(articleId), () =>
-        readStoredArticle(runtime.contentStores, articleId),
+      await preloadResource(
+        runtime,
+        runtime.news.createArticleResource(articleId),
+        () => readStoredArticle(runtime.contentStores, articleId),
       );
       navigation.navigate("Article", { articleId });
     },

@@ -3,7 +3,6 @@ import { useEffect, useMemo, useState } from "react";
 
 import { queryKeys } from "@/api/query-keys";
 import {
-  buildResourceUrl,
   createNextPageResource,
   type Page,
   type Resource,
@@ -33,7 +32,7 @@ export interface PagedListState<Item> extends QueryState<Item[]> {
 
 /** The first page that the reader is looking at. Later pages follow its cursor. */
 interface AcceptedPage<Item> extends Fetched<Page<Item>> {
-  url: string;
+  key: string;
 }
 
 function removeDuplicates<Item extends Identified>(items: Item[]): Item[] {
@@ -56,11 +55,11 @@ export function usePagedList<Item extends Identified>(
   resource: Resource<Page<Item>>,
   options?: { isEnabled?: boolean },
 ): PagedListState<Item> {
-  const { contentApi } = useRuntime();
-  const url = buildResourceUrl(resource);
+  const { resourceLoader } = useRuntime();
+  const key = resource.key;
   const latest = useResource(resource, options);
   const [storedPage, setAcceptedPage] = useState<AcceptedPage<Item>>();
-  const accepted = storedPage?.url === url ? storedPage : undefined;
+  const accepted = storedPage?.key === key ? storedPage : undefined;
 
   // Clearing the cache resets the query.
   if (accepted && !latest.data) setAcceptedPage(undefined);
@@ -68,7 +67,7 @@ export function usePagedList<Item extends Identified>(
   function acceptLatestPage(): void {
     const { data, fetchedAt } = latest;
     if (data && fetchedAt !== undefined)
-      setAcceptedPage({ url, value: data, fetchedAt });
+      setAcceptedPage({ key, value: data, fetchedAt });
   }
   // When either list is empty, no row can move, so the latest applies at once.
   const canReplace =
@@ -80,9 +79,9 @@ export function usePagedList<Item extends Identified>(
     queryKey: queryKeys.nextPages(resource, accepted?.fetchedAt),
     queryFn: async ({ pageParam, signal }) =>
       (
-        await contentApi.fetchResource(
+        await resourceLoader.fetchResource(
           createNextPageResource(resource, pageParam),
-          signal,
+          { signal },
         )
       ).value,
     initialPageParam: firstCursor,
@@ -129,7 +128,7 @@ export function usePagedList<Item extends Identified>(
 
   async function refresh(): Promise<void> {
     const page = await latest.refresh();
-    if (page) setAcceptedPage({ url, ...page });
+    if (page) setAcceptedPage({ key, ...page });
   }
 
   return {
@@ -138,7 +137,7 @@ export function usePagedList<Item extends Identified>(
     failure: latest.failure,
     isFetching: latest.isFetching,
     retry: latest.retry,
-    revision: `${url} ${accepted?.fetchedAt}`,
+    revision: `${key} ${accepted?.fetchedAt}`,
     nextPageStatus,
     loadNextPage() {
       if (nextPageStatus !== "ended")

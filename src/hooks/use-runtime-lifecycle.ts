@@ -7,10 +7,9 @@ import {
   useState,
 } from "react";
 
-import { createArticleListResource } from "@/api/resources/articles";
-import type { Dependencies } from "@/platform/dependencies";
 import { preloadResource } from "@/stores/runtime/resource-queries";
 import { loadRuntime, type Runtime } from "@/stores/runtime/runtime";
+import type { AppDependencies } from "@/stores/runtime/runtime-core";
 import { loadFonts } from "@/theme/fonts";
 
 /**
@@ -38,20 +37,20 @@ export function useRestartRuntime(): RestartRuntime {
 
 /** Home's cached page is in memory, and its request sent, before any render. */
 async function startRuntime(
-  dependencies: Dependencies,
+  dependencies: AppDependencies,
   signal: AbortSignal,
 ): Promise<Runtime> {
   const fontLoading = loadFonts().catch(() =>
     dependencies.logger.logError("font_load_failed"),
   );
   const runtime = await loadRuntime(dependencies, signal);
-  await preloadResource(runtime, createArticleListResource({}));
+  await preloadResource(runtime, runtime.news.createArticleListResource({}));
   await fontLoading;
   return runtime;
 }
 
 export function useRuntimeLifecycle(
-  dependencies: Dependencies,
+  dependencies: AppDependencies,
 ): RuntimeLifecycle {
   const [runtime, setRuntime] = useState<Runtime | null>(null);
   const [hasRestarted, setHasRestarted] = useState(false);

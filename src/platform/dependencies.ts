@@ -32,9 +32,8 @@ export interface Logger {
   clear(): Promise<void>;
 }
 
-/** Everything that differs between a phone, development and a test. */
+/** The device services that differ between a phone, development and a test. */
 export interface Dependencies {
-  apiBaseUrl: string;
   keyValueStorage: KeyValueStorage;
   logger: Logger;
   nativeCache: NativeCache;

@@ -2,6 +2,7 @@ import { NavigationContainer } from "@react-navigation/native";
 import { act, render, screen } from "@testing-library/react-native";
 import { AppState } from "react-native";
 
+import { createContentApiNews } from "@/api/content-api/content-api-news";
 import { App, AppProviders } from "@/app";
 import { ToastHost } from "@/components/layout/toast-host";
 import { TAB_SCREEN_LOADERS } from "@/navigation/screen-loaders";
@@ -63,7 +64,10 @@ export async function setUpApp({
     ...storedRecords,
   });
   const dependencies = {
-    apiBaseUrl: api.baseUrl,
+    sources: {
+      news: createContentApiNews(api.baseUrl),
+      contentApiUrl: api.baseUrl,
+    },
     keyValueStorage: storage,
     logger: createDeviceLogger(storage),
     nativeCache: {

@@ -1,9 +1,8 @@
 import { parseResponseText } from "../parse-response-text";
-import { buildResourceUrl } from "../resource";
 import {
-  createArticleListResource,
-  createArticleResource,
-} from "../resources/articles";
+  createArticleEndpoint,
+  createArticleListEndpoint,
+} from "../content-api/news-endpoints";
 
 const SPEC_EXAMPLE = {
   id: "a-88213",
@@ -15,11 +14,13 @@ const SPEC_EXAMPLE = {
   canonicalUrl: "https://example.com/a",
 };
 
-const { parse } = createArticleListResource({});
+const CONTEXT = { baseUrl: "https://example.com/api" };
+
+const { decode, storedSchema } = createArticleListEndpoint({});
 
 function parseRecord(overrides) {
-  const text = JSON.stringify({ items: [{ ...SPEC_EXAMPLE, ...overrides }] });
-  return parse(parseResponseText(text)).items[0];
+  return decode({ items: [{ ...SPEC_EXAMPLE, ...overrides }] }, CONTEXT)
+    .items[0];
 }
 
 it.each([
@@ -43,15 +44,17 @@ it.each([
 it("decodes entities once, however often the record is validated", () => {
   const record = parseRecord({ title: "الوسم &amp;lt;b&amp;gt;" });
 
-  expect(parse({ items: [record] }).items[0].title).toBe("الوسم &lt;b&gt;");
+  expect(storedSchema.parse({ items: [record] }).items[0].title).toBe(
+    "الوسم &lt;b&gt;",
+  );
 });
 
 it("drops and reports a record with an invalid required field", () => {
   const onInvalidRecord = jest.fn();
 
-  const page = parse(
+  const page = decode(
     { items: [{ ...SPEC_EXAMPLE, publishedAt: "أمس" }, SPEC_EXAMPLE] },
-    onInvalidRecord,
+    { ...CONTEXT, onInvalidRecord },
   );
 
   expect(page.items).toHaveLength(1);
@@ -62,25 +65,26 @@ it("drops and reports a record with an invalid required field", () => {
 });
 
 it("rejects a list whose every record is invalid", () => {
-  expect(() => parse({ items: [{}, {}] })).toThrow(
+  expect(() => decode({ items: [{}, {}] }, CONTEXT)).toThrow(
     "all 2 records in items are invalid",
   );
 });
 
 it("keeps the valid related articles beside an invalid one", () => {
-  const article = createArticleResource("a").parse({
-    ...SPEC_EXAMPLE,
-    bodyHtml: "",
-    related: [{}, SPEC_EXAMPLE],
-  });
+  const article = createArticleEndpoint("a").decode(
+    {
+      ...SPEC_EXAMPLE,
+      bodyHtml: "",
+      related: [{}, SPEC_EXAMPLE],
+    },
+    CONTEXT,
+  );
 
   expect(article.related).toHaveLength(1);
 });
 
 it("encodes an article id as one path segment", () => {
-  expect(buildResourceUrl(createArticleResource("a/b?c#d"))).toBe(
-    "/articles/a%2Fb%3Fc%23d",
-  );
+  expect(createArticleEndpoint("a/b?c#d").key).toBe("/articles/a%2Fb%3Fc%23d");
 });
 
 it("refuses a response over 5 MB before parsing it", () => {

@@ -128,7 +128,7 @@ describe("parseControlPath", () => {
 });
 
 describe("controlLayerResource", () => {
-  const { parse } = controlLayerResource;
+  const { parse } = controlLayerResource.storedSchema;
 
   it("accepts its own result", () => {
     const layer = parse(buildLayer());

@@ -7,6 +7,7 @@ import { matchesResource } from "../resources/matches";
 import { ratesResource } from "../resources/rates";
 import { weatherResource } from "../resources/weather";
 
+const CONTEXT = { baseUrl: "https://example.com/api" };
 const NOW = Date.parse("2027-01-10T12:08:00Z");
 const [DOLLAR_RATE] = createRates(NOW);
 const [LIVE_MATCH] = createMatches(NOW);
@@ -17,39 +18,56 @@ it.each([
   { resource: matchesResource, items: createMatches(NOW) },
   { resource: bankFormatsResource, items: BANK_FORMATS },
 ])("$resource.path accepts its own cached result", ({ resource, items }) => {
-  const value = resource.parse({ items, marketLabelAr: "السوق الموازي" });
+  const value = resource.decode(
+    { items, marketLabelAr: "السوق الموازي" },
+    CONTEXT,
+  );
 
-  expect(resource.parse(JSON.parse(JSON.stringify(value)))).toEqual(value);
+  expect(
+    resource.storedSchema.parse(JSON.parse(JSON.stringify(value))),
+  ).toEqual(value);
 });
 
 it("keeps every digit of a rate that arrives as a string", () => {
   const sell = "2000.370000000000000001";
 
-  const { items } = ratesResource.parse({ items: [{ ...DOLLAR_RATE, sell }] });
+  const { items } = ratesResource.decode(
+    { items: [{ ...DOLLAR_RATE, sell }] },
+    CONTEXT,
+  );
 
   expect(items[0].sell).toBe(sell);
 });
 
 it("converts a currency code to upper case", () => {
-  const { items } = ratesResource.parse({
-    items: [{ ...DOLLAR_RATE, code: "usd" }],
-  });
+  const { items } = ratesResource.decode(
+    {
+      items: [{ ...DOLLAR_RATE, code: "usd" }],
+    },
+    CONTEXT,
+  );
 
   expect(items[0].code).toBe("USD");
 });
 
 it.each([0, "0.00", -1, "", "1,980", null])("drops a rate of %j", (buy) => {
-  const { items } = ratesResource.parse({
-    items: [DOLLAR_RATE, { ...DOLLAR_RATE, code: "SAR", buy }],
-  });
+  const { items } = ratesResource.decode(
+    {
+      items: [DOLLAR_RATE, { ...DOLLAR_RATE, code: "SAR", buy }],
+    },
+    CONTEXT,
+  );
 
   expect(items.map((rate) => rate.code)).toEqual(["USD"]);
 });
 
 it.each([null, ""])("reads a score of %j as absent, not 0", (homeScore) => {
-  const { items } = matchesResource.parse({
-    items: [{ ...LIVE_MATCH, homeScore }],
-  });
+  const { items } = matchesResource.decode(
+    {
+      items: [{ ...LIVE_MATCH, homeScore }],
+    },
+    CONTEXT,
+  );
 
   expect(items[0].homeScore).toBeUndefined();
 });

@@ -11,16 +11,14 @@ import {
   regionCodeSchema,
   textSchema,
 } from "../field-schemas";
-import { parsePage } from "../parse-page";
-import type { Page, Resource } from "../resource";
-
-export const ARTICLES_PATH = "/articles";
+import { createPageSchema, type Page } from "../resource";
 
 export const articleSummarySchema = z.object({
   id: idSchema,
   title: textSchema,
-  section: z.enum(SECTIONS),
+  section: dropInvalidValue(z.enum(SECTIONS)),
   publishedAt: datetimeSchema,
+  updatedAt: dropInvalidValue(datetimeSchema),
   canonicalUrl: httpUrlSchema,
   excerpt: dropInvalidValue(textSchema),
   imageUrl: dropInvalidValue(httpUrlSchema),
@@ -54,38 +52,41 @@ export interface ArticleFilter {
   writerId?: string;
 }
 
-export function createArticleListResource(
-  filter: ArticleFilter,
-): Resource<Page<ArticleSummary>> {
-  const { section, stateCode, countryCode, writerId } = filter;
-  return {
-    path: ARTICLES_PATH,
-    params: { section, stateCode, countryCode, writerId },
-    parse: (body, onInvalidRecord) =>
-      parsePage(articleSummarySchema, body, onInvalidRecord),
-    staleTimeMs: 2 * MINUTE_MS,
-  };
+export interface ArticlePage extends Page<ArticleSummary> {
+  /** The articles mention the filter's region, and may be about another. */
+  isRegionSearch?: boolean;
 }
 
-/** The latest articles. A server that ignores `include` sends summaries. */
-export const articlesWithBodyResource: Resource<
-  Page<Article | ArticleSummary>
-> = {
-  path: ARTICLES_PATH,
-  params: { include: "body" },
-  parse: (body, onInvalidRecord) =>
-    parsePage(articleSchema.partial({ bodyHtml: true }), body, onInvalidRecord),
-  staleTimeMs: 0,
-  isTransient: true,
+export const ARTICLE_LIST_OPTIONS = {
+  name: "/articles",
+  storedSchema: createPageSchema(articleSummarySchema).and(
+    z.object({ isRegionSearch: dropInvalidValue(z.boolean()) }),
+  ),
+  staleTimeMs: 2 * MINUTE_MS,
 };
 
-/** Transient, because the article stores decide which articles are kept. */
-export function createArticleResource(articleId: string): Resource<Article> {
-  return {
-    path: `${ARTICLES_PATH}/${encodeURIComponent(articleId)}`,
-    parse: (body) => articleSchema.parse(body),
-    // Each opening checks for a correction or withdrawal, usually for a 304.
-    staleTimeMs: 5 * SECOND_MS,
-    isTransient: true,
-  };
+/** No storedSchema, because the article stores decide which articles are kept. */
+export const ARTICLE_OPTIONS = {
+  name: "/articles/{id}",
+  // Each opening checks for a correction or withdrawal.
+  staleTimeMs: 5 * SECOND_MS,
+};
+
+export const CHANGES_OPTIONS = {
+  name: "article-changes",
+  key: "article-changes",
+  staleTimeMs: 0,
+};
+
+/** A field that either side lacks is no evidence of a change. */
+export function isArticleChanged(
+  stored: ArticleSummary,
+  latest: Partial<ArticleSummary>,
+): boolean {
+  return (["updatedAt", "title", "excerpt"] as const).some(
+    (field) =>
+      stored[field] !== undefined &&
+      latest[field] !== undefined &&
+      stored[field] !== latest[field],
+  );
 }

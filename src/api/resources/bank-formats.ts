@@ -2,10 +2,9 @@ import { z } from "zod/v3";
 
 import { DAY_MS } from "@/lib/durations";
 
+import { createListResource } from "../content-api/endpoint";
 import { idSchema, dropInvalidValue, textSchema } from "../field-schemas";
 import { countSchema } from "../number-schemas";
-import { parsePage } from "../parse-page";
-import type { Page, Resource } from "../resource";
 
 // ISO 13616 limits a BBAN to 30 characters.
 const MAX_BBAN_LENGTH = 30;
@@ -25,9 +24,7 @@ const bankFormatSchema = z.object({
 
 export type BankFormat = z.infer<typeof bankFormatSchema>;
 
-export const bankFormatsResource: Resource<Page<BankFormat>> = {
+export const bankFormatsResource = createListResource(bankFormatSchema, {
   path: "/bank-formats",
-  parse: (body, onInvalidRecord) =>
-    parsePage(bankFormatSchema, body, onInvalidRecord),
   staleTimeMs: DAY_MS,
-};
+});

@@ -8,12 +8,11 @@ import {
   dropInvalidValue,
   textSchema,
 } from "../field-schemas";
-import { parsePage } from "../parse-page";
-import type { Page, Resource } from "../resource";
+import { createPageSchema } from "../resource";
 
 const DEFAULT_LIFETIME_MS = 6 * HOUR_MS;
 
-const breakingItemSchema = z
+export const breakingItemSchema = z
   .object({
     articleId: idSchema,
     title: textSchema,
@@ -29,9 +28,8 @@ const breakingItemSchema = z
 
 export type BreakingItem = z.infer<typeof breakingItemSchema>;
 
-export const breakingResource: Resource<Page<BreakingItem>> = {
-  path: "/breaking",
-  parse: (body, onInvalidRecord) =>
-    parsePage(breakingItemSchema, body, onInvalidRecord),
+export const BREAKING_OPTIONS = {
+  name: "/breaking",
+  storedSchema: createPageSchema(breakingItemSchema),
   staleTimeMs: 0,
 };

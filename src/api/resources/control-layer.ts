@@ -2,6 +2,8 @@ import { z } from "zod/v3";
 
 import { MINUTE_MS } from "@/lib/durations";
 
+import { decodeRecord } from "../content-api/decode-response";
+import { createEndpointResource } from "../content-api/endpoint";
 import {
   datetimeSchema,
   idSchema,
@@ -12,7 +14,6 @@ import {
   MAX_CONTROL_POINT_COUNT,
   parseControlPath,
 } from "../parse-control-path";
-import type { Resource } from "../resource";
 
 const partySchema = z.object({
   id: idSchema,
@@ -53,9 +54,14 @@ function parseControlLayer(body: unknown): ControlLayer {
 }
 
 /** null when the publisher has published no layer. */
-export const controlLayerResource: Resource<ControlLayer | null> = {
+const publishedLayerSchema = z
+  .unknown()
+  .transform((value) => (value === null ? null : parseControlLayer(value)));
+
+export const controlLayerResource = createEndpointResource({
   path: "/control-layer",
-  parse: (body) => (body === null ? null : parseControlLayer(body)),
+  decode: (body, context) => decodeRecord(publishedLayerSchema, body, context),
+  storedSchema: publishedLayerSchema,
   staleTimeMs: 5 * MINUTE_MS,
   isOptional: true,
-};
+});

@@ -2,6 +2,7 @@ import { z } from "zod/v3";
 
 import { MINUTE_MS } from "@/lib/durations";
 
+import { createListResource } from "../content-api/endpoint";
 import {
   datetimeSchema,
   idSchema,
@@ -9,8 +10,6 @@ import {
   textSchema,
 } from "../field-schemas";
 import { countSchema } from "../number-schemas";
-import { parsePage } from "../parse-page";
-import type { Page, Resource } from "../resource";
 
 const matchSchema = z.object({
   id: idSchema,
@@ -25,9 +24,7 @@ const matchSchema = z.object({
 
 export type Match = z.infer<typeof matchSchema>;
 
-export const matchesResource: Resource<Page<Match>> = {
+export const matchesResource = createListResource(matchSchema, {
   path: "/matches",
-  parse: (body, onInvalidRecord) =>
-    parsePage(matchSchema, body, onInvalidRecord),
   staleTimeMs: MINUTE_MS,
-};
+});

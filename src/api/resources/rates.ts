@@ -2,10 +2,11 @@ import { z } from "zod/v3";
 
 import { DAY_MS, MINUTE_MS } from "@/lib/durations";
 
+import { decodePage, decodeRecord } from "../content-api/decode-response";
+import { createEndpointResource } from "../content-api/endpoint";
 import { datetimeSchema, dropInvalidValue, textSchema } from "../field-schemas";
 import { decimalSchema } from "../number-schemas";
-import { parsePage } from "../parse-page";
-import type { Page, Resource } from "../resource";
+import { createPageSchema, type Page } from "../resource";
 
 const rateValueSchema = decimalSchema.refine((rate) => Number(rate) > 0);
 
@@ -26,14 +27,15 @@ export interface RateTable extends Page<CurrencyRate> {
   marketLabelAr?: string;
 }
 
-export const ratesResource: Resource<RateTable> = {
+export const ratesResource = createEndpointResource<RateTable>({
   path: "/rates",
-  parse: (body, onInvalidRecord) => ({
-    ...parsePage(currencyRateSchema, body, onInvalidRecord),
-    ...marketSchema.parse(body),
+  decode: (body, context) => ({
+    ...decodePage(currencyRateSchema, body, context),
+    ...decodeRecord(marketSchema, body, context),
   }),
+  storedSchema: createPageSchema(currencyRateSchema).and(marketSchema),
   staleTimeMs: 5 * MINUTE_MS,
-};
+});
 
 export function isRateStale(rate: CurrencyRate, now: number): boolean {
   return now - Date.parse(rate.updatedAt) > DAY_MS;

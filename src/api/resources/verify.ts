@@ -1,9 +1,13 @@
 import { z } from "zod/v3";
 
 import { ApiError } from "../api-error";
+import { decodeRecord } from "../content-api/decode-response";
+import {
+  createEndpointResource,
+  type EndpointResource,
+} from "../content-api/endpoint";
 import { idSchema, dropInvalidValue, textSchema } from "../field-schemas";
 import type { HttpClient } from "../http-client";
-import type { Resource } from "../resource";
 
 export const VERIFY_PATH = "/verify";
 
@@ -60,12 +64,13 @@ export async function postSubmission(
 /** The value is null when the publisher no longer holds the request. */
 export function createReviewResource(
   serverRef: string,
-): Resource<Review | null> {
-  return {
+): EndpointResource<Review | null> {
+  return createEndpointResource({
+    name: VERIFY_PATH,
     path: `${VERIFY_PATH}/${encodeURIComponent(serverRef)}`,
-    parse: (body) => reviewSchema.nullable().parse(body),
+    decode: (body, context) =>
+      decodeRecord(reviewSchema.nullable(), body, context),
     staleTimeMs: 0,
     isOptional: true,
-    isTransient: true,
-  };
+  });
 }

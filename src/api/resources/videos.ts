@@ -2,6 +2,7 @@ import { z } from "zod/v3";
 
 import { MINUTE_MS } from "@/lib/durations";
 
+import { createListResource } from "../content-api/endpoint";
 import {
   datetimeSchema,
   httpUrlSchema,
@@ -9,8 +10,6 @@ import {
   textSchema,
 } from "../field-schemas";
 import { numberSchema } from "../number-schemas";
-import { parsePage } from "../parse-page";
-import type { Page, Resource } from "../resource";
 
 const videoSchema = z.object({
   id: idSchema,
@@ -25,9 +24,7 @@ const videoSchema = z.object({
 
 export type Video = z.infer<typeof videoSchema>;
 
-export const videosResource: Resource<Page<Video>> = {
+export const videosResource = createListResource(videoSchema, {
   path: "/videos",
-  parse: (body, onInvalidRecord) =>
-    parsePage(videoSchema, body, onInvalidRecord),
   staleTimeMs: 10 * MINUTE_MS,
-};
+});

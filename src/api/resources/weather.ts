@@ -2,10 +2,9 @@ import { z } from "zod/v3";
 
 import { HOUR_MS, MINUTE_MS } from "@/lib/durations";
 
+import { createListResource } from "../content-api/endpoint";
 import { datetimeSchema, regionCodeSchema, textSchema } from "../field-schemas";
 import { numberSchema } from "../number-schemas";
-import { parsePage } from "../parse-page";
-import type { Page, Resource } from "../resource";
 
 const MAX_CURRENT_AGE_MS = 12 * HOUR_MS;
 
@@ -27,12 +26,10 @@ const weatherReportSchema = z.object({
 export type ForecastDay = z.infer<typeof forecastDaySchema>;
 export type WeatherReport = z.infer<typeof weatherReportSchema>;
 
-export const weatherResource: Resource<Page<WeatherReport>> = {
+export const weatherResource = createListResource(weatherReportSchema, {
   path: "/weather",
-  parse: (body, onInvalidRecord) =>
-    parsePage(weatherReportSchema, body, onInvalidRecord),
   staleTimeMs: 30 * MINUTE_MS,
-};
+});
 
 /** A stale temperature may be shown only together with its age. */
 export function isReportStale(report: WeatherReport, now: number): boolean {

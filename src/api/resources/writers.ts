@@ -8,23 +8,21 @@ import {
   dropInvalidValue,
   textSchema,
 } from "../field-schemas";
-import { parsePage } from "../parse-page";
-import type { Page, Resource } from "../resource";
+import { createPageSchema } from "../resource";
 import type { ArticleSummary } from "./articles";
 
-const writerSchema = z.object({
+export const writerSchema = z.object({
   id: idSchema,
   name: textSchema,
-  columnTitle: textSchema,
+  columnTitle: dropInvalidValue(textSchema),
   avatarUrl: dropInvalidValue(httpUrlSchema),
 });
 
 export type Writer = z.infer<typeof writerSchema>;
 
-export const writersResource: Resource<Page<Writer>> = {
-  path: "/writers",
-  parse: (body, onInvalidRecord) =>
-    parsePage(writerSchema, body, onInvalidRecord),
+export const WRITERS_OPTIONS = {
+  name: "/writers",
+  storedSchema: createPageSchema(writerSchema),
   staleTimeMs: 6 * HOUR_MS,
 };
 

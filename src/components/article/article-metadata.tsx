@@ -30,14 +30,16 @@ export function ArticleMetadata({
   return (
     <View className="flex-row flex-wrap items-center gap-x-2.5">
       <Text variant="caption" color={color ?? "muted"}>
-        <Text
-          variant="captionBold"
-          color={color ?? `on-${SECTION_ACCENTS[article.section]}`}
-        >
-          {translate(`sections.${article.section}`)}
-        </Text>
-        {regionName ? ` · ${regionName}` : ""}
-        {` · ${elapsedTime}`}
+        {article.section && (
+          <Text
+            variant="captionBold"
+            color={color ?? `on-${SECTION_ACCENTS[article.section]}`}
+          >
+            {translate(`sections.${article.section}`)}
+          </Text>
+        )}
+        {article.section && " · "}
+        {regionName ? `${regionName} · ${elapsedTime}` : elapsedTime}
       </Text>
       <ArticleStatusMark status={status} color={color} />
     </View>

@@ -38,7 +38,7 @@ export const FeaturedArticleCard = memo(function FeaturedArticleCard({
 }: FeaturedArticleCardProps): ReactElement {
   const image = useImageSource(article.imageUrl);
   const status = useArticleStatus(article.id, isOffline);
-  const accent = SECTION_ACCENTS[article.section];
+  const accent = article.section ? SECTION_ACCENTS[article.section] : "slate";
   const color = image ? "on-media" : (`on-${accent}` as const);
 
   return (

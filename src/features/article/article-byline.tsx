@@ -2,10 +2,11 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import type { ArticleSummary } from "@/api/resources/articles";
-import { isColumnByWriter, writersResource } from "@/api/resources/writers";
+import { isColumnByWriter } from "@/api/resources/writers";
 import { Avatar } from "@/components/ui/avatar";
 import { Text } from "@/components/ui/text";
 import { useResource } from "@/hooks/use-resource";
+import { useRuntime } from "@/hooks/use-runtime";
 import { formatDate } from "@/i18n/format-time";
 import { translate } from "@/i18n/translate";
 
@@ -29,8 +30,9 @@ export function ArticleByline({
   summary,
   plainText,
 }: ArticleBylineProps): ReactElement {
+  const { news } = useRuntime();
   const isColumn = summary.section === "opinion";
-  const writers = useResource(writersResource, { isEnabled: isColumn });
+  const writers = useResource(news.writersResource, { isEnabled: isColumn });
   const writer = isColumn
     ? writers.data?.items.find((candidate) =>
         isColumnByWriter(summary, candidate),

@@ -15,7 +15,7 @@ import { listArticleRegions } from "./list-article-regions";
 function listTags(article: Article): string[] {
   if (article.tags?.length) return [...new Set(article.tags)];
   return [
-    translate(`sections.${article.section}`),
+    ...(article.section ? [translate(`sections.${article.section}`)] : []),
     ...listArticleRegions(article).map(({ name }) => name),
   ];
 }

@@ -22,10 +22,12 @@ export function ArticleHeading({
   return (
     <View className="pb-2.5 pt-1.5">
       <View className="min-h-11 flex-row flex-wrap items-center gap-x-2">
-        <Badge
-          label={translate(`sections.${summary.section}`)}
-          accent={SECTION_ACCENTS[summary.section]}
-        />
+        {summary.section && (
+          <Badge
+            label={translate(`sections.${summary.section}`)}
+            accent={SECTION_ACCENTS[summary.section]}
+          />
+        )}
         {listArticleRegions(summary).map(({ kind, code, name }) => (
           <Touchable
             key={kind}
@@ -36,7 +38,9 @@ export function ArticleHeading({
             }
             className="flex-row items-center"
           >
-            <Badge label={name} accent="slate" icon={MapPin} />
+            {summary.section && (
+              <Badge label={name} accent="slate" icon={MapPin} />
+            )}
           </Touchable>
         ))}
       </View>

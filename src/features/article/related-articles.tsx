@@ -1,13 +1,11 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import {
-  type Article,
-  createArticleListResource,
-} from "@/api/resources/articles";
+import type { Article } from "@/api/resources/articles";
 import { ArticleRow } from "@/components/article/article-row";
 import { Text } from "@/components/ui/text";
 import { useResource } from "@/hooks/use-resource";
+import { useRuntime } from "@/hooks/use-runtime";
 import { translate } from "@/i18n/translate";
 
 const RELATED_COUNT = 3;
@@ -22,9 +20,10 @@ export function RelatedArticles({
   article,
   isOffline,
 }: RelatedArticlesProps): ReactElement | null {
+  const { news } = useRuntime();
   const publisherChoice = article.related?.length ? article.related : undefined;
   const sectionPage = useResource(
-    createArticleListResource({ section: article.section }),
+    news.createArticleListResource({ section: article.section }),
     { isEnabled: !publisherChoice },
   );
   const related = (publisherChoice ?? sectionPage.data?.items ?? [])

@@ -1,12 +1,11 @@
 import { useEffect, useState } from "react";
 
-import { isNotFoundError } from "@/api/api-error";
+import { isWithdrawalError } from "@/api/news-source";
 import { queryKeys } from "@/api/query-keys";
 import {
   type Article,
-  ARTICLES_PATH,
+  ARTICLE_LIST_OPTIONS,
   type ArticleSummary,
-  createArticleResource,
 } from "@/api/resources/articles";
 import { type QueryState, useResource } from "@/hooks/use-resource";
 import { useRuntime } from "@/hooks/use-runtime";
@@ -20,15 +19,16 @@ interface ArticleState extends QueryState<Article> {
 
 /** Loads an article, and keeps it among the opened ones unless it is withdrawn. */
 export function useArticle(articleId: string): ArticleState {
-  const { clock, contentStores, queryClient } = useRuntime();
-  const state = useResource(createArticleResource(articleId), {
+  const { clock, contentStores, news, queryClient } = useRuntime();
+  const state = useResource(news.createArticleResource(articleId), {
     readCache: () => readStoredArticle(contentStores, articleId),
   });
   const { data: article, fetchedAt } = state;
   // A later connection failure must not bring a withdrawn article back.
   const [wasWithdrawn, setWasWithdrawn] = useState(false);
   const isWithdrawn =
-    isNotFoundError(state.error) || (wasWithdrawn && state.failure !== null);
+    isWithdrawalError(state.error, true) ||
+    (wasWithdrawn && state.failure !== null);
   if (isWithdrawn !== wasWithdrawn) setWasWithdrawn(isWithdrawn);
 
   useEffect(() => {
@@ -45,14 +45,14 @@ export function useArticle(articleId: string): ArticleState {
     void contentStores.openedArticles.remove(articleId);
     void contentStores.downloadedArticles.remove(articleId);
     void queryClient.invalidateQueries({
-      queryKey: queryKeys.resourcesAtPath(ARTICLES_PATH),
+      queryKey: queryKeys.resourcesByName(ARTICLE_LIST_OPTIONS.name),
     });
     return () =>
       queryClient.removeQueries({
-        queryKey: queryKeys.resource(createArticleResource(articleId)),
+        queryKey: queryKeys.resource(news.createArticleResource(articleId)),
         type: "inactive",
       });
-  }, [articleId, contentStores, isWithdrawn, queryClient]);
+  }, [articleId, contentStores, isWithdrawn, news, queryClient]);
 
   return {
     ...state,

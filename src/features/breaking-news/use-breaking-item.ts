@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 
-import { type BreakingItem, breakingResource } from "@/api/resources/breaking";
+import type { BreakingItem } from "@/api/resources/breaking";
 import { useCurrentTime } from "@/hooks/use-current-time";
 import { useIsForeground } from "@/hooks/use-device-status";
 import { useResource } from "@/hooks/use-resource";
@@ -13,9 +13,9 @@ import { selectBreakingItem } from "./select-breaking-item";
 const POLL_INTERVAL_MS = MINUTE_MS;
 
 export function useBreakingItem(): BreakingItem | undefined {
-  const { clock } = useRuntime();
+  const { clock, news } = useRuntime();
   const now = useCurrentTime();
-  const { data } = useResource(breakingResource, {
+  const { data } = useResource(news.breakingResource, {
     isEnabled: useIsForeground(),
     pollIntervalMs: POLL_INTERVAL_MS,
   });

@@ -42,7 +42,9 @@ export const ColumnCard = memo(function ColumnCard({
           <Text variant="bodyBold">{name}</Text>
           <View className="flex-row flex-wrap items-center gap-x-2.5">
             <Text variant="caption" color="muted" className="shrink">
-              {writer ? `${writer.columnTitle} · ${elapsedTime}` : elapsedTime}
+              {writer?.columnTitle
+                ? `${writer.columnTitle} · ${elapsedTime}`
+                : elapsedTime}
             </Text>
             <ArticleStatusMark status={status} />
           </View>

@@ -2,7 +2,7 @@ import Feather from "lucide-react-native/icons/feather";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
-import { isColumnByWriter, writersResource } from "@/api/resources/writers";
+import { isColumnByWriter } from "@/api/resources/writers";
 import { MessageView } from "@/components/layout/message-view";
 import { PagedList } from "@/components/layout/paged-list";
 import { Screen } from "@/components/layout/screen";
@@ -11,6 +11,7 @@ import { Card } from "@/components/ui/card";
 import { ChipRow } from "@/components/ui/chip-row";
 import { Skeleton } from "@/components/ui/skeleton";
 import { useResource } from "@/hooks/use-resource";
+import { useRuntime } from "@/hooks/use-runtime";
 import { translate } from "@/i18n/translate";
 
 import { ColumnCard } from "./column-card";
@@ -33,7 +34,7 @@ function ColumnsSkeleton(): ReactElement[] {
 }
 
 export function OpinionScreen(): ReactElement {
-  const writerPage = useResource(writersResource);
+  const writerPage = useResource(useRuntime().news.writersResource);
   const writers = writerPage.data?.items ?? [];
   const [writerId, setWriterId] = useState<string>();
   const selectedWriter = writers.find(({ id }) => id === writerId);

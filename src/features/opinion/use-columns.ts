@@ -1,19 +1,18 @@
 import { useEffect, useMemo, useState } from "react";
 
-import {
-  type ArticleSummary,
-  createArticleListResource,
-} from "@/api/resources/articles";
+import type { ArticleSummary } from "@/api/resources/articles";
 import { isColumnByWriter, type Writer } from "@/api/resources/writers";
 import { useIsScreenFocused } from "@/hooks/use-is-screen-focused";
 import { type PagedListState, usePagedList } from "@/hooks/use-paged-list";
+import { useRuntime } from "@/hooks/use-runtime";
 
 type ColumnList = PagedListState<ArticleSummary>;
 
 /** The cheapest list that contains writer's columns. It may contain others too. */
 function useSourceList(writer: Writer | undefined): ColumnList {
+  const { news } = useRuntime();
   const fullList = usePagedList(
-    createArticleListResource({ section: "opinion" }),
+    news.createArticleListResource({ section: "opinion" }),
   );
   // A server that sends no writerId does not filter by it either.
   const canServerFilter = fullList.data?.some(({ writerId }) => writerId);
@@ -21,7 +20,10 @@ function useSourceList(writer: Writer | undefined): ColumnList {
     writer && canServerFilter && fullList.nextPageStatus !== "ended",
   );
   const writerList = usePagedList(
-    createArticleListResource({ section: "opinion", writerId: writer?.id }),
+    news.createArticleListResource({
+      section: "opinion",
+      writerId: writer?.id,
+    }),
     { isEnabled: shouldRequest },
   );
   const isUnavailable = !writerList.data && writerList.failure !== null;

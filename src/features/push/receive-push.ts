@@ -2,7 +2,6 @@ import { z } from "zod/v3";
 
 import { idSchema, textSchema } from "@/api/field-schemas";
 import { queryKeys } from "@/api/query-keys";
-import { breakingResource } from "@/api/resources/breaking";
 import type { NotificationTap } from "@/platform/push-gateway";
 import type { Runtime } from "@/stores/runtime/runtime";
 
@@ -22,7 +21,7 @@ function acceptPayload(runtime: Runtime, payload: unknown): string | null {
     return null;
   }
   void runtime.queryClient.invalidateQueries({
-    queryKey: queryKeys.resource(breakingResource),
+    queryKey: queryKeys.resource(runtime.news.breakingResource),
   });
   return result.data.articleId;
 }

@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 
-import { createSearchResource } from "@/api/resources/search";
 import { FormScrollView } from "@/components/layout/form-scroll-view";
 import { PagedList } from "@/components/layout/paged-list";
 import { Card } from "@/components/ui/card";
 import { Skeleton } from "@/components/ui/skeleton";
 import { useIsOnline } from "@/hooks/use-device-status";
 import { usePagedList } from "@/hooks/use-paged-list";
+import { useRuntime } from "@/hooks/use-runtime";
 import { translate } from "@/i18n/translate";
 
 import { NoResults, type SearchFilterProps } from "./no-results";
@@ -26,7 +26,8 @@ function ResultsSkeleton(): ReactElement[] {
 
 /** The archive's results, or the phone's when the archive cannot be reached. */
 export function SearchResults(props: SearchFilterProps): ReactElement {
-  const results = usePagedList(createSearchResource(props.filter));
+  const { news } = useRuntime();
+  const results = usePagedList(news.createSearchResource(props.filter));
   const isOnline = useIsOnline();
   if (!isOnline || results.failure === "connection")
     return <StoredResults {...props} onRetry={results.retry} />;

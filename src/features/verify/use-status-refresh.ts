@@ -27,7 +27,7 @@ export function useStatusRefresh(): StatusRefresh {
     isFetching,
     refetch,
   } = useQuery({
-    queryKey: queryKeys.resourcesAtPath(VERIFY_PATH),
+    queryKey: queryKeys.resourcesByName(VERIFY_PATH),
     queryFn: () => verify.refreshStatuses(),
     gcTime: 0,
   });

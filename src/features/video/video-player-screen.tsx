@@ -26,8 +26,8 @@ export function VideoPlayerScreen({
   route,
 }: ScreenProps<"VideoPlayer">): ReactElement {
   const video = route.params;
-  const { apiBaseUrl } = useRuntime().dependencies;
-  const streamUrl = upgradeToHttps(video.streamUrl, apiBaseUrl);
+  const { contentApiUrl } = useRuntime().dependencies.sources;
+  const streamUrl = upgradeToHttps(video.streamUrl, contentApiUrl);
   const share = useShare();
   const isOffline = !useIsOnline();
   const navigation = useNavigation();

@@ -1,16 +1,10 @@
-import { isNotFoundError } from "@/api/api-error";
+import { isWithdrawalError } from "@/api/news-source";
 import {
   createNextPageResource,
   type Page,
   type Resource,
 } from "@/api/resource";
-import {
-  type Article,
-  articlesWithBodyResource,
-  type ArticleSummary,
-  createArticleListResource,
-  createArticleResource,
-} from "@/api/resources/articles";
+import type { Article, ArticleSummary } from "@/api/resources/articles";
 import { DOWNLOAD_ARTICLE_COUNT } from "@/storage/content-stores";
 
 import type { RuntimeCore } from "../runtime/runtime-core";
@@ -42,18 +36,18 @@ async function fetchPage(
     resource: Resource<Page<ListedArticle>>,
   ): Promise<Page<ListedArticle>> =>
     (
-      await core.contentApi.fetchResource(
+      await core.resourceLoader.fetchResource(
         createNextPageResource(resource, cursor),
-        signal,
+        { signal },
       )
     ).value;
 
   if (index.size >= PAGE_SIZE / 2) {
-    const page = await fetchFrom(createArticleListResource({}));
+    const page = await fetchFrom(core.news.createArticleListResource({}));
     const missingCount = page.items.filter(({ id }) => !index.has(id)).length;
     if (missingCount <= PAGE_SIZE / 2) return page;
   }
-  return fetchFrom(articlesWithBodyResource);
+  return fetchFrom(core.news.createFullArticleListResource({}));
 }
 
 async function fetchArticle(
@@ -63,13 +57,13 @@ async function fetchArticle(
   if ("bodyHtml" in listed && listed.bodyHtml !== undefined) return listed;
   try {
     return (
-      await context.core.contentApi.fetchResource(
-        createArticleResource(listed.id),
-        context.signal,
+      await context.core.resourceLoader.fetchResource(
+        context.core.news.createArticleResource(listed.id),
+        { signal: context.signal },
       )
     ).value;
   } catch (error) {
-    if (!isNotFoundError(error)) context.onRequestFailed(error);
+    if (!isWithdrawalError(error, true)) context.onRequestFailed(error);
     return null;
   }
 }

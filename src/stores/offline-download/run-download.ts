@@ -1,7 +1,6 @@
 import { ApiError, getFailureKind } from "@/api/api-error";
 import { queryKeys } from "@/api/query-keys";
 import type { Resource } from "@/api/resource";
-import { breakingResource } from "@/api/resources/breaking";
 import { controlLayerResource } from "@/api/resources/control-layer";
 import { ratesResource } from "@/api/resources/rates";
 import { weatherResource } from "@/api/resources/weather";
@@ -14,19 +13,23 @@ import {
 } from "./download-articles";
 import type { DownloadOutcome } from "./download-store";
 
-const RESOURCES: Resource<unknown>[] = [
-  breakingResource,
-  ratesResource,
-  weatherResource,
-  controlLayerResource,
-];
+function listResources({ news, offers }: Runtime): Resource<unknown>[] {
+  return [
+    news.breakingResource,
+    ...(offers.rates ? [ratesResource] : []),
+    ...(offers.weather ? [weatherResource] : []),
+    ...(offers.controlMap ? [controlLayerResource] : []),
+  ];
+}
 
 async function downloadResource(
   { core, signal, onRequestFailed }: DownloadContext,
   resource: Resource<unknown>,
 ): Promise<void> {
   try {
-    const response = await core.contentApi.fetchResource(resource, signal);
+    const response = await core.resourceLoader.fetchResource(resource, {
+      signal,
+    });
     core.queryClient.setQueryData(queryKeys.resource(resource), response);
   } catch (error) {
     onRequestFailed(error);
@@ -71,7 +74,9 @@ export async function runDownload(runtime: Runtime): Promise<void> {
   try {
     await downloadArticles(context);
     await Promise.all(
-      RESOURCES.map((resource) => downloadResource(context, resource)),
+      listResources(runtime).map((resource) =>
+        downloadResource(context, resource),
+      ),
     );
   } catch (error) {
     if (controller.signal.aborted) outcome = "cancelled";

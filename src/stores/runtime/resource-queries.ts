@@ -9,21 +9,22 @@ import type { RuntimeCore } from "./runtime-core";
 export type CacheReader<Value> = () => Promise<Fetched<Value> | null>;
 
 export function createResourceQuery<Value>(
-  { contentApi }: RuntimeCore,
+  { resourceLoader }: RuntimeCore,
   resource: Resource<Value>,
 ): UseQueryOptions<Fetched<Value>> & { staleTime: number } {
   return {
     queryKey: queryKeys.resource(resource),
-    queryFn: ({ signal }) => contentApi.fetchResource(resource, signal),
+    queryFn: ({ signal }) => resourceLoader.fetchResource(resource, { signal }),
     staleTime: resource.staleTimeMs,
   };
 }
 
 /** Copies the stored response into the query cache, unless that has one. */
 export async function restoreResource<Value>(
-  { clock, contentApi, queryClient }: RuntimeCore,
+  { clock, resourceLoader, queryClient }: RuntimeCore,
   resource: Resource<Value>,
-  readCache: CacheReader<Value> = () => contentApi.readCachedResource(resource),
+  readCache: CacheReader<Value> = () =>
+    resourceLoader.readCachedResource(resource),
 ): Promise<void> {
   const queryKey = queryKeys.resource(resource);
   if (queryClient.getQueryData(queryKey)) return;

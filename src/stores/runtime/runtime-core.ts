@@ -1,8 +1,17 @@
 import type { QueryClient } from "@tanstack/react-query";
 import type { StoreApi } from "zustand/vanilla";
 
-import { type ContentApi, createContentApi } from "@/api/content-api";
 import { createHttpClient, type HttpClient } from "@/api/http-client";
+import type { NewsSource } from "@/api/news-source";
+import {
+  createResourceLoader,
+  type ResourceLoader,
+} from "@/api/resource-loader";
+import {
+  getOfferedFeatures,
+  type OfferedFeatures,
+  type Sources,
+} from "@/api/sources";
 import type { Dependencies } from "@/platform/dependencies";
 import {
   type ContentStores,
@@ -18,9 +27,14 @@ import {
 } from "./device-status-store";
 import { createQueryClient } from "./query-client";
 
+/** Everything that differs between a phone, development and a test. */
+export interface AppDependencies extends Dependencies {
+  sources: Sources;
+}
+
 /** The network, storage and time services that every store builds on. */
 export interface RuntimeCore {
-  dependencies: Dependencies;
+  dependencies: AppDependencies;
   /** Aborted when the app unmounts or the reader erases all data. */
   signal: AbortSignal;
   storage: RecordStorage;
@@ -28,12 +42,14 @@ export interface RuntimeCore {
   clock: Clock;
   deviceStatus: StoreApi<DeviceStatus>;
   httpClient: HttpClient;
-  contentApi: ContentApi;
+  resourceLoader: ResourceLoader;
+  news: NewsSource;
+  offers: OfferedFeatures;
   queryClient: QueryClient;
 }
 
 export async function loadRuntimeCore(
-  dependencies: Dependencies,
+  dependencies: AppDependencies,
   storage: RecordStorage,
   signal: AbortSignal,
 ): Promise<RuntimeCore> {
@@ -41,17 +57,19 @@ export async function loadRuntimeCore(
     loadClock(storage, signal),
     loadDeviceStatusStore(dependencies.networkMonitor, signal),
   ]);
+  const { sources } = dependencies;
   const contentStores = createContentStores(storage);
   const queryClient = createQueryClient(deviceStatus, signal);
   const httpClient = createHttpClient({
-    baseUrl: dependencies.apiBaseUrl,
+    baseUrl: sources.contentApiUrl ?? sources.news.baseUrl,
     onResponse(event) {
       if (event.serverTime) clock.synchronize(event.serverTime);
       deviceStatus.recordResponse(event);
     },
     signal,
   });
-  const contentApi = createContentApi({
+  const resourceLoader = createResourceLoader({
+    contentApiUrl: sources.contentApiUrl,
     httpClient,
     responses: contentStores.responses,
     logger: dependencies.logger,
@@ -70,7 +88,9 @@ export async function loadRuntimeCore(
     clock,
     deviceStatus,
     httpClient,
-    contentApi,
+    resourceLoader,
+    news: sources.news,
+    offers: getOfferedFeatures(sources),
     queryClient,
   };
 }

@@ -1,6 +1,5 @@
 import type { StoreApi } from "zustand/vanilla";
 
-import type { Dependencies } from "@/platform/dependencies";
 import { createRecordStorage } from "@/storage/record-storage";
 
 import { type FollowStore, loadFollowStore } from "../follow-store";
@@ -17,7 +16,11 @@ import {
   loadRecentSearchesStore,
   type RecentSearchesStore,
 } from "../recent-searches-store";
-import { loadRuntimeCore, type RuntimeCore } from "./runtime-core";
+import {
+  type AppDependencies,
+  loadRuntimeCore,
+  type RuntimeCore,
+} from "./runtime-core";
 import { loadSettingsStore, type Settings } from "../settings-store";
 import {
   createVerifyService,
@@ -37,7 +40,7 @@ export interface Runtime extends RuntimeCore {
 
 /** Reads a fixed number of small records, whatever else is stored. */
 export async function loadRuntime(
-  dependencies: Dependencies,
+  dependencies: AppDependencies,
   signal: AbortSignal,
 ): Promise<Runtime> {
   const { keyValueStorage, logger } = dependencies;

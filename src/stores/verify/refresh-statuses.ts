@@ -10,7 +10,7 @@ import { isAwaitingVerdict } from "./verify-request";
  * resolves to the kind of failure, if any. A failure keeps the last status.
  */
 export async function refreshStatuses(
-  { contentApi }: RuntimeCore,
+  { resourceLoader }: RuntimeCore,
   requestStore: RequestStore,
 ): Promise<FailureKind | null> {
   await requestStore.loadAccepted();
@@ -19,7 +19,7 @@ export async function refreshStatuses(
 
   for (const request of requests.filter(isAwaitingVerdict)) {
     try {
-      const { value: review, fetchedAt } = await contentApi.fetchResource(
+      const { value: review, fetchedAt } = await resourceLoader.fetchResource(
         createReviewResource(request.serverRef),
       );
       if (!review?.status) continue;

@@ -19,7 +19,7 @@ export const ArticleBody = memo(function ArticleBody({
   bodyHtml,
   canonicalUrl,
 }: ArticleBodyProps): ReactElement {
-  const { apiBaseUrl } = useRuntime().dependencies;
+  const { baseUrl: apiBaseUrl } = useRuntime().news;
   const openUrl = useOpenUrl();
   const result = useMemo(() => {
     try {

@@ -1,8 +1,8 @@
 import { useMemo } from "react";
 
-import { regionCountsResource } from "@/api/resources/region-counts";
 import { useCurrentTime } from "@/hooks/use-current-time";
 import { type QueryState, useResource } from "@/hooks/use-resource";
+import { useRuntime } from "@/hooks/use-runtime";
 import { DAY_MS } from "@/lib/durations";
 import type { RegionKind } from "@/regions/regions";
 
@@ -19,7 +19,7 @@ export function useArticleCounts(kind: RegionKind): {
   counts: ArticleCounts | undefined;
   state: QueryState<unknown>;
 } {
-  const state = useResource(regionCountsResource);
+  const state = useResource(useRuntime().news.regionCountsResource);
   const isCurrent = useCurrentTime() - (state.fetchedAt ?? 0) < COUNT_PERIOD_MS;
   const items = isCurrent ? state.data?.items : undefined;
 
