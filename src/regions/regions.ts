@@ -28,3 +28,9 @@ export function getRegionName(
 ): string | undefined {
   return kind === "state" ? findState(code)?.nameAr : COUNTRY_NAMES[code];
 }
+
+/** A state's full name, such as «ولاية الجزيرة», from its nameAr. */
+export function formatStateName(nameAr: string): string {
+  // This name alone is an adjective, so the noun before it takes the article.
+  return `${nameAr === "الشمالية" ? "الولاية" : "ولاية"} ${nameAr}`;
+}
