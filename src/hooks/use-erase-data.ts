@@ -1,7 +1,6 @@
 import { translate } from "@/i18n/translate";
 import { eraseStoredData } from "@/stores/runtime/erase-stored-data";
 import type { Runtime } from "@/stores/runtime/runtime";
-import { synchronizePush } from "@/stores/push/synchronize-push";
 
 import { useRuntime } from "./use-runtime";
 import { useRestartRuntime } from "./use-runtime-lifecycle";
@@ -14,14 +13,12 @@ export function useEraseData(): () => void {
   async function eraseData(runtime: Runtime): Promise<void> {
     let isErased = false;
     const nextRuntime = await restartRuntime(async () => {
-      const { sentTokens } = runtime.pushRegistration.record.getState();
+      const { sentTokens } = runtime.push.record.getState();
       isErased = await eraseStoredData(runtime.dependencies, sentTokens);
     });
 
     // The first-launch sheet would cover the toast.
-    nextRuntime.pushRegistration.session.setState({
-      isExplanationDeferred: true,
-    });
+    nextRuntime.push.deferExplanation();
     const retryAction = {
       label: translate("common.retry"),
       onPress: () => void eraseData(nextRuntime),
@@ -31,7 +28,6 @@ export function useEraseData(): () => void {
         ? { message: translate("settings.erase.done") }
         : { message: translate("settings.erase.failed"), action: retryAction },
     });
-    await synchronizePush(nextRuntime);
   }
 
   return () => void eraseData(currentRuntime);

@@ -1,7 +1,7 @@
 import { openSettings } from "expo-linking";
 
 import { translate } from "@/i18n/translate";
-import { disablePush, enablePush } from "@/stores/push/synchronize-push";
+import { disablePush, enablePush } from "@/stores/push/push-registration";
 
 import { useRuntime } from "./use-runtime";
 import { useShowToast } from "./use-show-toast";

@@ -11,6 +11,7 @@ import type { StackRoutes } from "@/lib/routes";
 
 import { ScreenFrame } from "./screen-frame";
 import { STACK_SCREEN_LOADERS } from "./screen-loaders";
+import { extendStackRouter } from "./stack-router";
 import { TabNavigator } from "./tab-navigator";
 
 const Stack = createStackNavigator<StackRoutes>();
@@ -18,27 +19,36 @@ const SCREEN_NAMES = Object.keys(
   STACK_SCREEN_LOADERS,
 ) as (keyof typeof STACK_SCREEN_LOADERS)[];
 
-const TRANSITION = {
-  animation: "timing",
-  config: { duration: 200, easing: Easing.out(Easing.ease) },
-} as const;
+function createScreenOptions(durationMs: number): StackNavigationOptions {
+  const transition = {
+    animation: "timing",
+    config: { duration: durationMs, easing: Easing.out(Easing.ease) },
+  } as const;
+  return {
+    headerShown: false,
+    cardStyle: { flex: 1 },
+    animation: "fade",
+    // The fade preset would otherwise go back on a downward swipe.
+    gestureDirection: "horizontal",
+    transitionSpec: { open: transition, close: transition },
+    cardStyleInterpolator: CardStyleInterpolators.forFadeFromCenter,
+  };
+}
 
-const SCREEN_OPTIONS: StackNavigationOptions = {
-  headerShown: false,
-  cardStyle: { flex: 1 },
-  transitionSpec: { open: TRANSITION, close: TRANSITION },
-  cardStyleInterpolator: CardStyleInterpolators.forFadeFromCenter,
-};
+const SCREEN_OPTIONS = createScreenOptions(200);
+// animation: "none" would turn off the iOS back swipe, and hide the covered
+// screen with display: none, which resets the position of its list.
+const REDUCED_MOTION_SCREEN_OPTIONS = createScreenOptions(0);
 
 export function StackNavigator(): ReactElement {
   const isMotionReduced = useIsMotionReduced();
 
   return (
     <Stack.Navigator
-      screenOptions={{
-        ...SCREEN_OPTIONS,
-        animation: isMotionReduced ? "none" : "fade",
-      }}
+      UNSTABLE_router={extendStackRouter}
+      screenOptions={
+        isMotionReduced ? REDUCED_MOTION_SCREEN_OPTIONS : SCREEN_OPTIONS
+      }
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {SCREEN_NAMES.map((name) => (
@@ -46,8 +56,6 @@ export function StackNavigator(): ReactElement {
           key={name}
           name={name}
           getComponent={STACK_SCREEN_LOADERS[name]}
-          // Other params open another screen; a double tap opens only one.
-          getId={({ params }) => JSON.stringify(params)}
           layout={({ children }) => (
             <ScreenFrame routeName={name} hasBackButton>
               {children}

@@ -16,6 +16,8 @@ const settingsSchema = z.object({
   isDataSaverEnabled: z.boolean().catch(false),
   dismissedBreakingId: dropInvalidValue(z.string()),
   dismissedBreakingCreatedAt: dropInvalidValue(datetimeSchema),
+  /** Dismissed breaking items whose createdAt was still in the future. */
+  dismissedPostdatedIds: dropInvalidValue(z.array(z.string())),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -1,3 +1,4 @@
+import { NavigationBar } from "expo-navigation-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { colorScheme as nativeColorScheme } from "nativewind";
 import {
@@ -30,6 +31,7 @@ export function ReaderThemeProvider({
 
   return (
     <ThemeProvider colorScheme={colorScheme} textScale={textScale}>
+      <NavigationBar style={colorScheme === "dark" ? "light" : "dark"} />
       {children}
     </ThemeProvider>
   );

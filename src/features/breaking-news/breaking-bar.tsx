@@ -7,12 +7,18 @@ import type { BreakingItem } from "@/api/resources/breaking";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { useUpdateSettings } from "@/hooks/use-settings";
 import { translate } from "@/i18n/translate";
 
-export function BreakingBar({ item }: { item: BreakingItem }): ReactElement {
+interface BreakingBarProps {
+  item: BreakingItem;
+  onDismiss: () => void;
+}
+
+export function BreakingBar({
+  item,
+  onDismiss,
+}: BreakingBarProps): ReactElement {
   const navigation = useNavigation();
-  const updateSettings = useUpdateSettings();
   const label = translate("breaking.label", { title: item.title });
   useEffect(() => AccessibilityInfo.announceForAccessibility(label), [label]);
 
@@ -49,12 +55,7 @@ export function BreakingBar({ item }: { item: BreakingItem }): ReactElement {
         icon={X}
         color="on-breaking"
         label={translate("breaking.dismiss")}
-        onPress={() =>
-          updateSettings({
-            dismissedBreakingId: item.articleId,
-            dismissedBreakingCreatedAt: item.createdAt,
-          })
-        }
+        onPress={onDismiss}
       />
     </View>
   );

@@ -5,23 +5,31 @@ import { useCurrentTime } from "@/hooks/use-current-time";
 import { useIsForeground } from "@/hooks/use-device-status";
 import { useResource } from "@/hooks/use-resource";
 import { useRuntime } from "@/hooks/use-runtime";
-import { useSetting } from "@/hooks/use-settings";
+import { useSetting, useUpdateSettings } from "@/hooks/use-settings";
 import { MINUTE_MS } from "@/lib/durations";
 
-import { selectBreakingItem } from "./select-breaking-item";
+import { createDismissal, selectBreakingItem } from "./breaking-selection";
 
 const POLL_INTERVAL_MS = MINUTE_MS;
 
-export function useBreakingItem(): BreakingItem | undefined {
+interface BreakingState {
+  item: BreakingItem | undefined;
+  dismissItem(): void;
+}
+
+export function useBreakingItem(): BreakingState {
   const { clock, news } = useRuntime();
+  const updateSettings = useUpdateSettings();
   const now = useCurrentTime();
   const { data } = useResource(news.breakingResource, {
     isEnabled: useIsForeground(),
     pollIntervalMs: POLL_INTERVAL_MS,
   });
-  const item = selectBreakingItem(data?.items ?? [], now, {
+  const items = data?.items ?? [];
+  const item = selectBreakingItem(items, now, {
     dismissedBreakingId: useSetting("dismissedBreakingId"),
     dismissedBreakingCreatedAt: useSetting("dismissedBreakingCreatedAt"),
+    dismissedPostdatedIds: useSetting("dismissedPostdatedIds"),
   });
 
   // now advances once a minute, so an expiry within this minute needs a timer.
@@ -33,5 +41,9 @@ export function useBreakingItem(): BreakingItem | undefined {
     return () => clearTimeout(timer);
   }, [clock, item, now]);
 
-  return item;
+  return {
+    item,
+    dismissItem: () =>
+      updateSettings(createDismissal(items, clock.getCurrentTime())),
+  };
 }

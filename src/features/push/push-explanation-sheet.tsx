@@ -12,25 +12,24 @@ import { useShowToast } from "@/hooks/use-show-toast";
 import { translate } from "@/i18n/translate";
 
 export function PushExplanationSheet(): ReactElement {
-  const { record } = useRuntime().pushRegistration;
+  const { markExplanationSeen } = useRuntime().push;
   const { enableNotifications, openSystemSettings } = usePushActions();
   const showToast = useShowToast();
 
-  function declineNotifications(): void {
-    record.setState({ hasSeenExplanation: true });
-  }
-
-  function showDeniedToast(): void {
-    showToast(translate("push.denied"), {
-      label: translate("push.openSettingsShort"),
-      onPress: openSystemSettings,
-    });
+  function acceptNotifications(): void {
+    markExplanationSeen();
+    enableNotifications(() =>
+      showToast(translate("push.denied"), {
+        label: translate("push.openSettingsShort"),
+        onPress: openSystemSettings,
+      }),
+    );
   }
 
   return (
     <BottomSheet
       title={translate("push.explanation.title")}
-      onClose={declineNotifications}
+      onClose={markExplanationSeen}
     >
       <RowGroup>
         <DescriptionRow
@@ -48,12 +47,12 @@ export function PushExplanationSheet(): ReactElement {
       </RowGroup>
       <Button
         label={translate("push.explanation.enable")}
-        onPress={() => enableNotifications(showDeniedToast)}
+        onPress={acceptNotifications}
       />
       <Button
         variant="plain"
         label={translate("push.explanation.decline")}
-        onPress={declineNotifications}
+        onPress={markExplanationSeen}
       />
     </BottomSheet>
   );

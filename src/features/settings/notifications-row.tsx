@@ -2,15 +2,35 @@ import Bell from "lucide-react-native/icons/bell";
 import BellOff from "lucide-react-native/icons/bell-off";
 import { type ReactElement, useEffect } from "react";
 import { View } from "react-native";
+import { useStore } from "zustand";
 
 import { Button } from "@/components/ui/button";
 import { DescriptionRow } from "@/components/ui/description-row";
 import { ListRow } from "@/components/ui/list-row";
 import { usePushActions } from "@/hooks/use-push-actions";
-import { usePushStatus } from "@/hooks/use-push-status";
 import { useRuntime } from "@/hooks/use-runtime";
 import { translate } from "@/i18n/translate";
-import { synchronizePush } from "@/stores/push/synchronize-push";
+import { synchronizePush } from "@/stores/push/push-registration";
+
+/**
+ * "blocked": the system denies permission.
+ * "pending": enabled, but the server has not confirmed the token.
+ */
+type PushStatus = "unavailable" | "blocked" | "off" | "pending" | "on";
+
+function usePushStatus(): PushStatus {
+  const { dependencies, push } = useRuntime();
+  const { breakingPush, registeredToken } = useStore(push.record);
+  const { permission, isTransportMissing } = useStore(push.session);
+
+  if (!dependencies.pushGateway.isConfigured || isTransportMissing)
+    return "unavailable";
+  if (permission === "denied") return "blocked";
+  if (!breakingPush) return "off";
+  // Android can prompt again after a first refusal.
+  if (permission === "undetermined") return "blocked";
+  return registeredToken ? "on" : "pending";
+}
 
 export function NotificationsRow(): ReactElement {
   const runtime = useRuntime();

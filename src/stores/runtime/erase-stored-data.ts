@@ -1,10 +1,7 @@
 import type { Dependencies } from "@/platform/dependencies";
 import { createRecordStorage } from "@/storage/record-storage";
 
-import {
-  PUSH_RECORD_KEY,
-  type PushRecord,
-} from "../push/push-registration-store";
+import { PUSH_RECORD_KEY, type PushRecord } from "../push/push-store";
 
 /** Overwrites the record in one write, so that a kill cannot lose the tokens. */
 async function resetPushRecord(

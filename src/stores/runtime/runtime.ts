@@ -8,10 +8,7 @@ import {
   loadOfflineDownload,
   type OfflineDownload,
 } from "../offline-download/download-store";
-import {
-  loadPushRegistrationStore,
-  type PushRegistrationStore,
-} from "../push/push-registration-store";
+import { loadPushStore, type PushStore } from "../push/push-store";
 import {
   loadRecentSearchesStore,
   type RecentSearchesStore,
@@ -32,7 +29,7 @@ export interface Runtime extends RuntimeCore {
   follows: FollowStore;
   interfaceState: StoreApi<InterfaceState>;
   offlineDownload: OfflineDownload;
-  pushRegistration: PushRegistrationStore;
+  push: PushStore;
   recentSearches: RecentSearchesStore;
   settings: StoreApi<Settings>;
   verify: VerifyService;
@@ -45,28 +42,22 @@ export async function loadRuntime(
 ): Promise<Runtime> {
   const { keyValueStorage, logger } = dependencies;
   const storage = createRecordStorage({ keyValueStorage, logger, signal });
-  const [
-    core,
-    follows,
-    offlineDownload,
-    pushRegistration,
-    recentSearches,
-    settings,
-  ] = await Promise.all([
-    loadRuntimeCore(dependencies, storage, signal),
-    loadFollowStore(storage),
-    loadOfflineDownload(storage),
-    loadPushRegistrationStore(storage),
-    loadRecentSearchesStore(storage),
-    loadSettingsStore(storage),
-  ]);
+  const [core, follows, offlineDownload, push, recentSearches, settings] =
+    await Promise.all([
+      loadRuntimeCore(dependencies, storage, signal),
+      loadFollowStore(storage),
+      loadOfflineDownload(storage),
+      loadPushStore(storage),
+      loadRecentSearchesStore(storage),
+      loadSettingsStore(storage),
+    ]);
 
   return {
     ...core,
     follows,
     interfaceState: createInterfaceStore(),
     offlineDownload,
-    pushRegistration,
+    push,
     recentSearches,
     settings,
     verify: createVerifyService(core),

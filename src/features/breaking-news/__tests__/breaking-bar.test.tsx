@@ -123,6 +123,29 @@ it("shows an item that is newer than the dismissed one", async () => {
   expect(await screen.findByText("الأحدث")).toBeOnTheScreen();
 });
 
+it("shows a new item after one dated two hours ahead is dismissed", async () => {
+  const { api } = await launchWithItems([
+    { ...OLDER_ITEM, createdAt: "2027-01-10T14:08:00Z" },
+  ]);
+  await tap("button", "إخفاء الخبر العاجل");
+  api.publishBreakingItem(NEWER_ITEM);
+
+  await advanceTime(MINUTE_MS);
+
+  expect(await screen.findByText("الأحدث")).toBeOnTheScreen();
+});
+
+it("scales the headline with the text size, on two lines at most", async () => {
+  await launchWithItems([NEWER_ITEM], {
+    storedRecords: { settings: { textScale: 1.5 } },
+  });
+
+  const headline = await screen.findByText("الأحدث");
+
+  expect(headline).toHaveStyle({ fontSize: 21 });
+  expect(headline).toHaveProp("numberOfLines", 2);
+});
+
 describe.each([
   ["ahead", DAY_MS],
   ["behind", -DAY_MS],

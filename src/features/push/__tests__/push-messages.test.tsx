@@ -7,7 +7,7 @@ import {
   tapNotification,
 } from "../../../../tests/support/push-actions";
 import { LEAD_TITLE, tap } from "../../../../tests/support/reader-actions";
-import { setAppState } from "../../../../tests/support/render-app";
+import { setAppState, setUpApp } from "../../../../tests/support/render-app";
 
 const PAYLOAD = { type: "breaking", articleId: "a-1001", title: "الجسر" };
 
@@ -79,15 +79,48 @@ describe("a foreground message", () => {
 });
 
 describe("a tap", () => {
-  it("opens the article over Home from another tab and screen", async () => {
+  it("opens the article over the one being read", async () => {
     const app = await renderAppWithPush();
     await tap("button", "رجوع");
-    await tap("tab", "خدمات");
-    await deliverPayload(app, PAYLOAD);
+    await tap("link", LEAD_TITLE);
+    await findArticle();
+    await deliverPayload(app, { ...PAYLOAD, articleId: "a-1002" });
 
     await tapNotification(app);
-    await findArticle();
+    await screen.findByRole("heading", { name: /^الجماهير تعود/ });
     await tap("button", "رجوع");
+
+    expect(await findArticle()).toBeOnTheScreen();
+  });
+
+  it("opens the article after the reader turns notifications off", async () => {
+    const app = await renderAppWithPush();
+    await deliverPayload(app, PAYLOAD);
+    await tap("switch", PUSH_SWITCH);
+
+    await tapNotification(app);
+
+    expect(await findArticle()).toBeOnTheScreen();
+  });
+
+  it("opens the article for a reader who enabled notifications in release 1.0", async () => {
+    const app = await setUpApp({
+      storedRecords: {
+        "push-registration": { breakingPush: true, hasSeenExplanation: true },
+      },
+    });
+    app.pushGateway.tapNotification({ notificationId: "1", payload: PAYLOAD });
+
+    await app.launch();
+
+    expect(await findArticle()).toBeOnTheScreen();
+  });
+
+  it("is ignored if the reader has only declined the explanation", async () => {
+    const app = await setUpApp();
+    app.pushGateway.tapNotification({ notificationId: "1", payload: PAYLOAD });
+
+    await app.launch();
 
     expect(await findHeadline()).toBeOnTheScreen();
   });

@@ -85,6 +85,18 @@ describe("registration", () => {
     await expectServerTokens(app, [TOKEN]);
   });
 
+  it("registers at launch when Home has no headlines", async () => {
+    const app = await setUpApp({
+      storedRecords: { "push-registration": { breakingPush: true } },
+    });
+    app.api.content.articles = [];
+    app.pushGateway.permission = "granted";
+
+    await app.launch();
+
+    await expectServerTokens(app, [TOKEN]);
+  });
+
   it("completes an offline opt-in on reconnection", async () => {
     const app = await renderApp({ isOnline: false });
     await tap("button", "الإعدادات");

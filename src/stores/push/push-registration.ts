@@ -1,8 +1,9 @@
+import { subscribeToRecovery } from "../runtime/device-status-store";
 import type { Runtime } from "../runtime/runtime";
 
 async function registerCurrentToken(runtime: Runtime): Promise<void> {
   const { pushGateway } = runtime.dependencies;
-  const { record, session } = runtime.pushRegistration;
+  const { record, session } = runtime.push;
 
   const token = await pushGateway.getToken();
   session.setState({ isTransportMissing: token === null });
@@ -20,7 +21,7 @@ async function registerCurrentToken(runtime: Runtime): Promise<void> {
 
 async function unregisterOtherTokens(runtime: Runtime): Promise<void> {
   const { pushGateway } = runtime.dependencies;
-  const { record } = runtime.pushRegistration;
+  const { record } = runtime.push;
   const { registeredToken, sentTokens } = record.getState();
   const staleTokens = sentTokens.filter((token) => token !== registeredToken);
   if (staleTokens.length === 0) return;
@@ -33,7 +34,7 @@ async function unregisterOtherTokens(runtime: Runtime): Promise<void> {
 }
 
 async function synchronizeTokens(runtime: Runtime): Promise<void> {
-  const { record, session } = runtime.pushRegistration;
+  const { record, session } = runtime.push;
   if (runtime.signal.aborted || !runtime.deviceStatus.getState().isOnline)
     return;
 
@@ -53,7 +54,7 @@ async function synchronizeTokens(runtime: Runtime): Promise<void> {
  */
 export async function synchronizePush(runtime: Runtime): Promise<void> {
   const { logger, pushGateway } = runtime.dependencies;
-  const { enqueue, session } = runtime.pushRegistration;
+  const { enqueue, session } = runtime.push;
   try {
     session.setState({ permission: await pushGateway.getPermission() });
     await enqueue(() => synchronizeTokens(runtime));
@@ -63,18 +64,36 @@ export async function synchronizePush(runtime: Runtime): Promise<void> {
   }
 }
 
+/**
+ * Synchronizes now, on resume, on reconnection and on a new token. Returns a
+ * function that stops.
+ */
+export function startPushSynchronization(runtime: Runtime): () => void {
+  const synchronize = (): void => void synchronizePush(runtime);
+  synchronize();
+  const unsubscribeFromRecovery = subscribeToRecovery(
+    runtime.deviceStatus,
+    synchronize,
+  );
+  const unsubscribeFromTokens =
+    runtime.dependencies.pushGateway.onTokenChange(synchronize);
+  return () => {
+    unsubscribeFromRecovery();
+    unsubscribeFromTokens();
+  };
+}
+
 /** Shows the system's prompt if needed, and resolves to whether it was granted. */
 export async function enablePush(runtime: Runtime): Promise<boolean> {
-  const { record, session } = runtime.pushRegistration;
-  record.setState({ hasSeenExplanation: true });
+  const { record, session } = runtime.push;
   const permission = await runtime.dependencies.pushGateway.requestPermission();
   session.setState({ permission });
-  record.setState({ breakingPush: true });
+  record.setState({ breakingPush: true, hasEverEnabledPush: true });
   void synchronizePush(runtime);
   return permission === "granted";
 }
 
 export function disablePush(runtime: Runtime): void {
-  runtime.pushRegistration.record.setState({ breakingPush: false });
+  runtime.push.record.setState({ breakingPush: false });
   void synchronizePush(runtime);
 }

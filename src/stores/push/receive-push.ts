@@ -3,7 +3,8 @@ import { z } from "zod/v3";
 import { idSchema, textSchema } from "@/api/field-schemas";
 import { queryKeys } from "@/api/query-keys";
 import type { NotificationTap } from "@/platform/push-gateway";
-import type { Runtime } from "@/stores/runtime/runtime";
+
+import type { Runtime } from "../runtime/runtime";
 
 const MAX_STORED_ID_COUNT = 200;
 
@@ -28,7 +29,7 @@ function acceptPayload(runtime: Runtime, payload: unknown): string | null {
 
 /** Adds id to a stored list, and returns false if the list already had it. */
 function addNewId(
-  { pushRegistration: { record } }: Runtime,
+  { push: { record } }: Runtime,
   listName: "notifiedArticleIds" | "tappedNotificationIds",
   id: string,
 ): boolean {
@@ -39,11 +40,11 @@ function addNewId(
 }
 
 /** Returns whether to show a notification for a foreground message. */
-export function receiveMessage(runtime: Runtime, payload: unknown): boolean {
+function receiveMessage(runtime: Runtime, payload: unknown): boolean {
   const articleId = acceptPayload(runtime, payload);
   return (
     articleId !== null &&
-    runtime.pushRegistration.record.getState().breakingPush &&
+    runtime.push.record.getState().breakingPush &&
     addNewId(runtime, "notifiedArticleIds", articleId)
   );
 }
@@ -52,13 +53,13 @@ export function receiveMessage(runtime: Runtime, payload: unknown): boolean {
  * Returns the id of the article to open, or null. Android reports the tap that
  * launched the app again when it restores the app from the recent apps list.
  */
-export function receiveTap(
+function receiveTap(
   runtime: Runtime,
   { notificationId, payload }: NotificationTap,
 ): string | null {
-  // Erasing resets this field, and also the list that detects a repeated tap.
-  if (!runtime.pushRegistration.record.getState().hasSeenExplanation)
-    return null;
+  // No notification has been sent to this reader, so the tap repeats one from
+  // before an erase, which emptied tappedNotificationIds.
+  if (!runtime.push.record.getState().hasEverEnabledPush) return null;
 
   const articleId = acceptPayload(runtime, payload);
   if (articleId === null) return null;
@@ -66,4 +67,23 @@ export function receiveTap(
   return addNewId(runtime, "tappedNotificationIds", notificationId)
     ? articleId
     : null;
+}
+
+/** Filters foreground messages and reports taps. Returns its unsubscribe function. */
+export function subscribeToPushes(
+  runtime: Runtime,
+  openArticle: (articleId: string) => void,
+): () => void {
+  const { pushGateway } = runtime.dependencies;
+  const unsubscribeFromMessages = pushGateway.onMessage((payload) =>
+    receiveMessage(runtime, payload),
+  );
+  const unsubscribeFromTaps = pushGateway.onNotificationTap((tap) => {
+    const articleId = receiveTap(runtime, tap);
+    if (articleId !== null) openArticle(articleId);
+  });
+  return () => {
+    unsubscribeFromMessages();
+    unsubscribeFromTaps();
+  };
 }
