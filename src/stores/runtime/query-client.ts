@@ -1,4 +1,8 @@
-import { type Query, QueryClient } from "@tanstack/react-query";
+import {
+  type Query,
+  QueryClient,
+  type QueryFilters,
+} from "@tanstack/react-query";
 import type { StoreApi } from "zustand/vanilla";
 
 import { ApiError } from "@/api/api-error";
@@ -10,6 +14,10 @@ import {
   subscribeToSuccess,
 } from "./device-status-store";
 
+const VISIBLE_QUERIES: QueryFilters = {
+  queryKey: ["resource"],
+  type: "active",
+};
 // Bounds the retries of a call that keeps failing while others succeed.
 const MIN_RETRY_INTERVAL_MS = 10 * SECOND_MS;
 
@@ -39,11 +47,7 @@ export function createQueryClient(
 
   function refetchVisibleQueries(predicate: (query: Query) => boolean): void {
     if (!deviceStatus.getState().isForeground) return;
-    void queryClient.refetchQueries({
-      queryKey: ["resource"],
-      type: "active",
-      predicate,
-    });
+    void queryClient.refetchQueries({ ...VISIBLE_QUERIES, predicate });
   }
 
   function claimRetry(query: Query): boolean {
@@ -61,6 +65,9 @@ export function createQueryClient(
   subscribeToRecovery(deviceStatus, ({ hasReconnected, hasResponded }) => {
     // Refetching would cancel the request that has just proved the connection.
     if (hasResponded) return;
+    // A refetch would otherwise join a first request that was sent offline.
+    if (hasReconnected && deviceStatus.getState().isForeground)
+      void queryClient.cancelQueries(VISIBLE_QUERIES);
     refetchVisibleQueries(
       (query) =>
         hasReconnected || query.isStale() || query.state.status === "error",
