@@ -1,5 +1,5 @@
 import { Agent } from "node:http";
-import { connect, Socket } from "node:net";
+import { connect } from "node:net";
 
 import { act } from "@testing-library/react-native";
 import axios from "axios";
@@ -49,10 +49,10 @@ export function createFakeNetworkMonitor(isInitiallyOnline = true) {
 export function createFakeLink(isUp = true) {
   const link = { isUp };
   axios.defaults.httpAgent = Object.assign(new Agent(), {
-    createConnection: (options) =>
+    createConnection: (options, onError) =>
       link.isUp
         ? connect(options)
-        : new Socket().destroy(new Error("network is unreachable")),
+        : onError(new Error("network is unreachable")),
   });
   return link;
 }
