@@ -7,7 +7,7 @@ import { writeBlocks } from "./article-html/write-html";
  *
  * Relative URLs resolve against baseUrl. An http image is upgraded to https
  * unless it shares the origin of apiBaseUrl. An embed becomes
- * `<div data-embed="video|audio|gallery|page"><a href="…">…</a></div>`.
+ * `<div data-embed="…"><a href="…">…</a></div>`.
  *
  * @throws HtmlLimitError if html exceeds 1 MB or nests over 100 elements deep.
  */

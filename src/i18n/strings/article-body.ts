@@ -14,6 +14,8 @@ export const articleBodyStrings = {
     video: "شاهد الفيديو",
     audio: "استمع إلى التسجيل",
     gallery: "شاهد معرض الصور",
+    image: "شاهد الصورة في الموقع",
+    document: "افتح المستند",
     page: "افتح المحتوى المرفق",
   },
 };

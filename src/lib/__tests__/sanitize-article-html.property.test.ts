@@ -47,7 +47,7 @@ const text = fc.oneof(
   url,
   fc.fullUnicodeString({ maxLength: 5 }),
   fc.constantFrom(
-    "نص", " ", "\n\n", "<br>", "&nbsp;", "\u200F", "&lt;", "&amp;", "&#91;", "&#0;", "<", ">", '"', "<!--", "-->", "</p>",
+    "نص", " ", "\n", "\n\n", "<title>", "[a http://b.example/]", "<br>", "&nbsp;", "\u200F", "&lt;", "&amp;", "&#91;", "&#0;", "<", ">", '"', "<!--", "-->", "</p>",
     "[", "]", "gallery", "[gallery]", "[caption]", "[/caption]", "[embed]", "[a_b ", "<tr><td>1<td>2", "<li>",
   ),
 );

@@ -22,6 +22,10 @@ describe("text", () => {
     ["wraps bare text and keeps a single line break", "أ<br>ب", "<p>أ<br>ب</p>"],
     ["starts a paragraph at two line breaks", "أ<br> <br/>ب", "<p>أ</p>\n<p>ب</p>"],
     ["starts a paragraph at a blank line in bare text", "أ\r\n\r\nب", "<p>أ</p>\n<p>ب</p>"],
+    ["keeps the lines of a poem in bare text", "أ\nب\r\nج", "<p>أ<br>ب<br>ج</p>"],
+    ["keeps a newline between inline elements", "<b>أ</b>\n<b>ب</b>", "<p><strong>أ<br>ب</strong></p>"],
+    ["starts a paragraph at a blank line inside a div", "<div>\nأ\n \nب\n</div>", "<p>أ</p>\n<p>ب</p>"],
+    ["counts a br element and the newline beside it as one break", "أ<br>\nب\n<br>ج", "<p>أ<br>ب<br>ج</p>"],
     ["collapses source whitespace", "<p> أ \n\n ب </p>", "<p>أ ب</p>"],
     ["keeps the lines of preformatted text", "<pre>أ\nب</pre>", "<p>أ<br>ب</p>"],
     ["drops empty paragraphs", "<p></p><p>&nbsp;</p><p><b><br></b></p><p>\u200F</p>", ""],
@@ -44,9 +48,24 @@ describe("non-content", () => {
     ["drops SVG and forms", "<svg><text>أ</text></svg><form><input>ب</form>", ""],
     ["drops advertisement blocks", '<div class="box ad-slot">أ</div><ins class="adsbygoogle">ب</ins><div id="div-gpt-ad-1">ج</div>', ""],
     ["keeps a class name that only contains the letters ad", '<div class="lead address has-ads">أ</div>', "<p>أ</p>"],
+    ["keeps the article inside a wrapper that enables advertisements", '<div class="entry-content ads-enabled"><p>نص</p></div>', "<p>نص</p>"],
+    ["keeps a heading whose id starts with ad", '<h2 id="ad-damazin">الدمازين</h2>', "<h2>الدمازين</h2>"],
+    ["keeps a section whose id starts with ad", '<div id="ad-duwaim">الدويم</div>', "<p>الدويم</p>"],
+    ["keeps paragraphs inside an advertisement's class", '<div class="post-ads"><p>نص</p></div>', "<p>نص</p>"],
+    ["keeps long bare text inside an advertisement's class", `<div class="ads">${"ن".repeat(41)}</div>`, `<p>${"ن".repeat(41)}</p>`],
+    ["drops an advertisement with a long script", `<div class="ads">إعلان<script>${"run();".repeat(50)}</script></div>`, ""],
     ["drops hidden elements", '<p hidden>أ</p><p style="display: none">ب</p>', ""],
   ])("%s", expectSanitizedHtml);
 });
+
+test.each(["title", "textarea", "script", "STYLE", "select", "svg", "iframe"])(
+  "keeps the text after an unclosed <%s>",
+  (tagName) => {
+    expect(sanitizeHtml(`<p>قبل <${tagName}> بعد</p><p>بقية</p>`)).toBe(
+      "<p>قبل بعد</p>\n<p>بقية</p>",
+    );
+  },
+);
 
 // prettier-ignore
 describe("lists and tables", () => {
@@ -125,10 +144,23 @@ describe("images", () => {
     ["uses noscript when the lazy image has no source", '<img src="data:image/gif;base64,R0"><noscript>Enable scripts<img src="/a.jpg"></noscript>', IMAGE],
     ["drops a tracking pixel", '<img src="/p.gif" width="1" height="1">', ""],
     ["turns an emoji image into text", 'أ <img class="emoji" alt="🙂" src="/e.svg">', "<p>أ 🙂</p>"],
+    ["keeps a pasted emoji image in its sentence", '<p>أ <img width="16" alt="🔴" src="/e.png"> ب</p>', "<p>أ 🔴 ب</p>"],
+    ["keeps an emoji image without a size in its sentence", '<p>أ <img alt="🇸🇩" src="/e.png"> ب</p>', "<p>أ 🇸🇩 ب</p>"],
+    ["keeps a sentence whole around an icon", '<p>أ <img width="20" height="20" src="/i.png"> ب</p>', "<p>أ ب</p>"],
+    ["keeps a photo that is described by an emoji", '<img src="/a.jpg" alt="🔴" width="800">', '<img src="https://news.example/a.jpg" alt="🔴" width="800">'],
+    ["takes a picture's source when its img is a placeholder", '<picture><source srcset="/a.jpg 700w"><img src="data:image/gif;base64,R0"></picture>', IMAGE],
+    ["reads the caption attribute of a caption shortcode", '[caption caption="جسر المدينة"]<img src="/a.jpg">[/caption]', `<figure>${IMAGE}<figcaption>جسر المدينة</figcaption></figure>`],
+    ["reads a caption attribute in typographic quotes", '[caption caption=&#8221;جسر «المدينة»&#8221; width=&#8221;300&#8243;]<img src="/a.jpg">[/caption]', `<figure>${IMAGE}<figcaption>جسر «المدينة»</figcaption></figure>`],
     ["lifts an image out of its paragraph", '<p>أ<img src="/a.jpg">ب</p>', `<p>أ</p>\n${IMAGE}\n<p>ب</p>`],
     ["keeps a figure's caption", '<figure><img src="/a.jpg"><figcaption>أ</figcaption></figure>', `<figure>${IMAGE}<figcaption>أ</figcaption></figure>`],
     ["turns a caption shortcode into a figure", '[caption id=&quot;a&quot;]<a href="/a.jpg"><img src="/a.jpg"></a> أ[/caption]', `<figure>${IMAGE}<figcaption>أ</figcaption></figure>`],
   ])("%s", expectSanitizedHtml);
+
+  test.each([2000, 1_100_000])("links a data image of %i bytes to the article, and keeps the text", (byteCount) => {
+    const html = `<p>أ</p><img src="data:image/jpeg;base64,${"A".repeat(byteCount)}"><p>ب</p>`;
+
+    expect(sanitizeHtml(html)).toBe(`<p>أ</p>\n${buildEmbedHtml("image", BASE_URL)}\n<p>ب</p>`);
+  });
 
   test("keeps http on the API's origin only", () => {
     const html = '<img src="http://api.example:4000/a.jpg"><img src="http://api.example/b.jpg">';
@@ -153,6 +185,14 @@ describe("embeds and shortcodes", () => {
     ["turns a bare post URL into an embed", "<figure><div>\nhttps://x.com/a/status/1\n</div></figure>", buildEmbedHtml("page", "https://x.com/a/status/1")],
     ["reads the embed shortcode", "أ [embed]https://youtu.be/a[/embed]", `<p>أ</p>\n${buildEmbedHtml("video", "https://youtu.be/a")}`],
     ["reads the video shortcode", '[video mp4="https://news.example/a.mp4"][/video]', buildEmbedHtml("video", "https://news.example/a.mp4")],
+    ["links a plugin's document shortcode", '[pdf-embedder url="https://n.example/a.pdf"]', buildEmbedHtml("document", "https://n.example/a.pdf")],
+    ["links a page builder's video shortcode", '[vc_video link=&#8221;https://youtu.be/a&#8221;]', buildEmbedHtml("video", "https://youtu.be/a")],
+    ["links a shortcode with a bare URL", "[youtube https://youtu.be/a]", buildEmbedHtml("video", "https://youtu.be/a")],
+    ["links a shortcode with a relative URL", '[viewer url="/a.pdf"]', buildEmbedHtml("document", "https://news.example/a.pdf")],
+    ["links a Facebook video that a script would load", '<div class="fb-video" data-href="https://www.facebook.com/a/videos/1/"></div>', buildEmbedHtml("video", "https://www.facebook.com/a/videos/1/")],
+    ["links an Instagram post after its text", '<blockquote data-instgrm-permalink="https://instagram.com/p/a">أ</blockquote>', `<blockquote><p>أ</p></blockquote>\n${buildEmbedHtml("page", "https://instagram.com/p/a")}`],
+    ["links a wrapped player once", '<div data-url="https://youtu.be/a"><iframe src="https://youtu.be/a"></iframe></div>', buildEmbedHtml("video", "https://youtu.be/a")],
+    ["drops a like button for the article itself", `<div class="fb-like" data-href="${BASE_URL}"></div>`, ""],
     ["links a gallery shortcode to the article", '[gallery ids="1,2"]', buildEmbedHtml("gallery", BASE_URL)],
     ["drops a plugin's shortcodes and keeps their text", '[vc_row][box type="info"]أ[/box][/vc_row]', "<p>أ</p>"],
     ["keeps brackets that are not shortcodes", "[1] [sic] [رويترز]", "<p>[1] [sic] [رويترز]</p>"],

@@ -48,11 +48,16 @@ export class BlockBuilder {
   /** The element that the pending text becomes. */
   textTagName: TextBlock["tagName"] = "p";
 
+  /** The caption attribute of the open [caption] shortcode. */
+  shortcodeCaption?: string;
+
   private readonly blocks: Block[] = [];
   private runs: TextRun[] = [];
   private link?: { href: string; hasText: boolean };
   /** Written only when more text follows, which trims every block. */
   private separator: "" | " " | "\n" = "";
+  /** Whether a br element, and not only a source newline, set separator. */
+  private hasBreakElement = false;
 
   constructor(private readonly context: UrlContext) {}
 
@@ -82,12 +87,19 @@ export class BlockBuilder {
     this.runs.push(run);
     if (this.link) this.link.hasText = true;
     this.separator = collapsedText.endsWith(" ") ? " " : "";
+    this.hasBreakElement = false;
   }
 
-  /** Two line breaks in a row end the text block. */
-  addLineBreak(): void {
-    if (this.separator === "\n") this.endTextBlock();
-    else this.separator = "\n";
+  /** A source newline next to a br element is the same line break. */
+  addNewline(): void {
+    this.separator = "\n";
+  }
+
+  /** Two br elements in a row end the text block. */
+  addBreakElement(): void {
+    if (this.hasBreakElement) this.endTextBlock();
+    this.separator = "\n";
+    this.hasBreakElement = true;
   }
 
   addBlock(block: Block | undefined): void {

@@ -32,7 +32,14 @@ export interface ImageBlock {
   height?: number;
 }
 
-export const EMBED_KINDS = ["video", "audio", "gallery", "page"] as const;
+export const EMBED_KINDS = [
+  "video",
+  "audio",
+  "gallery",
+  "image",
+  "document",
+  "page",
+] as const;
 
 export type EmbedKind = (typeof EMBED_KINDS)[number];
 

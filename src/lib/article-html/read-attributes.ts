@@ -1,4 +1,5 @@
 import type { Element } from "domhandler";
+import { DomUtils } from "htmlparser2";
 
 import { INLINE_TAG_NAMES, type InlineTagName } from "./blocks";
 
@@ -7,9 +8,11 @@ const NON_CONTENT_TAG_NAMES = new Set(
   style svg template textarea title xml xmp`.split(/\s+/),
 );
 
-// Matches the start of one class name or id, up to a separator.
+// Matches one whole class name or id: "ad-slot", but not "ad-damazin".
 const ADVERTISEMENT_NAME =
-  /(^|\s)((article|banner|content|div-gpt|google|inline|post)[-_])?(ads?|adsbygoogle|adsense|advert|advertisement|advertising|auto-placed|code-block-\d+|sharedaddy)([-_\s]|$)/i;
+  /(^|\s)(((article|banner|content|google|inline|post)[-_])?(ads?|adsbygoogle|adsense|advert|advertisement|advertising|auto-placed)([-_](banner|block|box|container|label|slot|unit|wrapper|\d+))*|code-block-\d+|div-gpt-ad\S*)(\s|$)/i;
+const PROSE_TAG_NAME = /^(p|h[1-6]|li|td|blockquote|figcaption)$/;
+const MAX_ADVERTISEMENT_TEXT_LENGTH = 40;
 const HIDDEN_STYLE = /display:\s*none|visibility:\s*hidden/i;
 
 const INLINE_TAG_ALIASES = new Map<string, InlineTagName>([
@@ -23,13 +26,31 @@ const INLINE_TAG_ALIASES = new Map<string, InlineTagName>([
   ["strike", "s"],
 ]);
 
+function isProse({ name }: Element): boolean {
+  return PROSE_TAG_NAME.test(name);
+}
+
+/** Losing news is worse than showing an advertisement, so a name is not enough. */
+function isAdvertisement(element: Element): boolean {
+  const { class: className = "", id = "" } = element.attribs;
+  return (
+    (className !== "" || id !== "") &&
+    ADVERTISEMENT_NAME.test(`${className} ${id}`) &&
+    !DomUtils.existsOne(isProse, [element]) &&
+    DomUtils.innerText(element).trim().length <= MAX_ADVERTISEMENT_TEXT_LENGTH
+  );
+}
+
 /** Whether element is a script, a control, an advertisement or hidden. */
-export function isNonContent({ name, attribs }: Element): boolean {
+export function isNonContent(element: Element): boolean {
+  const { name, attribs } = element;
   return (
     NON_CONTENT_TAG_NAMES.has(name) ||
     attribs.hidden !== undefined ||
-    HIDDEN_STYLE.test(attribs.style ?? "") ||
-    ADVERTISEMENT_NAME.test(`${attribs.class ?? ""} ${attribs.id ?? ""}`)
+    (attribs.style !== undefined && HIDDEN_STYLE.test(attribs.style)) ||
+    // Jetpack's share buttons.
+    hasClass(element, "sharedaddy") ||
+    isAdvertisement(element)
   );
 }
 

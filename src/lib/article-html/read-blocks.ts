@@ -1,11 +1,11 @@
 import {
   type ChildNode,
   type Element,
-  isDocument,
   isTag,
   isText,
   type Text,
 } from "domhandler";
+import { DomUtils } from "htmlparser2";
 
 import { BlockBuilder } from "./block-builder";
 import {
@@ -16,7 +16,12 @@ import {
 } from "./blocks";
 import { parseHtml } from "./parse-html";
 import { hasClass, isNonContent, readInlineTagName } from "./read-attributes";
-import { createEmbed, readSanitizedEmbed } from "./read-embed";
+import {
+  createEmbed,
+  readSanitizedEmbed,
+  readScriptedEmbed,
+} from "./read-embed";
+import { readInlineImageText } from "./read-image";
 import { readList } from "./read-list";
 import { isMediaElement, readMedia, readNoscript } from "./read-media";
 import { readTable } from "./read-table";
@@ -25,13 +30,14 @@ import { type Shortcode, splitShortcodes } from "./shortcodes";
 
 /** Deeper quotes, lists and tables are flattened: a phone has no room for them. */
 const MAX_CONTAINER_DEPTH = 4;
-const BLANK_LINE = /\n[ \t\r]*\n/;
 
 const CONTAINER_TAG_NAMES = ["blockquote", "ol", "table", "ul"];
 const BLOCK_TAG_NAMES = new Set(
   `address article aside blockquote center dd details div dl dt figure footer
   header li main ol p pre section summary table td th tr ul`.split(/\s+/),
 );
+/** Editors wrap the source inside these elements, so a newline there is a space. */
+const WRAPPED_TAG_NAME = /^(p|h[1-6]|li|dd|dt|td|th|caption|figcaption)$/;
 const TEXT_TAG_ALIASES = new Map<string, TextBlock["tagName"]>([
   ["h1", "h2"],
   ["h2", "h2"],
@@ -48,35 +54,43 @@ interface Scope {
   context: UrlContext;
   inlineTagNames: readonly InlineTagName[];
   containerDepth: number;
-  isPreformatted: boolean;
+  keepsNewlines: boolean;
 }
 
-function visitShortcode({ name, url }: Shortcode, scope: Scope): void {
+function visitShortcode({ name, url, caption }: Shortcode, scope: Scope): void {
   const { builder, context } = scope;
   if (name === "gallery" || name === "video" || name === "audio") {
     builder.addBlock(createEmbed(url ?? context.baseUrl, context, name));
-  } else if (name === "/caption") {
+  } else if (name === "caption" || name === "wp_caption") {
+    builder.endTextBlock();
+    builder.shortcodeCaption = caption;
+  } else if (name === "/caption" || name === "/wp_caption") {
+    builder.addText(` ${builder.shortcodeCaption ?? ""}`, []);
+    builder.shortcodeCaption = undefined;
     builder.endTextBlock("figcaption");
-  } else if (name === "caption" || name === "embed" || name === "/embed") {
+  } else if (url) {
+    builder.addBlock(createEmbed(url, context));
+  } else if (name === "embed" || name === "/embed") {
     builder.endTextBlock();
   }
 }
 
-function visitText({ data, parent }: Text, scope: Scope): void {
-  const { builder, inlineTagNames, isPreformatted } = scope;
-  // Outside every element, a blank line separates paragraphs, as in WordPress.
-  const hasLineBreaks =
-    isPreformatted || (!!parent && isDocument(parent) && BLANK_LINE.test(data));
+/** As in WordPress, a newline breaks the line and a blank line ends the paragraph. */
+function visitLines(text: string, { builder, inlineTagNames }: Scope): void {
+  const lines = text.split("\n");
+  lines.forEach((line, index) => {
+    const isBlank = index > 0 && index < lines.length - 1 && line.trim() === "";
+    if (isBlank) builder.endTextBlock();
+    else if (index > 0) builder.addNewline();
+    builder.addText(line, inlineTagNames);
+  });
+}
 
+function visitText({ data }: Text, scope: Scope): void {
   for (const part of splitShortcodes(data)) {
-    if (typeof part !== "string") {
-      visitShortcode(part, scope);
-      continue;
-    }
-    (hasLineBreaks ? part.split("\n") : [part]).forEach((line, index) => {
-      if (index > 0) builder.addLineBreak();
-      builder.addText(line, inlineTagNames);
-    });
+    if (typeof part !== "string") visitShortcode(part, scope);
+    else if (scope.keepsNewlines) visitLines(part, scope);
+    else scope.builder.addText(part, scope.inlineTagNames);
   }
 }
 
@@ -92,7 +106,10 @@ function readContainerContent(nodes: ChildNode[], scope: Scope): Block[] {
 
 function readContainer(element: Element, scope: Scope): Block[] {
   if (element.name === "table") {
-    return readTable(element, (nodes) => readContainerContent(nodes, scope));
+    const cellScope = { ...scope, keepsNewlines: false };
+    return readTable(element, (nodes) =>
+      readContainerContent(nodes, cellScope),
+    );
   }
   if (element.name === "blockquote") {
     const blocks = readContainerContent(element.children, scope);
@@ -105,15 +122,16 @@ function visitElement(element: Element, scope: Scope): void {
   const { builder, context } = scope;
   const { name, attribs } = element;
   const sanitizedEmbed = readSanitizedEmbed(element, context);
+  const inlineImageText = readInlineImageText(element);
 
   if (sanitizedEmbed) {
     builder.addBlock(sanitizedEmbed);
   } else if (name === "br") {
-    builder.addLineBreak();
+    builder.addBreakElement();
   } else if (name === "hr") {
     builder.addBlock({ type: "rule" });
-  } else if (hasClass(element, "emoji") && attribs.alt) {
-    builder.addText(attribs.alt, scope.inlineTagNames);
+  } else if (inlineImageText !== undefined) {
+    builder.addText(inlineImageText, scope.inlineTagNames);
   } else if (isMediaElement(element)) {
     builder.addBlock(readMedia(element, context));
   } else if (name === "noscript") {
@@ -135,6 +153,14 @@ function visitElement(element: Element, scope: Scope): void {
   } else {
     visitChildren(element, scope);
   }
+
+  if (BLOCK_TAG_NAMES.has(name)) {
+    const embed = readScriptedEmbed(element, context);
+    // A wrapper repeats the URL of the media inside it.
+    if (embed && !DomUtils.existsOne(isMediaElement, element.children)) {
+      builder.addBlock(embed);
+    }
+  }
 }
 
 function visitBlockElement(element: Element, scope: Scope): void {
@@ -150,13 +176,18 @@ function visitBlockElement(element: Element, scope: Scope): void {
 }
 
 function visitChildren(element: Element, scope: Scope): void {
+  const { inlineTagNames, keepsNewlines } = scope;
   const addedTagName = readInlineTagName(element);
   visitNodes(element.children, {
     ...scope,
-    inlineTagNames: INLINE_TAG_NAMES.filter(
-      (name) => name === addedTagName || scope.inlineTagNames.includes(name),
-    ),
-    isPreformatted: scope.isPreformatted || element.name === "pre",
+    inlineTagNames: addedTagName
+      ? INLINE_TAG_NAMES.filter(
+          (name) => name === addedTagName || inlineTagNames.includes(name),
+        )
+      : inlineTagNames,
+    keepsNewlines:
+      element.name === "pre" ||
+      (keepsNewlines && !WRAPPED_TAG_NAME.test(element.name)),
   });
 }
 
@@ -175,7 +206,7 @@ export function readBlocks(html: string, context: UrlContext): Block[] {
     context,
     inlineTagNames: [],
     containerDepth: 0,
-    isPreformatted: false,
+    keepsNewlines: true,
   });
   return builder.build();
 }

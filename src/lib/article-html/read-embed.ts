@@ -11,6 +11,14 @@ const VIDEO_HOST =
   /^videos?\.|(^|\.)(youtube(-nocookie)?\.com|youtu\.be|vimeo\.com|dailymotion\.com|tiktok\.com|fb\.watch)$/;
 const VIDEO_PATH = /\/(videos?|watch|reel)(\/|$)|\.(mp4|m3u8|webm)$/;
 const AUDIO_HOST = /(^|\.)(soundcloud|spotify)\.com$/;
+const DOCUMENT_PATH = /\.(pdf|docx?|xlsx?|pptx?)$/i;
+/** Where the scripts of social networks and video plugins find their content. */
+const SCRIPTED_EMBED_ATTRIBUTES = [
+  "data-href",
+  "data-instgrm-permalink",
+  "data-url",
+  "data-video-url",
+];
 
 /** Maps the URL of an embedded player to the page that opens in its own app. */
 function getPageUrl({ hostname, pathname, searchParams }: URL): string | null {
@@ -30,6 +38,7 @@ function getPageUrl({ hostname, pathname, searchParams }: URL): string | null {
 
 function detectEmbedKind({ hostname, pathname }: URL): EmbedKind {
   if (VIDEO_HOST.test(hostname) || VIDEO_PATH.test(pathname)) return "video";
+  if (DOCUMENT_PATH.test(pathname)) return "document";
   return AUDIO_HOST.test(hostname) ? "audio" : "page";
 }
 
@@ -69,6 +78,18 @@ export function readEmbed(
     createEmbed(source, context, name) ??
     createEmbed(context.baseUrl, context, name)
   );
+}
+
+/** Reads an element that a script on the website would replace with an embed. */
+export function readScriptedEmbed(
+  { attribs }: Element,
+  context: UrlContext,
+): EmbedBlock | undefined {
+  const attributeName = SCRIPTED_EMBED_ATTRIBUTES.find((name) => attribs[name]);
+  const source = attributeName ? attribs[attributeName] : attribs.cite;
+  const embed = source ? createEmbed(source, context) : undefined;
+  // A like or share button names the article itself.
+  return embed?.href === context.baseUrl ? undefined : embed;
 }
 
 /** Reads an embed in the form that the sanitiser writes. */

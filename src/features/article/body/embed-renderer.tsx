@@ -1,5 +1,6 @@
 import type { TNode } from "@native-html/render";
 import ExternalLink from "lucide-react-native/icons/external-link";
+import FileText from "lucide-react-native/icons/file-text";
 import Headphones from "lucide-react-native/icons/headphones";
 import Images from "lucide-react-native/icons/images";
 import Link from "lucide-react-native/icons/link";
@@ -20,6 +21,8 @@ const EMBED_TILES = {
   video: { icon: Play, accent: "blue" },
   audio: { icon: Headphones, accent: "violet" },
   gallery: { icon: Images, accent: "amber" },
+  image: { icon: Images, accent: "amber" },
+  document: { icon: FileText, accent: "slate" },
   page: { icon: Link, accent: "teal" },
 } as const;
 
