@@ -10,6 +10,7 @@ import { createDeviceLogger } from "./src/platform/device-logger";
 import { expoNativeCache } from "./src/platform/expo-native-cache";
 import { expoNetworkMonitor } from "./src/platform/expo-network-monitor";
 import { createExpoPushGateway } from "./src/platform/expo-push-gateway";
+import { expoSpeechEngine } from "./src/platform/expo-speech-engine";
 import { prepareNativeUi } from "./src/platform/prepare-native-ui";
 import { systemShareSheet } from "./src/platform/system-share-sheet";
 import type { AppDependencies } from "./src/stores/runtime/runtime-core";
@@ -27,6 +28,7 @@ const dependencies: AppDependencies = {
     createPushTokenRegistry(contentApiUrl, Platform.OS),
   ),
   shareSheet: systemShareSheet,
+  speechEngine: expoSpeechEngine,
 };
 
 prepareNativeUi();

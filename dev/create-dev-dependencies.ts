@@ -6,11 +6,13 @@ import { createContentApiNews } from "@/api/content-api/content-api-news";
 import { createDeviceLogger } from "@/platform/device-logger";
 import { expoNativeCache } from "@/platform/expo-native-cache";
 import { expoNetworkMonitor } from "@/platform/expo-network-monitor";
+import { expoSpeechEngine } from "@/platform/expo-speech-engine";
 import { systemShareSheet } from "@/platform/system-share-sheet";
 import type { AppDependencies } from "@/stores/runtime/runtime-core";
 
 import { FAKE_API_PORT } from "./fake-api-port";
 import { browserNativeCache, browserShareSheet } from "./fakes/browser-fakes";
+import { createFakeSpeechEngine } from "./fakes/fake-speech-engine";
 
 const isBrowser = Platform.OS === "web";
 
@@ -36,5 +38,8 @@ export function createDevDependencies(): Omit<AppDependencies, "pushGateway"> {
     nativeCache: isBrowser ? browserNativeCache : expoNativeCache,
     networkMonitor: expoNetworkMonitor,
     shareSheet: isBrowser ? browserShareSheet : systemShareSheet,
+    speechEngine: isBrowser
+      ? createFakeSpeechEngine({ voice: "ar", wordDurationMs: 400 })
+      : expoSpeechEngine,
   };
 }

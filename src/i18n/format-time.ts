@@ -9,6 +9,8 @@ import { translate } from "./translate";
 type Instant = string | number | Date;
 
 const MAX_RELATIVE_DAYS = 7;
+/** An instant this far ahead is a clock error, and a later one a future date. */
+const MAX_CLOCK_SKEW_MINUTES = 60;
 
 /** Formats instant in the phone's time zone with a date-fns pattern. */
 export function formatInstant(instant: Instant, pattern: string): string {
@@ -26,7 +28,7 @@ export function formatClockTime(instant: Instant): string {
 /** The clock time, preceded by the day unless that is today. */
 export function formatUpdateTime(instant: Instant, now: number): string {
   const dayCount = differenceInCalendarDays(now, instant);
-  if (dayCount <= 0) return formatClockTime(instant);
+  if (dayCount === 0) return formatClockTime(instant);
   const day =
     dayCount === 1 ? translate("time.yesterday") : formatDate(instant);
   return `${day}، ${formatClockTime(instant)}`;
@@ -38,9 +40,10 @@ function formatAgo(unit: "minutes" | "hours" | "days", count: number): string {
   });
 }
 
-/** A relative time up to 7 days, then the date. A future instant reads "now". */
+/** A relative time up to 7 days, and the date before or after that range. */
 export function formatElapsedTime(instant: Instant, now: number): string {
   const minuteCount = differenceInMinutes(now, instant);
+  if (minuteCount < -MAX_CLOCK_SKEW_MINUTES) return formatDate(instant);
   if (minuteCount < 1) return translate("time.now");
   if (minuteCount < 60) return formatAgo("minutes", minuteCount);
 

@@ -9,6 +9,7 @@ import {
   timeStrings,
 } from "./strings/common";
 import { bulletinStrings, followingStrings, homeStrings } from "./strings/home";
+import { listeningStrings } from "./strings/listening";
 import { mapStrings } from "./strings/map";
 import { opinionStrings } from "./strings/opinion";
 import { pushStrings } from "./strings/push";
@@ -35,6 +36,7 @@ const ARABIC_STRINGS = {
   feed: feedStrings,
   following: followingStrings,
   home: homeStrings,
+  listening: listeningStrings,
   map: mapStrings,
   opinion: opinionStrings,
   push: pushStrings,

@@ -17,6 +17,22 @@ export interface ShareSheet {
   shareText(message: string): Promise<void>;
 }
 
+export interface Utterance {
+  text: string;
+  /** From findArabicVoice. */
+  voice: string;
+  /** 1 is the voice's normal speed. */
+  rate: number;
+  onDone: () => void;
+  onError: () => void;
+}
+
+export interface SpeechEngine {
+  findArabicVoice(): Promise<string | undefined>;
+  /** Returns a function that stops utterance and suppresses its callbacks. */
+  speak(utterance: Utterance): () => void;
+}
+
 /** The images and HTTP responses that the operating system caches for the app. */
 export interface NativeCache {
   getByteCount(): Promise<number>;
@@ -40,4 +56,5 @@ export interface Dependencies {
   networkMonitor: NetworkMonitor;
   pushGateway: PushGateway;
   shareSheet: ShareSheet;
+  speechEngine: SpeechEngine;
 }

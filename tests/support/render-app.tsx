@@ -11,6 +11,7 @@ import { createDeviceLogger } from "@/platform/device-logger";
 
 import { startFakeApi } from "../../dev/fake-api/start-fake-api";
 import { createFakePushGateway } from "../../dev/fakes/fake-push-gateway";
+import { createFakeSpeechEngine } from "../../dev/fakes/fake-speech-engine";
 import {
   createFakeLink,
   createFakeNetworkMonitor,
@@ -77,6 +78,7 @@ export async function setUpApp({
     networkMonitor: createFakeNetworkMonitor(isOnline),
     pushGateway: createFakePushGateway(api.baseUrl),
     shareSheet: { shareText: jest.fn(async () => undefined) },
+    speechEngine: createFakeSpeechEngine(),
   };
   api.onPush(dependencies.pushGateway.deliverPayload);
 

@@ -6,6 +6,7 @@ import type { ArticleStatus } from "@/hooks/use-article-status";
 import { useOpenArticle } from "@/hooks/use-open-article";
 import { useShare } from "@/hooks/use-share";
 import { translate } from "@/i18n/translate";
+import { decodeArabicLetters } from "@/lib/decode-arabic-letters";
 
 interface ArticleLinkProps {
   article: ArticleSummary;
@@ -39,7 +40,9 @@ export function ArticleLink({
         onOpen?.();
         openArticle(article);
       }}
-      onLongPress={() => share(article.title, article.canonicalUrl)}
+      onLongPress={() =>
+        share(article.title, decodeArabicLetters(article.canonicalUrl))
+      }
       className={className}
     >
       {children}

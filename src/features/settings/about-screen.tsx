@@ -3,6 +3,7 @@ import Bell from "lucide-react-native/icons/bell";
 import FileText from "lucide-react-native/icons/file-text";
 import Lock from "lucide-react-native/icons/lock";
 import Mail from "lucide-react-native/icons/mail";
+import Headphones from "lucide-react-native/icons/headphones";
 import Newspaper from "lucide-react-native/icons/newspaper";
 import Search from "lucide-react-native/icons/search";
 import SearchCheck from "lucide-react-native/icons/search-check";
@@ -34,6 +35,7 @@ const SENT_DATA = [
   { name: "searches", icon: Search, accent: "blue" },
   { name: "verifyRequests", icon: SearchCheck, accent: "teal" },
   { name: "pushToken", icon: Bell, accent: "red" },
+  { name: "spokenText", icon: Headphones, accent: "violet" },
   { name: "requests", icon: Newspaper, accent: "slate" },
 ] as const;
 

@@ -26,6 +26,8 @@ export const articleStrings = {
   shareFullText: "مشاركة النص كاملًا",
   shareFullTextHint: "لمن لا يستطيع فتح الموقع",
   imageCaption: "الصورة: {{caption}}",
+  updatedAt: "آخر تحديث {{time}}",
+  viewImage: "تكبير الصورة",
   loadImage: "تحميل الصورة",
   withdrawnTitle: "لم يعد هذا الخبر متاحًا",
   withdrawnMessage: "سحب الناشر هذا الخبر أو حذفه.",
