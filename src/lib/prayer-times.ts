@@ -22,6 +22,9 @@ export const PRAYER_NAMES = [
 export type PrayerName = (typeof PRAYER_NAMES)[number];
 type TimeName = PrayerName | "sunrise";
 
+/** HH:mm at the location. An isha earlier than maghrib begins after midnight. */
+export type DayTimes = Record<TimeName, string>;
+
 export interface PrayerLocation {
   lat: number;
   lng: number;
@@ -81,14 +84,11 @@ function formatLocalTime({ timezone }: PrayerLocation, instant: Date): string {
   return getZonedDateTime(timezone, instant.getTime()).timeOfDay;
 }
 
-/**
- * The times of isoDate as HH:mm at location, in any device time zone. An isha
- * earlier than maghrib begins after midnight.
- */
+/** The result does not depend on the time zone of the device. */
 export function calculatePrayerTimes(
   location: PrayerLocation,
   isoDate: string,
-): Record<TimeName, string> {
+): DayTimes {
   const instants = calculateInstants(location, isoDate);
   return {
     fajr: formatLocalTime(location, instants.fajr),

@@ -13,6 +13,10 @@ const settingsSchema = z.object({
   theme: z.enum(["light", "dark", "system"]).catch("system"),
   textScale: z.number().min(MIN_TEXT_SCALE).max(MAX_TEXT_SCALE).catch(1),
   stateCode: z.string().catch("KH"),
+  /** Absent until the reader picks one. Prayer times then follow stateCode. */
+  prayerLocationId: dropInvalidValue(z.string()),
+  sourceCurrencyCode: z.string().catch("USD"),
+  targetCurrencyCode: z.string().catch("SDG"),
   isDataSaverEnabled: z.boolean().catch(false),
   dismissedBreakingId: dropInvalidValue(z.string()),
   dismissedBreakingCreatedAt: dropInvalidValue(datetimeSchema),

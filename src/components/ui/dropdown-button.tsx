@@ -11,8 +11,8 @@ interface DropdownButtonProps {
   label: string;
   value: string;
   icon?: LucideIcon;
-  /** "muted" keeps the button visible on a card. */
-  fill?: "surface" | "muted";
+  /** "tint" is for a tinted card, and "inset" for a plain one. */
+  fill?: "tint" | "inset";
   onPress: () => void;
 }
 
@@ -21,17 +21,17 @@ export function DropdownButton({
   label,
   value,
   icon,
-  fill = "surface",
+  fill = "tint",
   onPress,
 }: DropdownButtonProps): ReactElement {
   return (
     <Touchable
       label={`${label}: ${value}`}
       onPress={onPress}
-      className={`shrink flex-row items-center gap-1.5 rounded-full px-3.5 ${fill === "surface" ? "bg-surface" : "bg-background"}`}
+      className={`shrink flex-row items-center gap-1.5 rounded-full px-3.5 ${fill === "tint" ? "bg-tint-control" : "bg-inset"}`}
     >
       {icon && <Icon icon={icon} size={16} />}
-      <Text variant="bodyBold" className="shrink">
+      <Text variant="chipBold" className="shrink">
         {value}
       </Text>
       <Icon icon={ChevronDown} size={16} />

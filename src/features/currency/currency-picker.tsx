@@ -32,7 +32,7 @@ export function CurrencyPicker({
       <DropdownButton
         label={label}
         value={pair[side].nameAr}
-        fill={side === "source" ? "muted" : "surface"}
+        fill={side === "source" ? "inset" : "tint"}
         onPress={() => {
           Keyboard.dismiss();
           setIsSheetOpen(true);

@@ -1,17 +1,18 @@
 import { LinearGradient } from "expo-linear-gradient";
+import MapPin from "lucide-react-native/icons/map-pin";
 import MoonStar from "lucide-react-native/icons/moon-star";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { StatePickerButton } from "@/components/preferences/state-picker-button";
+import { DropdownButton } from "@/components/ui/dropdown-button";
 import { Text } from "@/components/ui/text";
 import { WatermarkIcon } from "@/components/ui/watermark-icon";
 import { formatTimeOfDay } from "@/i18n/format-calendar";
+import { formatHoursAndMinutes } from "@/i18n/format-duration";
 import { translate } from "@/i18n/translate";
-import type { NextPrayer } from "@/lib/prayer-times";
+import { DEFAULT_METHOD, type NextPrayer } from "@/lib/prayer-times";
+import type { NamedPrayerLocation } from "@/regions/prayer-locations";
 import { THEME_COLORS } from "@/theme/colors";
-
-import { formatCountdown } from "./format-countdown";
 
 // The card is deep blue in both themes.
 const GRADIENT_COLORS = [
@@ -19,19 +20,36 @@ const GRADIENT_COLORS = [
   THEME_COLORS.dark["on-primary"],
 ] as const;
 
+function formatCountdown(minuteCount: number, isTomorrow: boolean): string {
+  if (minuteCount === 0) return translate("services.prayers.isDue");
+  return translate(
+    isTomorrow
+      ? "services.prayers.countdownTomorrow"
+      : "services.prayers.countdown",
+    { duration: formatHoursAndMinutes(minuteCount) },
+  );
+}
+
 interface NextPrayerCardProps {
+  location: NamedPrayerLocation;
+  /** HH:mm at the location. */
+  currentTime: string;
   prayer: NextPrayer;
   isTomorrow: boolean;
+  onPickLocation: () => void;
 }
 
 export function NextPrayerCard({
+  location,
+  currentTime,
   prayer,
   isTomorrow,
+  onPickLocation,
 }: NextPrayerCardProps): ReactElement {
   const name = translate(`services.prayers.names.${prayer.name}`);
 
   return (
-    <View className="gap-3 overflow-hidden rounded-card p-4">
+    <View className="gap-1 overflow-hidden rounded-card px-4 py-3">
       <LinearGradient
         colors={GRADIENT_COLORS}
         style={StyleSheet.absoluteFill}
@@ -39,25 +57,39 @@ export function NextPrayerCard({
       <WatermarkIcon
         icon={MoonStar}
         color="on-media"
-        size={156}
-        className="-bottom-7 -end-5"
+        size={112}
+        className="-bottom-5 -end-5"
       />
-      <StatePickerButton />
-      <View accessible>
-        <Text color="on-media">
-          {translate(
-            isTomorrow
-              ? "services.prayers.nextTomorrow"
-              : "services.prayers.next",
-          )}
+      <View className="flex-row flex-wrap items-center justify-between gap-1">
+        <DropdownButton
+          label={translate("services.prayers.location")}
+          value={location.nameAr}
+          icon={MapPin}
+          onPress={onPickLocation}
+        />
+        <Text variant="caption" color="on-media">
+          {translate("services.prayers.currentTime", {
+            time: formatTimeOfDay(currentTime),
+            zone:
+              location.kind === "city"
+                ? location.nameAr
+                : translate("services.prayers.sudan"),
+          })}
         </Text>
+      </View>
+      <View className="flex-row flex-wrap items-baseline gap-x-2.5">
         <Text variant="display" color="on-media">
           {`${name} ${formatTimeOfDay(prayer.time)}`}
         </Text>
         <Text color="on-media">
-          {`${formatCountdown(prayer.remainingMinutes)} · ${translate("services.prayers.sudanTime")}`}
+          {formatCountdown(prayer.remainingMinutes, isTomorrow)}
         </Text>
       </View>
+      <Text variant="caption" color="on-media">
+        {translate(
+          `services.prayers.methods.${location.method ?? DEFAULT_METHOD}`,
+        )}
+      </Text>
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useCallback, useState } from "react";
 
 import { Screen } from "@/components/layout/screen";
 import { ScreenHeader } from "@/components/layout/screen-header";
@@ -7,37 +7,46 @@ import { Button } from "@/components/ui/button";
 import { Footnote } from "@/components/ui/footnote";
 import { RowGroup } from "@/components/ui/row-group";
 import { useCurrentTime } from "@/hooks/use-current-time";
-import { useSelectedSudanState } from "@/hooks/use-selected-sudan-state";
+import { usePrayerLocation } from "@/hooks/use-prayer-location";
 import { translate } from "@/i18n/translate";
-import { getSudanDate } from "@/lib/calendar-date";
 import {
   calculatePrayerTimes,
   findNextPrayer,
   PRAYER_NAMES,
 } from "@/lib/prayer-times";
+import { getZonedDateTime } from "@/lib/time-zones";
 
 import { DateStepper } from "./date-stepper";
+import { LocationSheet } from "./location-sheet";
 import { NextPrayerCard } from "./next-prayer-card";
 import { PrayerRow } from "./prayer-row";
 
 export function PrayerTimesScreen(): ReactElement {
   const now = useCurrentTime();
-  const state = useSelectedSudanState();
-  // null follows Sudan's current date across midnight.
+  const location = usePrayerLocation();
+  // null follows the location's current date across midnight.
   const [selectedDate, setSelectedDate] = useState<string | null>(null);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const closeSheet = useCallback(() => setIsSheetOpen(false), []);
 
-  const today = getSudanDate(now);
+  const { isoDate: today, timeOfDay } = getZonedDateTime(
+    location.timezone,
+    now,
+  );
   const isoDate = selectedDate ?? today;
-  const times = calculatePrayerTimes(state, isoDate);
-  const nextPrayer = findNextPrayer(state, now);
+  const times = calculatePrayerTimes(location, isoDate);
+  const nextPrayer = findNextPrayer(location, now);
 
   return (
     <Screen>
       <ScreenHeader title={translate("services.prayers.title")} />
       <ScreenScrollView>
         <NextPrayerCard
+          location={location}
+          currentTime={timeOfDay}
           prayer={nextPrayer}
-          isTomorrow={nextPrayer.isoDate !== today}
+          isTomorrow={nextPrayer.isoDate > today}
+          onPickLocation={() => setIsSheetOpen(true)}
         />
         <DateStepper
           isoDate={isoDate}
@@ -48,7 +57,7 @@ export function PrayerTimesScreen(): ReactElement {
             <PrayerRow
               key={name}
               name={name}
-              time={times[name]}
+              times={times}
               isNext={
                 nextPrayer.isoDate === isoDate && nextPrayer.name === name
               }
@@ -63,9 +72,15 @@ export function PrayerTimesScreen(): ReactElement {
           />
         )}
         <Footnote>
-          {translate("services.prayers.method", { city: state.capitalAr })}
+          {translate(
+            location.highLatitudeRule
+              ? "services.prayers.highLatitudeFootnote"
+              : "services.prayers.footnote",
+            { town: location.townAr },
+          )}
         </Footnote>
       </ScreenScrollView>
+      {isSheetOpen && <LocationSheet onClose={closeSheet} />}
     </Screen>
   );
 }

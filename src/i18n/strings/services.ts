@@ -66,6 +66,7 @@ const matchStrings = {
 export const servicesStrings = {
   state: "الولاية",
   refresh: "تحديث",
+  hoursAndMinutes: "{{hours}} و{{minutes}}",
   hub: hubStrings,
   currency: currencyStrings,
   prayers: prayerStrings,
