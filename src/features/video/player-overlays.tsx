@@ -14,7 +14,7 @@ import { useThemeColors } from "@/theme/theme-provider";
 
 const MESSAGES = {
   failed: { icon: CircleAlert, actionKey: "common.retry" },
-  offline: { icon: WifiOff, actionKey: null },
+  offline: { icon: WifiOff, actionKey: "common.retry" },
   reconnected: { icon: Wifi, actionKey: "video.play" },
 } as const;
 
@@ -50,15 +50,13 @@ export function PlayerMessage({
       >
         {translate(`video.${kind}Message`)}
       </Text>
-      {actionKey && (
-        <Button
-          variant="tonal"
-          size="compact"
-          label={translate(actionKey)}
-          onPress={onPlay}
-          className="mt-2"
-        />
-      )}
+      <Button
+        variant="tonal"
+        size="compact"
+        label={translate(actionKey)}
+        onPress={onPlay}
+        className="mt-2"
+      />
     </View>
   );
 }

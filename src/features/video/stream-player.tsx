@@ -14,6 +14,7 @@ import { useIsForeground, useIsOnline } from "@/hooks/use-device-status";
 import { useIsScreenFocused } from "@/hooks/use-is-screen-focused";
 
 import { BufferingOverlay, PlayerMessage } from "./player-overlays";
+import { useStallTimeout } from "./use-stall-timeout";
 
 const VIDEO_STYLE: ViewStyle = {
   position: "absolute",
@@ -23,7 +24,7 @@ const VIDEO_STYLE: ViewStyle = {
   direction: "ltr",
 };
 
-// Whatever is buffered when the reader leaves was paid for and is never seen.
+// Limits the data that is downloaded and discarded when the reader leaves.
 const FORWARD_BUFFER_SEC = 15;
 
 interface StreamPlayerProps {
@@ -51,9 +52,24 @@ export function StreamPlayer({
   const isFullscreenRef = useRef(false);
   const [status, setStatus] = useState<VideoPlayerStatus>("loading");
   const [hasLoaded, setHasLoaded] = useState(false);
+  /** The playback position at which this attempt failed. */
+  const [failedAtSec, setFailedAtSec] = useState<number>();
+  const hasFailed = failedAtSec !== undefined;
+
+  function getPositionSec(): number {
+    return hasLoaded ? player.currentTime : startTimeSec;
+  }
+
+  useStallTimeout(player, status === "loading" && !hasFailed, () => {
+    setFailedAtSec(getPositionSec());
+    // Ends the download, which would otherwise continue behind the message.
+    void player.replaceAsync(null);
+  });
 
   useEventListener(player, "statusChange", (event) => {
+    if (hasFailed) return;
     setStatus(event.status);
+    if (event.status === "error") setFailedAtSec(getPositionSec());
     if (event.status !== "readyToPlay" || hasLoaded) return;
     setHasLoaded(true);
     if (startTimeSec > 0) player.seekBy(startTimeSec);
@@ -71,13 +87,13 @@ export function StreamPlayer({
   useLayoutEffect(() => () => player.pause(), [player]);
 
   function renderOverlay(): ReactNode {
-    if (status !== "loading" && status !== "error") return null;
-    if (status === "loading" && isOnline)
+    if (!hasFailed && status !== "loading") return null;
+    if (!hasFailed && isOnline)
       return <BufferingOverlay posterUrl={hasLoaded ? undefined : posterUrl} />;
     return (
       <PlayerMessage
         kind={isOnline ? "failed" : "offline"}
-        onPlay={() => onRetry(hasLoaded ? player.currentTime : startTimeSec)}
+        onPlay={() => onRetry(failedAtSec ?? getPositionSec())}
       />
     );
   }
@@ -88,8 +104,7 @@ export function StreamPlayer({
         player={player}
         style={VIDEO_STYLE}
         contentFit="contain"
-        playsInline
-        nativeControls={hasLoaded && status !== "error"}
+        nativeControls={hasLoaded && !hasFailed}
         fullscreenOptions={{ enable: true, orientation: "landscape" }}
         onFullscreenEnter={() => (isFullscreenRef.current = true)}
         onFullscreenExit={() => (isFullscreenRef.current = false)}

@@ -53,11 +53,7 @@ export function VideoPlayerScreen({
           onPress={() => share(video.title, streamUrl)}
         />
       </ScreenHeader>
-      <PlayerFrame
-        key={video.id}
-        streamUrl={streamUrl}
-        posterUrl={video.thumbnailUrl}
-      />
+      <PlayerFrame key={video.id} video={video} />
       <CardList
         data={moreVideos}
         keyExtractor={({ id }) => id}

@@ -2,12 +2,19 @@ import { act, screen, waitFor, within } from "@testing-library/react-native";
 import { Image } from "expo-image";
 
 import { scrollToListEnd, tap } from "../../../../tests/support/reader-actions";
-import { renderApp, setAppState } from "../../../../tests/support/render-app";
+import {
+  advanceTime,
+  renderScreen,
+  setAppState,
+  setUpApp,
+} from "../../../../tests/support/render-app";
 
 const FIRST_TITLE = "صباح في جزيرة توتي: المزارعون يعودون إلى الجروف";
 const FIRST_LABEL = `${FIRST_TITLE}، المدة 6:42`;
 const SECOND_LABEL = /^جولة في سوق أم درمان/;
 const BUFFERING_TEXT = "جارٍ تحميل الفيديو";
+const FAILED_TEXT = "تعذّر تشغيل الفيديو";
+const FRESH_URL = "https://media.example/fresh.mp4";
 const OFFLINE_TEXT = "الفيديو يحتاج إلى اتصال";
 
 function listVideoViews() {
@@ -18,13 +25,13 @@ function getPlayer() {
   return listVideoViews()[0].props.player;
 }
 
-function emitStatus(status) {
-  return act(async () => getPlayer().emitStatus(status));
+async function emitStatus(status) {
+  await screen.findByTestId("video-view", { includeHiddenElements: true });
+  await act(async () => getPlayer().emitStatus(status));
 }
 
 async function openVideoList(options) {
-  const app = await renderApp(options);
-  await tap("tab", "فيديو");
+  const app = await renderScreen("Video", options);
   await screen.findByRole("link", { name: FIRST_LABEL });
   return app;
 }
@@ -34,6 +41,28 @@ async function startPlayback() {
   await tap("link", FIRST_LABEL);
   await emitStatus("readyToPlay");
   return app;
+}
+
+/** Opens «مقطع 100», the oldest of 21 videos. */
+async function openSecondPageVideo() {
+  const app = await setUpApp();
+  const [template] = app.api.content.videos;
+  app.api.content.videos = Array.from({ length: 21 }, (_, index) => ({
+    ...template,
+    id: `v-${100 + index}`,
+    title: `مقطع ${100 + index}`,
+  }));
+  await app.launchScreen("Video");
+  await screen.findByText("مقطع 120");
+  await scrollToListEnd();
+  await tap("link", /^مقطع 100/);
+  return app;
+}
+
+async function failAndRetry() {
+  await emitStatus("error");
+  await tap("button", "إعادة المحاولة");
+  await emitStatus("readyToPlay");
 }
 
 describe("the list", () => {
@@ -51,18 +80,7 @@ describe("the list", () => {
   });
 
   it("opens a video of the second page", async () => {
-    const { api } = await renderApp();
-    const [template] = api.content.videos;
-    api.content.videos = Array.from({ length: 21 }, (_, index) => ({
-      ...template,
-      id: `v-${100 + index}`,
-      title: `مقطع ${100 + index}`,
-    }));
-    await tap("tab", "فيديو");
-    await screen.findByText("مقطع 120");
-
-    await scrollToListEnd();
-    await tap("link", /^مقطع 100/);
+    await openSecondPageVideo();
 
     expect(screen.getByRole("heading", { name: "مقطع 100" })).toBeOnTheScreen();
   });
@@ -106,19 +124,6 @@ describe("the player", () => {
     expect(screen.getByText(BUFFERING_TEXT)).toBeOnTheScreen();
   });
 
-  it("resumes at the failed position after Retry", async () => {
-    await startPlayback();
-    const failedPlayer = getPlayer();
-    failedPlayer.currentTime = 95;
-    await emitStatus("error");
-
-    await tap("button", "إعادة المحاولة");
-    await emitStatus("readyToPlay");
-
-    expect(getPlayer()).not.toBe(failedPlayer);
-    expect(getPlayer()).toMatchObject({ currentTime: 95, playing: true });
-  });
-
   it("shares the title and the link", async () => {
     const { api, shareSheet } = await startPlayback();
 
@@ -148,6 +153,107 @@ describe("the player", () => {
     await tap("button", "رجوع");
 
     expect(await screen.findByText("أحدث ما نشرته القناة")).toBeOnTheScreen();
+  });
+});
+
+describe("a stalled stream", () => {
+  async function stallPlayback() {
+    await startPlayback();
+    getPlayer().currentTime = 95;
+    await emitStatus("loading");
+  }
+
+  it("still buffers before 30 s", async () => {
+    await stallPlayback();
+
+    await advanceTime(25_000);
+
+    expect(screen.getByText(BUFFERING_TEXT)).toBeOnTheScreen();
+  });
+
+  it("fails after 30 s", async () => {
+    await stallPlayback();
+
+    await advanceTime(30_000);
+
+    expect(screen.getByText(FAILED_TEXT)).toBeOnTheScreen();
+  });
+
+  it("fails when it never started", async () => {
+    await openVideoList();
+    await tap("link", FIRST_LABEL);
+
+    await advanceTime(30_000);
+
+    expect(screen.getByText(FAILED_TEXT)).toBeOnTheScreen();
+  });
+
+  it("gets another 30 s when the buffer grows", async () => {
+    await stallPlayback();
+    await advanceTime(20_000);
+
+    getPlayer().bufferedPosition = 96;
+    await advanceTime(20_000);
+
+    expect(screen.getByText(BUFFERING_TEXT)).toBeOnTheScreen();
+  });
+
+  it("stops downloading when it fails", async () => {
+    await stallPlayback();
+
+    await advanceTime(30_000);
+
+    expect(getPlayer().source).toBeNull();
+  });
+
+  it("resumes at its position after Retry", async () => {
+    await stallPlayback();
+    await advanceTime(30_000);
+
+    await tap("button", "إعادة المحاولة");
+    await emitStatus("readyToPlay");
+
+    expect(getPlayer()).toMatchObject({ currentTime: 95, playing: true });
+  });
+});
+
+describe("Retry", () => {
+  it("resumes at the failed position", async () => {
+    await startPlayback();
+    const failedPlayer = getPlayer();
+    failedPlayer.currentTime = 95;
+
+    await failAndRetry();
+
+    expect(getPlayer()).not.toBe(failedPlayer);
+    expect(getPlayer()).toMatchObject({ currentTime: 95, playing: true });
+  });
+
+  it("plays the server's current streamUrl", async () => {
+    const { api } = await startPlayback();
+    api.content.videos[0].streamUrl = FRESH_URL;
+
+    await failAndRetry();
+
+    expect(getPlayer().source).toBe(FRESH_URL);
+  });
+
+  it("finds the current streamUrl on the second page", async () => {
+    const { api } = await openSecondPageVideo();
+    api.content.videos[0].streamUrl = FRESH_URL;
+
+    await failAndRetry();
+
+    expect(getPlayer().source).toBe(FRESH_URL);
+  });
+
+  it("plays the known streamUrl when the list fails", async () => {
+    const { api } = await startPlayback();
+    api.setFault({ type: "status", status: 503 }, "videos");
+
+    await failAndRetry();
+
+    expect(getPlayer().source).toBe(`${api.baseUrl}/media/videos/nile.mp4`);
   });
 });
 
@@ -209,7 +315,7 @@ describe("offline", () => {
     expect(listVideoViews()).toHaveLength(0);
     await tap("button", "تشغيل");
 
-    expect(listVideoViews()).toHaveLength(1);
+    await waitFor(() => expect(listVideoViews()).toHaveLength(1));
   });
 
   it("the buffered part plays before the message shows", async () => {
