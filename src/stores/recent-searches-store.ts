@@ -54,3 +54,7 @@ export function removeRecentSearch(
 ): void {
   store.setState({ searches: listOtherSearches(store, query) });
 }
+
+export function clearRecentSearches(store: RecentSearchesStore): void {
+  store.setState({ searches: [] });
+}

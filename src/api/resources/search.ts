@@ -20,6 +20,5 @@ export interface SearchFilter {
 /** No storedSchema, because the key and the results reveal what the reader typed. */
 export const SEARCH_OPTIONS = {
   name: "/search",
-  // Returning from an article must not download the results again.
-  staleTimeMs: 30 * MINUTE_MS,
+  staleTimeMs: MINUTE_MS,
 };

@@ -13,7 +13,7 @@ interface HighlightedTextProps {
   query: string;
   variant: TextVariant;
   color: ColorToken;
-  numberOfLines: number;
+  numberOfLines?: number;
 }
 
 export function HighlightedText({

@@ -1,9 +1,22 @@
 import { normalizeArabic } from "@/lib/normalize-arabic";
 
-import { parseQuery } from "./parse-query";
+import { MIN_QUERY_LENGTH } from "./parse-query";
 
 /** Runs of white space and of ASCII, Arabic and typographic punctuation. */
 const WORD_SEPARATORS = /([\s!-/:-@[-`{-~«»،؛؟٪\u2010-\u2027]+)/;
+
+/**
+ * Prepositions, conjunctions and pronouns, normalised. «على» is absent,
+ * because its normalised form is also the name «علي».
+ */
+const STOP_WORDS = new Set(
+  "و في من الي عن مع او ثم ان ما ماذا هل لا لم لن قد هو هي هذا هذه ذلك تلك التي الذي بين بعد قبل حتي عند منذ حول كل".split(
+    " ",
+  ),
+);
+
+/** A noncharacter, so that no text contains it. */
+const WORD_DELIMITER = "\uFFFF";
 
 const SNIPPET_LEADING_WORD_COUNT = 4;
 const SNIPPET_WORD_COUNT = 30;
@@ -19,18 +32,31 @@ function splitWords(text: string): string[] {
     .filter((part) => part !== "" && !WORD_SEPARATORS.test(part));
 }
 
-/** Returns a test for whether a word contains one of the words of query. */
-function createWordMatcher(query: string): (word: string) => boolean {
-  const terms = splitWords(normalizeArabic(query));
-  return (word) => {
-    const normalizedWord = normalizeArabic(word);
-    // A single letter occurs in most words, so it matches only itself.
-    return terms.some((term) =>
-      term.length === 1
-        ? normalizedWord === term
-        : normalizedWord.includes(term),
+function isStopWord(word: string): boolean {
+  return word === "على" || STOP_WORDS.has(normalizeArabic(word));
+}
+
+/** The normalised words of query. Stop words count only if it has no others. */
+export function listSearchTerms(query: string): string[] {
+  const words = splitWords(query);
+  const keywords = words.filter((word) => !isStopWord(word));
+  return (keywords.length > 0 ? keywords : words)
+    .map(normalizeArabic)
+    .filter(Boolean);
+}
+
+/** For each of words, whether it contains a term of query. */
+function matchWords(words: string[], query: string): boolean[] {
+  const terms = listSearchTerms(query);
+  // One call for all the words is several times faster than one for each.
+  return normalizeArabic(words.join(WORD_DELIMITER))
+    .split(WORD_DELIMITER)
+    .map((word) =>
+      // A single letter occurs in most words, so it matches only itself.
+      terms.some((term) =>
+        term.length === 1 ? word === term : word.includes(term),
+      ),
     );
-  };
 }
 
 /**
@@ -38,14 +64,15 @@ function createWordMatcher(query: string): (word: string) => boolean {
  * split, because phones do not join Arabic letters across two text spans.
  */
 export function splitAtMatches(text: string, query: string): TextSegment[] {
-  const matchesQuery = createWordMatcher(query);
+  const parts = text.split(WORD_SEPARATORS).filter(Boolean);
+  const matches = matchWords(parts, query);
   const segments: TextSegment[] = [];
-  for (const part of text.split(WORD_SEPARATORS).filter(Boolean)) {
-    const isMatch = matchesQuery(part);
+  parts.forEach((part, index) => {
+    const isMatch = matches[index] ?? false;
     const lastSegment = segments.at(-1);
     if (lastSegment?.isMatch === isMatch) lastSegment.text += part;
     else segments.push({ text: part, isMatch });
-  }
+  });
   return segments;
 }
 
@@ -55,8 +82,7 @@ export function extractSnippet(
   query: string,
 ): string | undefined {
   const words = text.split(/\s+/);
-  const matchesQuery = createWordMatcher(query);
-  const matchIndex = words.findIndex(matchesQuery);
+  const matchIndex = matchWords(words, query).indexOf(true);
   if (matchIndex === -1) return undefined;
 
   const startIndex = Math.max(0, matchIndex - SNIPPET_LEADING_WORD_COUNT);
@@ -64,9 +90,13 @@ export function extractSnippet(
   return (startIndex > 0 ? ["…", ...snippet] : snippet).join(" ");
 }
 
-/** The distinct words of query that are valid, shorter queries themselves. */
+/** The distinct keywords of query. A lone keyword has just failed, so it gives none. */
 export function listSingleWordQueries(query: string): string[] {
-  return [...new Set(splitWords(query))].filter(
-    (word) => word !== query && parseQuery(word).status === "valid",
+  const keywords = new Map(
+    splitWords(query)
+      .filter((word) => !isStopWord(word))
+      .map((word) => [normalizeArabic(word), word] as const)
+      .filter(([term]) => term.length >= MIN_QUERY_LENGTH),
   );
+  return keywords.size > 1 ? [...keywords.values()] : [];
 }

@@ -1,14 +1,17 @@
 import { removeInvisibleMarks } from "@/lib/bidi";
 import { normalizeArabic } from "@/lib/normalize-arabic";
 
-const MIN_QUERY_LENGTH = 2;
+export const MIN_QUERY_LENGTH = 2;
 export const MAX_QUERY_LENGTH = 200;
 
 // With the u flag this matches only unpaired surrogates, which have no URL encoding.
 const LONE_SURROGATES = /[\uD800-\uDFFF]/gu;
 
+/** A server may match these literally. "3.5" and "1,000" stay whole. */
+const SENTENCE_PUNCTUATION = /[،؛؟«»“”…!?]|[.,:;](?![\w\u0660-\u0669/])/g;
+
 export interface ParsedQuery {
-  /** The text without invisible marks and extra white space. */
+  /** The text without invisible marks, sentence punctuation and extra white space. */
   query: string;
   status: "empty" | "tooShort" | "tooLong" | "valid";
 }
@@ -16,6 +19,7 @@ export interface ParsedQuery {
 export function parseQuery(text: string): ParsedQuery {
   const query = removeInvisibleMarks(text)
     .replace(LONE_SURROGATES, "")
+    .replace(SENTENCE_PUNCTUATION, " ")
     .replace(/\s+/g, " ")
     .trim();
 

@@ -7,6 +7,8 @@ import type { SearchFilter } from "@/api/resources/search";
 import { extractPlainText } from "@/lib/extract-plain-text";
 import { normalizeArabic } from "@/lib/normalize-arabic";
 
+import { listSearchTerms } from "./match-words";
+
 /** A stored article, prepared once for any number of queries. */
 export interface SearchDocument {
   summary: ArticleSummary;
@@ -32,7 +34,7 @@ export function findDocuments(
   documents: SearchDocument[],
   { query, section }: SearchFilter,
 ): SearchDocument[] {
-  const terms = normalizeArabic(query).split(" ");
+  const terms = listSearchTerms(query);
   return documents
     .filter(({ summary }) => !section || summary.section === section)
     .filter(({ normalizedText }) =>

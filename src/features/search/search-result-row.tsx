@@ -13,15 +13,16 @@ interface SearchResultRowProps {
   /** Defaults to the article's excerpt. */
   snippet: string | undefined;
   query: string;
+  isOffline: boolean;
 }
 
 export const SearchResultRow = memo(function SearchResultRow({
   article,
   snippet = article.excerpt,
   query,
+  isOffline,
 }: SearchResultRowProps): ReactElement {
-  // Without a connection, only articles that are on the phone are listed.
-  const status = useArticleStatus(article.id, false);
+  const status = useArticleStatus(article.id, isOffline);
   const recordSearch = useRecordSearch();
 
   return (
@@ -35,8 +36,7 @@ export const SearchResultRow = memo(function SearchResultRow({
         text={article.title}
         query={query}
         variant="rowTitle"
-        color={status === "read" ? "muted" : "foreground"}
-        numberOfLines={4}
+        color={status === "unread" ? "foreground" : "muted"}
       />
       {snippet ? (
         <HighlightedText

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { Keyboard, View } from "react-native";
 
-import { SectionChips } from "@/components/article/section-chips";
 import { Screen } from "@/components/layout/screen";
 import { ScreenHeader } from "@/components/layout/screen-header";
 import { FieldError } from "@/components/ui/field-error";
@@ -9,7 +8,6 @@ import { SearchField } from "@/components/ui/search-field";
 import { Text } from "@/components/ui/text";
 import { translate } from "@/i18n/translate";
 import type { ScreenProps } from "@/lib/routes";
-import type { Section } from "@/lib/sections";
 
 import { MAX_QUERY_LENGTH, parseQuery } from "./parse-query";
 import { SearchResults } from "./search-results";
@@ -20,14 +18,13 @@ import { useSearchInput } from "./use-search-input";
 export function SearchScreen({ route }: ScreenProps<"Search">): ReactElement {
   const routeQuery = route.params?.query ?? "";
   const input = useSearchInput(routeQuery);
-  const [section, setSection] = useState<Section>();
+  const [submitCount, setSubmitCount] = useState(0);
   const recordSearch = useRecordSearch();
 
   // Tapping the same tag again returns to this screen with new params.
   const [appliedParams, setAppliedParams] = useState(route.params);
   if (route.params !== appliedParams) {
     setAppliedParams(route.params);
-    setSection(undefined);
     input.applyText(routeQuery);
   }
 
@@ -35,6 +32,7 @@ export function SearchScreen({ route }: ScreenProps<"Search">): ReactElement {
     const { query, status } = parseQuery(text);
     if (status !== "valid") return;
     input.applyText(text);
+    setSubmitCount(submitCount + 1);
     recordSearch(query);
     Keyboard.dismiss();
   }
@@ -71,14 +69,11 @@ export function SearchScreen({ route }: ScreenProps<"Search">): ReactElement {
       {input.query === null ? (
         <SearchStartView onSelectQuery={submitText} />
       ) : (
-        <>
-          <SectionChips section={section} onSelect={setSection} />
-          <SearchResults
-            filter={{ query: input.query, section }}
-            onRemoveSection={() => setSection(undefined)}
-            onSelectWord={input.applyText}
-          />
-        </>
+        <SearchResults
+          query={input.query}
+          submitCount={submitCount}
+          onSelectWord={input.applyText}
+        />
       )}
     </Screen>
   );

@@ -16,9 +16,12 @@ import { Touchable } from "@/components/ui/touchable";
 import { useIsOnline } from "@/hooks/use-device-status";
 import { useRuntime } from "@/hooks/use-runtime";
 import { translate } from "@/i18n/translate";
-import { removeRecentSearch } from "@/stores/recent-searches-store";
+import {
+  clearRecentSearches,
+  removeRecentSearch,
+} from "@/stores/recent-searches-store";
 
-import { ArchiveOfflineNotice } from "./archive-offline-notice";
+import { ArchiveFailureNotice } from "./archive-failure-notice";
 import { SectionSuggestions } from "./suggestion-chips";
 
 interface SearchStartViewProps {
@@ -48,7 +51,7 @@ function RecentSearches({ onSelectQuery }: SearchStartViewProps): ReactElement {
           variant="plain"
           size="compact"
           label={translate("search.clearRecent")}
-          onPress={() => recentSearches.setState({ searches: [] })}
+          onPress={() => clearRecentSearches(recentSearches)}
         />
       </View>
       <RowGroup>
@@ -82,7 +85,7 @@ export function SearchStartView(props: SearchStartViewProps): ReactElement {
   const isOnline = useIsOnline();
   return (
     <FormScrollView keyboardClearance={0}>
-      {!isOnline && <ArchiveOfflineNotice />}
+      {!isOnline && <ArchiveFailureNotice failure="connection" />}
       <RecentSearches {...props} />
       <SectionSuggestions />
     </FormScrollView>

@@ -1,86 +1,119 @@
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import Smartphone from "lucide-react-native/icons/smartphone";
-import { memo, type ReactElement, useMemo } from "react";
+import { memo, type ReactElement, useEffect, useMemo, useState } from "react";
 import { ActivityIndicator, View } from "react-native";
 
 import { CardList } from "@/components/layout/card-list";
+import { LoadingView } from "@/components/layout/loading-view";
 import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
+import { Skeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
-import { useIsOnline } from "@/hooks/use-device-status";
+import type { QueryState } from "@/hooks/use-resource";
 import { translate } from "@/i18n/translate";
 import { useThemeColors } from "@/theme/theme-provider";
 
-import { ArchiveOfflineNotice } from "./archive-offline-notice";
+import { ArchiveFailureNotice } from "./archive-failure-notice";
 import { extractSnippet } from "./match-words";
 import { NoResults, type SearchFilterProps } from "./no-results";
 import { findDocuments, type SearchDocument } from "./search-documents";
 import { SearchResultRow } from "./search-result-row";
 import { useSearchDocuments } from "./use-search-documents";
 
-/** Extracts the snippet here, so that only mounted rows pay for it. */
+// A response within this time saves reading the stored articles.
+const STORED_SEARCH_DELAY_MS = 300;
+
+function ResultsSkeleton(): ReactElement {
+  return (
+    <LoadingView>
+      {Array.from({ length: 4 }, (_, index) => (
+        <Card key={index} className="gap-3.5 p-4 pb-10">
+          <Skeleton className="h-4 w-5/6 rounded-full" />
+          <Skeleton className="h-3 rounded-full" />
+          <Skeleton className="h-3 w-2/3 rounded-full" />
+        </Card>
+      ))}
+    </LoadingView>
+  );
+}
+
+/** Extracts the snippet here, so that it is computed only for mounted rows. */
 const StoredResultRow = memo(function StoredResultRow({
   document,
   query,
+  isOffline,
 }: {
   document: SearchDocument;
   query: string;
+  isOffline: boolean;
 }): ReactElement {
   return (
     <SearchResultRow
       article={document.summary}
       snippet={extractSnippet(document.bodyText, query)}
       query={query}
+      isOffline={isOffline}
     />
   );
 });
 
 function ResultsHeading({
-  resultCount,
-  isLoading,
+  status,
+  isBusy,
 }: {
-  resultCount: number;
-  isLoading: boolean;
+  status: string;
+  isBusy: boolean;
 }): ReactElement {
   const colors = useThemeColors();
   return (
-    <View className="flex-row items-center gap-2 px-1">
+    <View className="flex-row flex-wrap items-center gap-x-2 px-1">
       <Icon icon={Smartphone} size={18} />
-      <Text role="heading" variant="label" className="flex-1">
+      <Text role="heading" variant="label" className="grow">
         {translate("search.storedResults")}
       </Text>
-      {isLoading ? (
-        <ActivityIndicator
-          aria-label={translate("search.storedSearching")}
-          color={colors.primary}
-        />
-      ) : (
-        <Text variant="caption" color="muted">
-          {translate("search.resultCount", { count: resultCount })}
-        </Text>
-      )}
+      <Text aria-live="polite" variant="caption" color="muted">
+        {status}
+      </Text>
+      {isBusy && <ActivityIndicator aria-hidden color={colors.primary} />}
     </View>
   );
 }
 
 interface StoredResultsProps extends SearchFilterProps {
-  /** Requests the archive's results again. */
-  onRetry: () => void;
+  /** The archive's request, which is pending or has failed. */
+  archive: Pick<QueryState<unknown>, "failure" | "isFetching" | "retry">;
 }
 
-/** The matches among the articles that are on the phone. */
+/** The matches among the articles and headlines that are on the phone. */
 export function StoredResults({
-  onRetry,
+  archive: { failure, isFetching, retry },
   ...filterProps
 }: StoredResultsProps): ReactElement {
-  const { query, section } = filterProps.filter;
-  const isOnline = useIsOnline();
-  const { documents, isLoading } = useSearchDocuments();
+  const { filter } = filterProps;
+  const [isDelayOver, setIsDelayOver] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(
+      () => setIsDelayOver(true),
+      STORED_SEARCH_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, []);
+
+  const isEnabled = isDelayOver || failure !== null;
+  const { documents, isUpdating } = useSearchDocuments(isEnabled);
   const matches = useMemo(
-    () => findDocuments(documents, { query, section }),
-    [documents, query, section],
+    () => (isEnabled ? findDocuments(documents, filter) : []),
+    [documents, filter, isEnabled],
   );
-  const hasNoMatches = matches.length === 0 && !isLoading;
+  if (!failure && matches.length === 0) return <ResultsSkeleton />;
+
+  function describeStatus(): string {
+    if (!failure) return translate("search.archiveSearching");
+    return isUpdating
+      ? translate("search.storedSearching")
+      : translate("search.resultCount", { count: matches.length });
+  }
 
   return (
     <CardList
@@ -88,22 +121,28 @@ export function StoredResults({
       data={matches}
       keyExtractor={({ summary }) => summary.id}
       renderCard={(document) => (
-        <StoredResultRow document={document} query={query} />
+        <StoredResultRow
+          document={document}
+          query={filter.query}
+          isOffline={failure === "connection"}
+        />
       )}
-      revision={`${section} ${query}`}
+      revision={`${filter.section} ${filter.query}`}
       ListHeaderComponent={
         <View className="gap-2.5 px-4 pb-2.5">
-          <ArchiveOfflineNotice />
-          {/* Without a network, reconnecting repeats the request by itself. */}
-          {isOnline && (
-            <Button
-              variant="tonal"
-              icon={RotateCw}
-              label={translate("common.retry")}
-              onPress={onRetry}
-            />
+          {failure && (
+            <>
+              <ArchiveFailureNotice failure={failure} />
+              <Button
+                variant="tonal"
+                icon={RotateCw}
+                label={translate("common.retry")}
+                isBusy={isFetching}
+                onPress={retry}
+              />
+            </>
           )}
-          {hasNoMatches ? (
+          {matches.length === 0 && !isUpdating ? (
             <NoResults
               {...filterProps}
               title={translate("search.storedEmptyTitle")}
@@ -111,8 +150,8 @@ export function StoredResults({
             />
           ) : (
             <ResultsHeading
-              resultCount={matches.length}
-              isLoading={isLoading}
+              status={describeStatus()}
+              isBusy={!failure || isUpdating}
             />
           )}
         </View>

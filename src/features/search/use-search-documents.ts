@@ -15,9 +15,9 @@ const BATCH_SIZE = 10;
 const NO_DOCUMENTS: SearchDocument[] = [];
 
 interface SearchDocumentsState {
-  /** Grows batch by batch while isLoading is set. */
+  /** Grows batch by batch while isUpdating is set. */
   documents: SearchDocument[];
-  isLoading: boolean;
+  isUpdating: boolean;
 }
 
 function yieldToEventLoop(): Promise<void> {
@@ -58,13 +58,16 @@ async function updateDocuments({
 }
 
 /** The opened, downloaded and saved articles, updated when the screen gains focus. */
-export function useSearchDocuments(): SearchDocumentsState {
+export function useSearchDocuments(isEnabled: boolean): SearchDocumentsState {
   const runtime = useRuntime();
   const query = useQuery({
     queryKey: QUERY_KEY,
     queryFn: () => updateDocuments(runtime),
-    enabled: useIsScreenFocused(),
+    enabled: useIsScreenFocused() && isEnabled,
     structuralSharing: false,
   });
-  return { documents: query.data ?? NO_DOCUMENTS, isLoading: query.isFetching };
+  return {
+    documents: query.data ?? NO_DOCUMENTS,
+    isUpdating: query.isFetching,
+  };
 }

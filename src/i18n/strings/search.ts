@@ -15,13 +15,15 @@ export const searchStrings = {
   emptySectionMessage: "لم نجد ما يطابق بحثك في قسم «{{section}}».",
   removeFilter: "ابحث في كل الأقسام",
   trySingleWord: "جرّب كلمة واحدة",
-  offlineTitle: "البحث في الأرشيف يحتاج إلى اتصال",
-  offlineMessage: "نبحث الآن في الأخبار التي على هاتفك فقط.",
+  serverTitle: "تعذّر البحث في الأرشيف",
+  connectionTitle: "البحث في الأرشيف يحتاج إلى اتصال",
+  phoneOnlyMessage: "نبحث الآن في الأخبار التي على هاتفك فقط.",
+  archiveSearching: "جارٍ البحث في الأرشيف",
   storedResults: "نتائج من هاتفك",
   storedSearching: "جارٍ البحث في أخبار هاتفك",
   storedEmptyTitle: "لا توجد نتائج على هاتفك",
   storedEmptyMessage:
-    "يشمل البحث ما قرأته وحفظته ونزّلته. جرّب كلمة أخرى، أو أعد المحاولة عند عودة الاتصال.",
+    "يشمل البحث ما قرأته وحفظته ونزّلته، وآخر العناوين التي وصلتك. جرّب كلمة أخرى، أو أعد المحاولة بعد قليل.",
   resultCount: {
     one: "نتيجة واحدة",
     two: "نتيجتان",

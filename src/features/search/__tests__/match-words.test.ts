@@ -25,6 +25,8 @@ describe("splitAtMatches", () => {
     ["a word without its punctuation", "«الهلال»، يفوز", "هلال", ["الهلال"]],
     ["each word of the query", "جسر على النيل", "نيل جسر", ["جسر", "النيل"]],
     ["a single letter only as a word", "فيتامين د جديد", "د ملح", ["د"]],
+    ["no stop word beside a keyword", "فيضان في كسلا", "في كسلا", ["كسلا"]],
+    ["a name spelled like a stop word", "كلمة علي", "علي عثمان", ["علي"]],
     ["pattern syntax as text", "سعر (الذهب) اليوم", "(الذهب .*", ["الذهب"]],
   ])("matches %s", (_, text, query, expectedMatches) => {
     expect(listMatches(text, query)).toEqual(expectedMatches);
@@ -59,7 +61,17 @@ describe("listSingleWordQueries", () => {
     expect(listSingleWordQueries("ذهب و فضة، ذهب")).toEqual(["ذهب", "فضة"]);
   });
 
-  it("returns nothing for a query of one word", () => {
-    expect(listSingleWordQueries("ذهب")).toEqual([]);
+  it("omits stop words", () => {
+    expect(listSingleWordQueries("الذهب في دارفور على")).toEqual([
+      "الذهب",
+      "دارفور",
+    ]);
   });
+
+  it.each(["ذهب", "(ذهب)", "في ذهب", "إبل ابل"])(
+    "does not offer the failed word of %s",
+    (query) => {
+      expect(listSingleWordQueries(query)).toEqual([]);
+    },
+  );
 });

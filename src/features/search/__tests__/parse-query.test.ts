@@ -19,3 +19,11 @@ it("removes the marks and extra white space of pasted text", () => {
 it("removes half of an emoji and keeps a whole one", () => {
   expect(parseQuery("كرة 🏆\uD83C").query).toBe("كرة 🏆");
 });
+
+it.each([
+  ["«السمسم»، القضارف؟", "السمسم القضارف"],
+  ["الخرطوم: عودة الكهرباء...", "الخرطوم عودة الكهرباء"],
+  ["نمو 3.5 و١,٠٠٠", "نمو 3.5 و١,٠٠٠"],
+])("removes only the sentence punctuation of %s", (text, expectedQuery) => {
+  expect(parseQuery(text).query).toBe(expectedQuery);
+});

@@ -1,0 +1,22 @@
+import CloudAlert from "lucide-react-native/icons/cloud-alert";
+import WifiOff from "lucide-react-native/icons/wifi-off";
+import type { ReactElement } from "react";
+
+import type { FailureKind } from "@/api/api-error";
+import { Notice } from "@/components/ui/notice";
+import { translate } from "@/i18n/translate";
+
+export function ArchiveFailureNotice({
+  failure,
+}: {
+  failure: FailureKind;
+}): ReactElement {
+  return (
+    <Notice
+      icon={failure === "connection" ? WifiOff : CloudAlert}
+      accent="amber"
+      title={translate(`search.${failure}Title`)}
+      message={translate("search.phoneOnlyMessage")}
+    />
+  );
+}
