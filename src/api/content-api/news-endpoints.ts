@@ -20,7 +20,11 @@ import {
   searchResultSchema,
 } from "../resources/search";
 import { WRITERS_OPTIONS, writerSchema } from "../resources/writers";
-import { decodePage, decodeRecord } from "./decode-response";
+import {
+  decodePage,
+  decodeRecord,
+  unwrapBreakingBody,
+} from "./decode-response";
 import { createEndpointResource, type EndpointResource } from "./endpoint";
 
 const ARTICLES_PATH = "/articles";
@@ -77,7 +81,9 @@ export function createSearchEndpoint({
 export const breakingEndpoint = createEndpointResource({
   ...BREAKING_OPTIONS,
   path: "/breaking",
-  decode: (body, context) => decodePage(breakingItemSchema, body, context),
+  decode: (body, context) =>
+    decodePage(breakingItemSchema, unwrapBreakingBody(body), context),
+  isOptional: true,
 });
 
 export const writersEndpoint = createEndpointResource({

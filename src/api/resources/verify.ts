@@ -1,7 +1,7 @@
 import { z } from "zod/v3";
 
 import { ApiError } from "../api-error";
-import { decodeRecord } from "../content-api/decode-response";
+import { decodeRecord, unwrapBody } from "../content-api/decode-response";
 import {
   createEndpointResource,
   type EndpointResource,
@@ -46,15 +46,14 @@ export async function postSubmission(
   idempotencyKey: string,
   signal: AbortSignal,
 ): Promise<string> {
-  const receipt = receiptSchema.safeParse(
-    await httpClient.sendRequest({
-      method: "POST",
-      url: VERIFY_PATH,
-      body: submission,
-      headers: { "Idempotency-Key": idempotencyKey },
-      signal,
-    }),
-  );
+  const body = await httpClient.sendRequest({
+    method: "POST",
+    url: VERIFY_PATH,
+    body: submission,
+    headers: { "Idempotency-Key": idempotencyKey },
+    signal,
+  });
+  const receipt = receiptSchema.safeParse(unwrapBody(body));
   if (!receipt.success) {
     throw new ApiError("server", "response has no valid serverRef");
   }
