@@ -127,9 +127,23 @@ export function createBaseConfig(repositoryRoot: string): ExpoConfig {
         "expo-video",
         { supportsBackgroundPlayback: false, supportsPictureInPicture: false },
       ],
+      [
+        "expo-build-properties",
+        {
+          // Readers download the APK over costly links, and to ARM phones.
+          android: {
+            buildArchs: ["armeabi-v7a", "arm64-v8a"],
+            enableMinifyInReleaseBuilds: true,
+            enableShrinkResourcesInReleaseBuilds: true,
+            // Compresses the native libraries.
+            useLegacyPackaging: true,
+          },
+        },
+      ],
       [`${pluginDirectory}/with-display-name.ts`, PUBLISHER.name],
       [`${pluginDirectory}/with-async-storage-size.ts`, ASYNC_STORAGE_SIZE_MB],
       `${pluginDirectory}/without-push-auto-init.ts`,
+      `${pluginDirectory}/without-text-bounds-width.ts`,
     ],
   };
 }

@@ -6,6 +6,7 @@ import { Platform } from "react-native";
 import { createContentApiNews } from "./src/api/content-api/content-api-news";
 import { createPushTokenRegistry } from "./src/api/resources/push-tokens";
 import { App } from "./src/app";
+import { clearCookies } from "./src/platform/clear-cookies";
 import { createDeviceLogger } from "./src/platform/device-logger";
 import { expoNativeCache } from "./src/platform/expo-native-cache";
 import { expoNetworkMonitor } from "./src/platform/expo-network-monitor";
@@ -32,4 +33,5 @@ const dependencies: AppDependencies = {
 };
 
 prepareNativeUi();
+void clearCookies();
 registerRootComponent(() => createElement(App, { dependencies }));

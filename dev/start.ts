@@ -24,7 +24,8 @@ async function startDevelopment(): Promise<void> {
     {
       cwd: __dirname,
       stdio: "inherit",
-      env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+      // Expo Go on an iPhone needs a signed-in CLI, and so EXPO_OFFLINE=0.
+      env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", ...process.env },
     },
   );
   expo.on("exit", (exitCode) => process.exit(exitCode ?? 0));

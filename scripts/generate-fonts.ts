@@ -15,6 +15,14 @@ const FONT_SOURCES = {
     "noto-sans-arabic/600SemiBold/NotoSansArabic_600SemiBold",
 };
 
+// In thousandths of an em. iOS centres text only in a line at least as high as
+// the font's own, and otherwise shifts it up and clips it. The source fonts'
+// lines (Naskh 1.70 em, Sans 2.11 em) exceed those in typography.ts. These
+// values enclose «أ» and «ي», and keep each source's ascent minus descent, which
+// is all that Android and browsers use to position a line of a given height.
+const NASKH_METRICS = { ascent: 948, descent: 513 };
+const SANS_METRICS = { ascent: 1118, descent: 482 };
+
 // The phone's own fonts draw any character outside these ranges.
 const CODE_POINT_RANGES: [first: number, last: number][] = [
   [0x0020, 0x007e], // ASCII
@@ -34,9 +42,39 @@ const subsetText =
     ),
   ).join("") + BORROWED_LETTERS;
 
+/** Looks tag up in the OpenType table directory. */
+function findTableOffset(font: Buffer, tag: string): number {
+  const tableCount = font.readUInt16BE(4);
+  for (let index = 0; index < tableCount; index++) {
+    const recordOffset = 12 + index * 16;
+    if (font.toString("ascii", recordOffset, recordOffset + 4) === tag)
+      return font.readUInt32BE(recordOffset + 8);
+  }
+  throw new Error(`font has no ${tag} table`);
+}
+
+/** Call it before subsetting, which recomputes the checksums. */
+function setVerticalMetrics(
+  font: Buffer,
+  { ascent, descent }: typeof SANS_METRICS,
+): void {
+  const ascenderOffsets = [
+    findTableOffset(font, "hhea") + 4, // ascender, descender
+    findTableOffset(font, "OS/2") + 68, // sTypoAscender, sTypoDescender
+  ];
+  for (const offset of ascenderOffsets) {
+    font.writeInt16BE(ascent, offset);
+    font.writeInt16BE(-descent, offset + 2);
+  }
+}
+
 async function generateFonts(): Promise<void> {
   for (const [family, sourcePath] of Object.entries(FONT_SOURCES)) {
     const font = await readFile(`${SOURCE_DIRECTORY}/${sourcePath}.ttf`);
+    setVerticalMetrics(
+      font,
+      family.includes("Naskh") ? NASKH_METRICS : SANS_METRICS,
+    );
     const subset = await subsetFont(font, subsetText, {
       targetFormat: "truetype",
     });

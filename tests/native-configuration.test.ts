@@ -15,6 +15,11 @@ const CONFIG_INPUTS = [
   "src/theme/colors.ts",
 ];
 const ANDROID_MAIN = "android/app/src/main";
+const FICTIONAL_PUBLISHER = {
+  name: "صوت النيل",
+  applicationId: "example.nilevoice.app",
+  linkScheme: "nilevoice",
+};
 
 let projectDirectory;
 
@@ -66,6 +71,15 @@ function getAndroidString(name) {
   );
 }
 
+function getAndroidStyleItem(styleName, itemName) {
+  return DomUtils.textContent(
+    findXmlElements(`${ANDROID_MAIN}/res/values/styles.xml`, "item").filter(
+      ({ attribs, parent }) =>
+        attribs.name === itemName && parent.attribs.name === styleName,
+    ),
+  );
+}
+
 /** Maps each key of a property list, at any depth, to its value as text. */
 function readPlist(fileName = "Info.plist") {
   return Object.fromEntries(
@@ -93,6 +107,10 @@ beforeAll(() => {
     path.join(REPOSITORY_ROOT, "node_modules"),
     path.join(projectDirectory, "node_modules"),
     "junction",
+  );
+  fs.appendFileSync(
+    path.join(projectDirectory, "publisher.config.ts"),
+    `Object.assign(PUBLISHER, ${JSON.stringify(FICTIONAL_PUBLISHER)});`,
   );
   fs.writeFileSync(path.join(projectDirectory, "push.json"), '{"test":1}');
 
@@ -139,8 +157,14 @@ describe("Android", () => {
     expect(getAndroidString("ExpoLocalization_forcesRTL")).toBe("true");
   });
 
-  test("has the Arabic display name", () => {
-    expect(getAndroidString("app_name")).toBe("المقرن");
+  test("has the publisher's name", () => {
+    expect(getAndroidString("app_name")).toBe("صوت النيل");
+  });
+
+  test("has the publisher's application id", () => {
+    expect(readProjectFile("android/app/build.gradle")).toContain(
+      "applicationId 'example.nilevoice.app'",
+    );
   });
 
   test("requests only network access and vibration itself", () => {
@@ -181,15 +205,36 @@ describe("Android", () => {
     expect(getManifestAttributes("service")).toEqual([]);
   });
 
-  test("opens mogran:// links", () => {
+  test("opens the publisher's links", () => {
     expect(getManifestAttributes("data")).toContainEqual({
-      "android:scheme": "mogran",
+      "android:scheme": "nilevoice",
     });
   });
 
-  test("raises the AsyncStorage limit to 64 MB", () => {
-    expect(readProjectFile("android/gradle.properties")).toMatch(
-      /^AsyncStorage_db_size_in_MB=64$/m,
+  test.each([
+    ["raises the AsyncStorage limit", "AsyncStorage_db_size_in_MB=64"],
+    ["minifies releases", "android.enableMinifyInReleaseBuilds=true"],
+    ["shrinks resources", "android.enableShrinkResourcesInReleaseBuilds=true"],
+    ["compresses native libraries", "expo.useLegacyPackaging=true"],
+    ["builds for ARM only", "reactNativeArchitectures=armeabi-v7a,arm64-v8a"],
+  ])("%s", (_, expectedLine) => {
+    const [name] = expectedLine.split("=");
+    const lines = readProjectFile("android/gradle.properties").split("\n");
+
+    expect(lines.filter((line) => line.startsWith(name))).toEqual([
+      expectedLine,
+    ]);
+  });
+
+  test("wraps text by glyph advances, as React Native measures it", () => {
+    const styleReference = getAndroidStyleItem(
+      "AppTheme",
+      "android:textViewStyle",
+    );
+    const styleName = styleReference.replace("@style/", "");
+
+    expect(getAndroidStyleItem(styleName, "android:useBoundsForWidth")).toBe(
+      "false",
     );
   });
 
@@ -217,8 +262,8 @@ describe("Android", () => {
 describe("iOS", () => {
   test.each([
     ["ExpoLocalization_forcesRTL", true],
-    ["CFBundleDisplayName", "المقرن"],
-    ["CFBundleURLSchemes", expect.stringMatching(/^mogran\s/)],
+    ["CFBundleDisplayName", "صوت النيل"],
+    ["CFBundleURLSchemes", expect.stringMatching(/^nilevoice\s/)],
     ["UIUserInterfaceStyle", "Automatic"],
     ["UIBackgroundModes", ""],
     ["RCTAsyncStorageExcludeFromBackup", true],

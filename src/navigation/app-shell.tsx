@@ -7,6 +7,7 @@ import { ToastHost } from "@/components/layout/toast-host";
 import { BreakingBar } from "@/features/breaking-news/breaking-bar";
 import { useBreakingItem } from "@/features/breaking-news/use-breaking-item";
 import { PushHost } from "@/features/push/push-host";
+import { useRuntime } from "@/hooks/use-runtime";
 import { useThemeColorScheme } from "@/theme/theme-provider";
 
 import { ArticlePreloader } from "./article-preloader";
@@ -49,12 +50,14 @@ function TopArea(): ReactElement {
 }
 
 export function AppShell(): ReactElement {
+  const { offers } = useRuntime();
+
   return (
     <View className="flex-1 bg-background">
       <TopArea />
       <StackNavigator />
       <ToastHost />
-      <PushHost />
+      {offers.push && <PushHost />}
       <ArticlePreloader />
     </View>
   );

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 
 import { FloatingTabBar } from "@/components/layout/floating-tab-bar";
+import { useRuntime } from "@/hooks/use-runtime";
 import type { TabRoutes } from "@/lib/routes";
 
 import { ScreenFrame } from "./screen-frame";
@@ -11,6 +12,9 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 const TAB_NAMES = Object.keys(TAB_SCREEN_LOADERS) as (keyof TabRoutes)[];
 
 export function TabNavigator(): ReactElement {
+  const { offers } = useRuntime();
+  const tabNames = TAB_NAMES.filter((name) => name !== "Video" || offers.video);
+
   return (
     <Tabs.Navigator
       tabBar={(props) => <FloatingTabBar {...props} />}
@@ -21,7 +25,7 @@ export function TabNavigator(): ReactElement {
         </ScreenFrame>
       )}
     >
-      {TAB_NAMES.map((name) => (
+      {tabNames.map((name) => (
         <Tabs.Screen
           key={name}
           name={name}

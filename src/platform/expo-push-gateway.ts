@@ -21,10 +21,21 @@ const TOKEN_TIMEOUT_MS = 30 * SECOND_MS;
 const PERMANENT_TOKEN_FAILURE =
   /googleServicesFile|MISSING_INSTANCEID_SERVICE|aps-environment/;
 
+/** undefined for a local notification. */
+function getPushTrigger({
+  request: { trigger },
+}: Notifications.Notification):
+  Notifications.PushNotificationTrigger | undefined {
+  return trigger && "type" in trigger && trigger.type === "push"
+    ? trigger
+    : undefined;
+}
+
 /** Custom APNs keys arrive in trigger.payload, and FCM data in content.data. */
-function readPayload({ request }: Notifications.Notification): unknown {
-  const trigger = request.trigger as Notifications.PushNotificationTrigger;
-  return trigger?.payload ?? request.content.data;
+function readPayload(notification: Notifications.Notification): unknown {
+  return (
+    getPushTrigger(notification)?.payload ?? notification.request.content.data
+  );
 }
 
 async function getPermission(): Promise<PushPermission> {
@@ -65,12 +76,26 @@ function fetchDeviceToken(): Promise<string> {
   });
 }
 
+/** Draws a data-only message as expo-notifications does in the background. */
+function showDataOnlyMessage({
+  request,
+}: Notifications.Notification): Promise<string> {
+  const { title, body, data } = request.content;
+  return Notifications.scheduleNotificationAsync({
+    identifier: request.identifier,
+    content: { title, body, data },
+    trigger: { channelId: CHANNEL_ID },
+  });
+}
+
 function subscribeToMessages(
   handler: (payload: unknown) => boolean,
 ): () => void {
   Notifications.setNotificationHandler({
     async handleNotification(notification) {
-      const shouldShow = handler(readPayload(notification));
+      // A local notification is one that showDataOnlyMessage has accepted.
+      const shouldShow =
+        !getPushTrigger(notification) || handler(readPayload(notification));
       return {
         shouldShowBanner: shouldShow,
         shouldShowList: shouldShow,
@@ -79,7 +104,20 @@ function subscribeToMessages(
       };
     },
   });
-  return () => Notifications.setNotificationHandler(null);
+  // In the foreground, Android neither draws a data-only message nor passes it
+  // to handleNotification.
+  const subscription = Notifications.addNotificationReceivedListener(
+    (notification) => {
+      const fcmMessage = getPushTrigger(notification)?.remoteMessage;
+      const isDataOnly = fcmMessage !== undefined && !fcmMessage.notification;
+      if (isDataOnly && handler(readPayload(notification)))
+        void showDataOnlyMessage(notification);
+    },
+  );
+  return () => {
+    Notifications.setNotificationHandler(null);
+    subscription.remove();
+  };
 }
 
 function subscribeToTaps(handler: (tap: NotificationTap) => void): () => void {
@@ -88,7 +126,7 @@ function subscribeToTaps(handler: (tap: NotificationTap) => void): () => void {
   }: Notifications.NotificationResponse): void {
     Notifications.clearLastNotificationResponse();
     handler({
-      // On iOS the identifier is the collapse id, which two messages can share.
+      // The identifier is the tag or collapse id, which two messages can share.
       notificationId: `${notification.request.identifier}@${notification.date}`,
       payload: readPayload(notification),
     });

@@ -53,14 +53,15 @@ function defineInterfaceText(
 
 const { serif, serifBold, sans, sansBold } = FONT_FAMILIES;
 
-const TYPE_SCALE = {
+// No line height may be below its font's own, which generate-fonts.ts sets.
+export const TYPE_SCALE = {
   articleTitle: defineReadingText(serifBold, 26, 41),
   featuredTitle: defineReadingText(serifBold, 22, 35),
   rowTitle: defineReadingText(serifBold, 17, 28),
   cardTitle: defineReadingText(serifBold, 16, 26),
   articleBody: defineReadingText(serif, 19, 35),
   excerpt: defineReadingText(serif, 16, 28),
-  masthead: defineInterfaceText(serifBold, 34, 48, 34),
+  masthead: defineInterfaceText(serifBold, 34, 50, 34),
   screenTitle: defineInterfaceText(serifBold, 26, 41, 34),
   sectionTitle: defineInterfaceText(serifBold, 19, 31, 25),
   display: defineInterfaceText(sansBold, 32, 52, 42),

@@ -33,8 +33,13 @@ const APP_VERSION = Constants.expoConfig?.version ?? "";
 
 const SENT_DATA = [
   { name: "searches", icon: Search, accent: "blue" },
-  { name: "verifyRequests", icon: SearchCheck, accent: "teal" },
-  { name: "pushToken", icon: Bell, accent: "red" },
+  {
+    name: "verifyRequests",
+    icon: SearchCheck,
+    accent: "teal",
+    feature: "verify",
+  },
+  { name: "pushToken", icon: Bell, accent: "red", feature: "push" },
   { name: "spokenText", icon: Headphones, accent: "violet" },
   { name: "requests", icon: Newspaper, accent: "slate" },
 ] as const;
@@ -130,6 +135,11 @@ function ShareLogRow(): ReactElement {
 }
 
 export function AboutScreen(): ReactElement {
+  const { offers } = useRuntime();
+  const sentData = SENT_DATA.filter(
+    (entry) => !("feature" in entry) || offers[entry.feature],
+  );
+
   return (
     <Screen>
       <ScreenHeader title={translate("settings.about.title")} />
@@ -145,7 +155,7 @@ export function AboutScreen(): ReactElement {
 
         <SectionHeading title={translate("settings.about.sentDataTitle")} />
         <RowGroup>
-          {SENT_DATA.map(({ name, icon, accent }) => (
+          {sentData.map(({ name, icon, accent }) => (
             <DescriptionRow
               key={name}
               icon={icon}

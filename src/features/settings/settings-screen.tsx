@@ -14,6 +14,7 @@ import { ConfirmationSheet } from "@/components/ui/confirmation-sheet";
 import { ListRow } from "@/components/ui/list-row";
 import { RowGroup } from "@/components/ui/row-group";
 import { useEraseData } from "@/hooks/use-erase-data";
+import { useRuntime } from "@/hooks/use-runtime";
 import { useSelectedSudanState } from "@/hooks/use-selected-sudan-state";
 import { useSetting, useUpdateSettings } from "@/hooks/use-settings";
 import { translate } from "@/i18n/translate";
@@ -24,6 +25,7 @@ import { ThemeCard } from "./theme-card";
 
 export function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
+  const { offers } = useRuntime();
   const isDataSaverEnabled = useSetting("isDataSaverEnabled");
   const updateSettings = useUpdateSettings();
   const readerState = useSelectedSudanState();
@@ -38,7 +40,7 @@ export function SettingsScreen(): ReactElement {
         <ThemeCard />
         <TextSizeCard />
         <RowGroup>
-          <NotificationsRow />
+          {offers.push && <NotificationsRow />}
           <ListRow
             icon={ImageOff}
             accent="green"

@@ -1,11 +1,13 @@
 import Constants from "expo-constants";
 import * as Notifications from "expo-notifications";
+import { mapNotification } from "expo-notifications/build/utils/mapNotificationResponse";
 
 import { createExpoPushGateway } from "../expo-push-gateway";
 
 jest.mock("expo-constants", () => ({ expoConfig: {} }));
 jest.mock("expo-notifications", () => ({
   AndroidImportance: { NONE: 2, HIGH: 6 },
+  addNotificationReceivedListener: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
   addPushTokenListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
@@ -15,6 +17,7 @@ jest.mock("expo-notifications", () => ({
   getNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
 }));
@@ -24,10 +27,23 @@ const FCM_NOTIFICATION = {
   date: 1000,
   request: {
     identifier: "0:17",
-    trigger: { type: "push" },
+    trigger: { type: "push", remoteMessage: { notification: {} } },
     content: { data: PAYLOAD },
   },
 };
+// As NotificationSerializer.java writes the data-only message of docs/push.md.
+const DATA_ONLY_NOTIFICATION = mapNotification({
+  date: 1000,
+  request: {
+    identifier: "a-1",
+    trigger: { type: "push", remoteMessage: { notification: null } },
+    content: {
+      title: "عاجل",
+      body: "عنوان",
+      dataString: JSON.stringify(PAYLOAD),
+    },
+  },
+});
 const APNS_NOTIFICATION = {
   date: 1000,
   request: {
@@ -176,6 +192,62 @@ describe("messages", () => {
   });
 });
 
+describe("a data-only message in the foreground", () => {
+  function emitNotification(notification, handler) {
+    createGateway().onMessage(handler);
+    const [emit] = Notifications.addNotificationReceivedListener.mock.lastCall;
+    emit(notification);
+  }
+
+  it("reaches the handler", () => {
+    const handler = jest.fn();
+
+    emitNotification(DATA_ONLY_NOTIFICATION, handler);
+
+    expect(handler.mock.calls).toEqual([[PAYLOAD]]);
+  });
+
+  it("is drawn if the handler accepts it", () => {
+    emitNotification(DATA_ONLY_NOTIFICATION, () => true);
+
+    expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
+      identifier: "a-1",
+      content: { title: "عاجل", body: "عنوان", data: PAYLOAD },
+      trigger: { channelId: "breaking-news" },
+    });
+  });
+
+  it("is not drawn if the handler refuses it", () => {
+    emitNotification(DATA_ONLY_NOTIFICATION, () => false);
+
+    expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
+  });
+
+  it("is not refused as a duplicate of itself while it is drawn", async () => {
+    createGateway().onMessage(() => false);
+    const [{ handleNotification }] =
+      Notifications.setNotificationHandler.mock.lastCall;
+
+    const behavior = await handleNotification({
+      request: {
+        trigger: { channelId: "breaking-news" },
+        content: { data: PAYLOAD },
+      },
+    });
+
+    expect(behavior.shouldShowList).toBe(true);
+  });
+
+  it.each([
+    ["an FCM notification message", FCM_NOTIFICATION],
+    ["an APNs message", APNS_NOTIFICATION],
+  ])("is not mistaken for %s, which is drawn already", (_, notification) => {
+    emitNotification(notification, () => true);
+
+    expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
+  });
+});
+
 describe("taps", () => {
   const expectedTap = { notificationId: "0:17@1000", payload: PAYLOAD };
 
@@ -200,6 +272,19 @@ describe("taps", () => {
 
     expect(handler.mock.calls).toEqual([[expectedTap]]);
     expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
+  });
+
+  it("reports the tap on a data-only message that launched the app", () => {
+    Notifications.getLastNotificationResponse.mockReturnValue({
+      notification: DATA_ONLY_NOTIFICATION,
+    });
+    const handler = jest.fn();
+
+    createGateway().onNotificationTap(handler);
+
+    expect(handler.mock.calls).toEqual([
+      [{ notificationId: "a-1@1000", payload: PAYLOAD }],
+    ]);
   });
 
   it("clears a pending tap along with the notifications", async () => {
