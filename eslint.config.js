@@ -62,6 +62,20 @@ module.exports = defineConfig([
   { files: ["**/*.js"], languageOptions: { globals: globals.node } },
   { files: ["tests/**/*.js"], languageOptions: { globals: globals.jest } },
   {
+    files: ["**/__tests__/**", "tests/**"],
+    ignores: ["tests/support/render-strictly.tsx"],
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        {
+          name: "@testing-library/react-native",
+          importNames: ["render"],
+          message: "Use renderStrictly, which fails on text outside <Text>.",
+        },
+      ],
+    },
+  },
+  {
     files: ["src/**", "dev/**/*.{ts,tsx}", "scripts/**/*.ts", "index.ts"],
     ignores: ["**/__tests__/**"],
     rules: {

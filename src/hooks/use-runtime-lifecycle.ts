@@ -7,6 +7,7 @@ import {
   useState,
 } from "react";
 
+import { finishInterruptedErase } from "@/stores/runtime/erase-stored-data";
 import { preloadResource } from "@/stores/runtime/resource-queries";
 import { loadRuntime, type Runtime } from "@/stores/runtime/runtime";
 import type { AppDependencies } from "@/stores/runtime/runtime-core";
@@ -43,6 +44,7 @@ async function startRuntime(
   const fontLoading = loadFonts().catch(() =>
     dependencies.logger.logError("font_load_failed"),
   );
+  await finishInterruptedErase(dependencies);
   const runtime = await loadRuntime(dependencies, signal);
   await preloadResource(runtime, runtime.news.createArticleListResource({}));
   await fontLoading;

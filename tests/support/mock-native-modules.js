@@ -1,5 +1,13 @@
 require("react-native-gesture-handler/jestSetup");
 
+// A phone lays the app out right-to-left. Jest's default is left-to-right.
+const { I18nManager } = require("react-native");
+
+const i18nConstants = { ...I18nManager.getConstants(), isRTL: true };
+Object.assign(I18nManager, i18nConstants, {
+  getConstants: () => i18nConstants,
+});
+
 jest.mock("react-native-worklets", () =>
   require("react-native-worklets/lib/module/mock"),
 );

@@ -1,5 +1,5 @@
 import { NavigationContainer } from "@react-navigation/native";
-import { act, render, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { AppState } from "react-native";
 
 import { createContentApiNews } from "@/api/content-api/content-api-news";
@@ -17,6 +17,7 @@ import {
   createFakeNetworkMonitor,
   createMemoryStorage,
 } from "./fake-device";
+import { renderStrictly } from "./render-strictly";
 
 /** 14:08 in Khartoum, which is the time zone of every test. */
 export const START_TIME = Date.parse("2027-01-10T12:08:00Z");
@@ -85,7 +86,7 @@ export async function setUpApp({
   /** Launches the app, first killing it if it is running. Storage is kept. */
   async function launch() {
     if (!screen.isDetached) screen.unmount();
-    render(<App dependencies={dependencies} />);
+    renderStrictly(<App dependencies={dependencies} />);
     await screen.findByLabelText("الرئيسية", {
       includeHiddenElements: true,
     });
@@ -99,7 +100,7 @@ export async function setUpApp({
         ? { name: "Tabs", state: { routes: [{ name, params }] } }
         : { name, params };
     await new Promise((onReady) => {
-      render(
+      renderStrictly(
         <AppProviders dependencies={dependencies}>
           {() => (
             <NavigationContainer

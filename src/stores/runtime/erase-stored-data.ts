@@ -3,6 +3,9 @@ import { createRecordStorage } from "@/storage/record-storage";
 
 import { PUSH_RECORD_KEY, type PushRecord } from "../push/push-store";
 
+/** Present from the start of an erase to its end. */
+const ERASE_MARKER_KEY = "erase-in-progress";
+
 /** Overwrites the record in one write, so that a kill cannot lose the tokens. */
 async function resetPushRecord(
   { keyValueStorage, logger }: Dependencies,
@@ -25,7 +28,7 @@ async function removeOtherRecords({
   const keys = await keyValueStorage.getAllKeys();
   const results = await Promise.allSettled(
     keys
-      .filter((key) => key !== PUSH_RECORD_KEY)
+      .filter((key) => key !== PUSH_RECORD_KEY && key !== ERASE_MARKER_KEY)
       .map((key) => keyValueStorage.removeItem(key)),
   );
   if (results.some(({ status }) => status === "rejected"))
@@ -40,13 +43,19 @@ export async function eraseStoredData(
   dependencies: Dependencies,
   sentTokens: string[],
 ): Promise<boolean> {
-  const { logger, nativeCache, pushGateway } = dependencies;
+  const { keyValueStorage, logger, nativeCache, pushGateway } = dependencies;
+  // A full disk refuses the marker, and must not prevent the erase.
+  await keyValueStorage
+    .setItem(ERASE_MARKER_KEY, sentTokens.join("\n"))
+    .catch(() => undefined);
+
   const steps = {
     pushRecord: () => resetPushRecord(dependencies, sentTokens),
     records: () => removeOtherRecords(dependencies),
     notifications: () => pushGateway.dismissNotifications(),
     nativeCache: () => nativeCache.clear(),
     log: () => logger.clear(),
+    marker: () => keyValueStorage.removeItem(ERASE_MARKER_KEY),
   };
 
   const failedSteps: string[] = [];
@@ -56,4 +65,15 @@ export async function eraseStoredData(
   if (failedSteps.length > 0)
     logger.logError("erase_failed", { steps: failedSteps.join(", ") });
   return failedSteps.length === 0;
+}
+
+/** Completes an erase during which the app was killed. */
+export async function finishInterruptedErase(
+  dependencies: Dependencies,
+): Promise<void> {
+  const marker = await dependencies.keyValueStorage
+    .getItem(ERASE_MARKER_KEY)
+    .catch(() => null);
+  if (marker !== null)
+    await eraseStoredData(dependencies, marker.split("\n").filter(Boolean));
 }

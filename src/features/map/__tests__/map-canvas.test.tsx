@@ -1,7 +1,8 @@
-import { act, render, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { Profiler } from "react";
 import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
+import { renderStrictly } from "../../../../tests/support/render-strictly";
 import {
   getLabelPosition,
   IN_MAP,
@@ -17,7 +18,7 @@ const PAN_FRAME = { changeX: -1, changeY: -0.5 };
 function renderCanvas() {
   const onRender = jest.fn();
   const onSelect = jest.fn();
-  render(
+  renderStrictly(
     <Profiler id="map" onRender={onRender}>
       <MapCanvas
         area={SUDAN_AREA}
