@@ -6,13 +6,15 @@ async function openService(label) {
 }
 
 /**
- * Every screen that loads from the content API. `call` names its fault switch,
- * and `cacheKey` its storage key. A screen with `isSingleRecord` is rejected
+ * Every screen that loads from the content API. `route` opens it alone and `open`
+ * from Home. `call` names its fault switch, and `cacheKey` its storage key.
+ * A screen with `isSingleRecord` is rejected
  * whole when any part of it is malformed.
  */
 export const DATA_SCREENS = [
   {
     name: "Home",
+    route: ["Home"],
     call: "articles",
     cacheKey: "responses//articles",
     open: async () => undefined,
@@ -21,6 +23,7 @@ export const DATA_SCREENS = [
   },
   {
     name: "Article",
+    route: ["Article", { articleId: "a-1001" }],
     call: "article",
     cacheKey: "opened-articles/a-1001",
     open: () => tapLabel(LEAD_TITLE),
@@ -29,6 +32,7 @@ export const DATA_SCREENS = [
   },
   {
     name: "Region news",
+    route: ["RegionArticles", { kind: "state", code: "KH" }],
     call: "articles",
     cacheKey: "responses//articles?stateCode=KH",
     async open() {
@@ -40,6 +44,7 @@ export const DATA_SCREENS = [
   },
   {
     name: "Control map",
+    route: ["ControlMap"],
     call: "control-layer",
     cacheKey: "responses//control-layer",
     async open() {
@@ -52,6 +57,7 @@ export const DATA_SCREENS = [
   },
   {
     name: "Opinion",
+    route: ["Opinion"],
     call: "articles",
     cacheKey: "responses//articles?section=opinion",
     open: () => tapLabel("رأي"),
@@ -60,6 +66,7 @@ export const DATA_SCREENS = [
   },
   {
     name: "Video",
+    route: ["Video"],
     call: "videos",
     cacheKey: "responses//videos",
     open: () => tapLabel("فيديو"),
@@ -68,6 +75,7 @@ export const DATA_SCREENS = [
   },
   {
     name: "Search",
+    route: ["Search", { query: "البجراوية" }],
     call: "search",
     async open() {
       await tapLabel("بحث");
@@ -79,6 +87,7 @@ export const DATA_SCREENS = [
   },
   {
     name: "Currency",
+    route: ["Currency"],
     call: "rates",
     cacheKey: "responses//rates",
     open: () => openService(/^أسعار العملات/),
@@ -87,6 +96,7 @@ export const DATA_SCREENS = [
   },
   {
     name: "Weather",
+    route: ["Weather"],
     call: "weather",
     cacheKey: "responses//weather",
     open: () => openService(/^الطقس/),
@@ -95,6 +105,7 @@ export const DATA_SCREENS = [
   },
   {
     name: "Matches",
+    route: ["Matches"],
     call: "matches",
     cacheKey: "responses//matches",
     open: () => openService(/^المباريات/),
@@ -103,6 +114,7 @@ export const DATA_SCREENS = [
   },
   {
     name: "BBAN",
+    route: ["Bban"],
     call: "bank-formats",
     cacheKey: "responses//bank-formats",
     open: () => openService(/^رقم BBAN/),

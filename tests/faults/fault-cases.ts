@@ -1,24 +1,25 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { advanceTime } from "../support/render-app";
+import { advanceTime, setUpApp, START_TIME } from "../support/render-app";
 
 const REQUEST_TIMEOUT_MS = 10_000;
+const TWO_DAYS_MS = 48 * 60 * 60_000;
 const ARTICLE_IDS = ["a-1001", "a-1004", "a-1005", "c-101"];
 
-/** [title, fault, the cause that the reader is shown] */
-export const FAILURES = [
-  ["a refusal", { type: "refusal" }, "connection"],
-  ["a hang", { type: "hang" }, "connection"],
-  ["a 503", { type: "status", status: 503 }, "server"],
-  ["a 429", { type: "status", status: 429 }, "server"],
-  ["a captive portal", { type: "captive-portal" }, "connection"],
-  ["truncated JSON", { type: "truncated-json" }, "server"],
-  ["malformed records", { type: "all-malformed" }, "server"],
-];
+export const FAILURE_TITLES = {
+  connection: "لا يوجد اتصال بالإنترنت",
+  server: "تعذّر التحميل",
+};
 
-/** Launches the app with fault set, and opens dataScreen. */
-export async function openWithFault(app, dataScreen, fault) {
-  // Short lists keep this large table of tests quick.
+export const BANNERS = {
+  connection: /^غير متصل – آخر تحديث/,
+  server: /^تعذّر التحديث – آخر تحديث/,
+};
+
+/** Opens dataScreen with fault set, on a new phone unless app is given. */
+export async function openWithFault(dataScreen, fault?, app?) {
+  app ??= await setUpApp();
+  // Short lists keep these tables of tests quick.
   const { content } = app.api;
   content.articles = content.articles.filter(({ id }) =>
     ARTICLE_IDS.includes(id),
@@ -27,15 +28,33 @@ export async function openWithFault(app, dataScreen, fault) {
     content[name] = content[name].slice(0, 2);
 
   if (fault) app.api.setFault(fault, dataScreen.call);
-  await app.launch();
-  await dataScreen.open();
+  await app.launchScreen(...dataScreen.route);
+  return app;
+}
+
+const valuesAfterVisit = new Map();
+
+/** Opens dataScreen with fault set, on a phone that loaded it two days ago. */
+export async function reopenWithFault(dataScreen, fault) {
+  if (!valuesAfterVisit.has(dataScreen)) {
+    const { storage } = await openWithFault(dataScreen);
+    await screen.findByText(dataScreen.content);
+    await advanceTime(1000);
+    screen.unmount();
+    valuesAfterVisit.set(dataScreen, storage.values);
+  }
+
+  jest.setSystemTime(START_TIME + TWO_DAYS_MS);
+  const app = await setUpApp();
+  app.storage.values = new Map(valuesAfterVisit.get(dataScreen));
+  return openWithFault(dataScreen, fault, app);
 }
 
 /** Waits for text and an enabled Retry, letting each hanging request time out. */
-export async function waitForFailure(app, text, fault) {
+export async function waitForFailure(app, text, fault?) {
   let timedOutCount = 0;
   await waitFor(async () => {
-    if (fault.type === "hang" && app.api.requests.length > timedOutCount) {
+    if (fault?.type === "hang" && app.api.requests.length > timedOutCount) {
       timedOutCount = app.api.requests.length;
       await advanceTime(REQUEST_TIMEOUT_MS);
     }

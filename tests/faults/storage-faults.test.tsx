@@ -37,15 +37,14 @@ it.each([...SNAPSHOT_VALUES.keys()])(
 
 it.each(DATA_SCREENS.filter(({ cacheKey }) => cacheKey))(
   "$name loads from the server when its cache has the wrong shape",
-  async ({ cacheKey, open, content }) => {
+  async ({ cacheKey, route, content }) => {
     const app = await setUpApp({
       storedRecords: {
         [cacheKey]: { value: { items: [7] }, fetchedAt: Date.now(), usedAt: 0 },
       },
     });
 
-    await app.launch();
-    await open();
+    await app.launchScreen(...route);
 
     expect(await screen.findByText(content)).toBeOnTheScreen();
   },
