@@ -11,6 +11,11 @@ import { THEME_COLORS } from "./src/theme/colors";
 const BUILD_NUMBER = 1;
 const ASYNC_STORAGE_SIZE_MB = 64;
 
+const SOURCE_URL_VARIABLES = [
+  "EXPO_PUBLIC_WORDPRESS_URL",
+  "EXPO_PUBLIC_CONTENT_API_URL",
+];
+
 // The native template and the libraries' manifests request these by default.
 const BLOCKED_ANDROID_PERMISSIONS = [
   "android.permission.READ_EXTERNAL_STORAGE",
@@ -149,11 +154,17 @@ export function createBaseConfig(repositoryRoot: string): ExpoConfig {
 }
 
 export default function createProductionConfig(): ExpoConfig {
-  const apiUrl = process.env.EXPO_PUBLIC_CONTENT_API_URL ?? "";
-  if (!apiUrl.startsWith("https://") || !URL.canParse(apiUrl)) {
-    throw new Error(
-      `EXPO_PUBLIC_CONTENT_API_URL must be the HTTPS URL of the content API, received "${apiUrl}"`,
-    );
+  const names = SOURCE_URL_VARIABLES.filter((name) => process.env[name]);
+  if (names.length === 0)
+    throw new Error(`${SOURCE_URL_VARIABLES.join(" or ")} must be set`);
+
+  for (const name of names) {
+    const url = process.env[name] ?? "";
+    if (!/^https:\/\/[^\s?#]+$/.test(url) || !URL.canParse(url)) {
+      throw new Error(
+        `${name} must be an HTTPS URL without a query, received "${url}"`,
+      );
+    }
   }
   return createBaseConfig(".");
 }

@@ -3,6 +3,8 @@ import Constants from "expo-constants";
 import { Platform } from "react-native";
 
 import { createContentApiNews } from "@/api/content-api/content-api-news";
+import type { Sources } from "@/api/sources";
+import { createWordPressNews } from "@/api/wordpress/wordpress-news";
 import { createDeviceLogger } from "@/platform/device-logger";
 import { expoNativeCache } from "@/platform/expo-native-cache";
 import { expoNetworkMonitor } from "@/platform/expo-network-monitor";
@@ -10,6 +12,7 @@ import { expoSpeechEngine } from "@/platform/expo-speech-engine";
 import { systemShareSheet } from "@/platform/system-share-sheet";
 import type { AppDependencies } from "@/stores/runtime/runtime-core";
 
+import { PUBLISHER } from "../publisher.config";
 import { FAKE_API_PORT } from "./fake-api-port";
 import { browserNativeCache, browserShareSheet } from "./fakes/browser-fakes";
 import { createFakeSpeechEngine } from "./fakes/fake-speech-engine";
@@ -19,6 +22,8 @@ const isBrowser = Platform.OS === "web";
 declare global {
   /** Playwright sets this, to give each test a fake API of its own. */
   var fakeApiBaseUrl: string | undefined;
+  /** Playwright sets this, in place of EXPO_PUBLIC_WORDPRESS_URL. */
+  var wordpressUrl: string | undefined;
 }
 
 /** The fake API runs on the computer that serves the bundle. */
@@ -29,10 +34,22 @@ export function getFakeApiUrl(): string {
   return globalThis.fakeApiBaseUrl ?? `http://${host}:${FAKE_API_PORT}`;
 }
 
+/** The servers that the environment names, or else the fake API. */
+function createSources(): Sources {
+  const siteUrl =
+    globalThis.wordpressUrl ?? process.env.EXPO_PUBLIC_WORDPRESS_URL;
+  const configuredApiUrl = process.env.EXPO_PUBLIC_CONTENT_API_URL || undefined;
+  if (siteUrl) {
+    const news = createWordPressNews(siteUrl, PUBLISHER.categories);
+    return { news, contentApiUrl: configuredApiUrl };
+  }
+  const contentApiUrl = configuredApiUrl ?? getFakeApiUrl();
+  return { news: createContentApiNews(contentApiUrl), contentApiUrl };
+}
+
 export function createDevDependencies(): Omit<AppDependencies, "pushGateway"> {
-  const contentApiUrl = getFakeApiUrl();
   return {
-    sources: { news: createContentApiNews(contentApiUrl), contentApiUrl },
+    sources: createSources(),
     keyValueStorage: AsyncStorage,
     logger: createDeviceLogger(AsyncStorage),
     nativeCache: isBrowser ? browserNativeCache : expoNativeCache,

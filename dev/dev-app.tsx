@@ -28,7 +28,10 @@ const dependencies = { ...devDependencies, pushGateway };
 const BROWSER_DIRECTION = { dir: "rtl" };
 
 export function DevApp(): ReactElement {
-  useEffect(() => pollAdminPush(fakeApiUrl, pushGateway), []);
+  useEffect(() => {
+    if (dependencies.sources.contentApiUrl)
+      return pollAdminPush(fakeApiUrl, pushGateway);
+  }, []);
 
   return (
     <View {...BROWSER_DIRECTION} style={{ flex: 1 }}>

@@ -7,6 +7,19 @@ const EXPO_PORT = 8081;
 
 /** Runs the fake API and Expo until either is interrupted. */
 async function startDevelopment(): Promise<void> {
+  for (const name of [
+    "EXPO_PUBLIC_WORDPRESS_URL",
+    "EXPO_PUBLIC_CONTENT_API_URL",
+  ]) {
+    const url = process.env[name];
+    if (url && !/^https?:\/\/[^\s?#]+$/.test(url)) {
+      console.error(
+        `${name} must be an HTTP or HTTPS URL without a query, received "${url}"`,
+      );
+      process.exit(2);
+    }
+  }
+
   // All interfaces, so that a phone on the same network can connect.
   await startFakeApi({ port: FAKE_API_PORT, host: "0.0.0.0" });
   console.log(`Browser preview:  http://localhost:${EXPO_PORT}`);

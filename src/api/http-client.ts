@@ -11,7 +11,7 @@ const FORBIDS_REPLAY = /no-store|no-cache|max-age=0\b/i;
 
 interface HttpRequest {
   method?: "GET" | "POST" | "DELETE";
-  /** The encoded path and query, relative to the client's base URL. */
+  /** The encoded path and query, relative to baseUrl, or an absolute URL. */
   url: string;
   body?: unknown;
   headers?: Record<string, string>;
@@ -39,7 +39,8 @@ export interface ResponseEvent {
 }
 
 interface HttpClientOptions {
-  baseUrl: string;
+  /** Without it, only an absolute url can be requested. */
+  baseUrl: string | undefined;
   onResponse?: (event: ResponseEvent) => void;
   /** Aborts every request of this client. */
   signal?: AbortSignal;

@@ -5,6 +5,7 @@ import type { EntryStore, Fetched } from "@/storage/entry-store";
 
 import { ApiError } from "./api-error";
 import type { HttpClient } from "./http-client";
+import { createLookupCache } from "./lookup-cache";
 import type { LoadContext, Resource } from "./resource";
 
 interface FetchOptions {
@@ -48,6 +49,12 @@ export function createResourceLoader({
   logger,
   getCurrentTime,
 }: ResourceLoaderOptions): ResourceLoader {
+  const lookups = createLookupCache({
+    fetchResource,
+    readCachedResource,
+    getCurrentTime,
+  });
+
   async function loadValue<Value>(
     resource: Resource<Value>,
     options: FetchOptions,
@@ -55,7 +62,11 @@ export function createResourceLoader({
     const call = resource.name;
     const context: LoadContext = {
       contentApiUrl,
-      fetchJson: (url) => httpClient.sendRequest({ url, ...options }),
+      fetchJson: (url, method) =>
+        httpClient.sendRequest({ url, method, ...options }),
+      loadLookup: (lookup) => lookups.load(lookup, options.timeoutMs),
+      readLookup: (lookup) => lookups.read(lookup, options.timeoutMs),
+      getCurrentTime,
       onInvalidRecord: ({ index, fields }) =>
         logger.logError("record_dropped", {
           call,
@@ -74,23 +85,30 @@ export function createResourceLoader({
     }
   }
 
-  return {
-    async fetchResource(resource, options = {}) {
-      const value = await loadValue(resource, options);
-      const fetchedAt = getCurrentTime();
-      if (resource.storedSchema) {
-        void responses.write(resource.key, {
-          value,
-          fetchedAt,
-          usedAt: fetchedAt,
-        });
-      }
-      return { value, fetchedAt };
-    },
-    async readCachedResource({ key, storedSchema }) {
-      if (!storedSchema) return null;
-      const entry = await responses.read(key, storedSchema.parse);
-      return entry && { value: entry.value, fetchedAt: entry.fetchedAt };
-    },
-  };
+  async function fetchResource<Value>(
+    resource: Resource<Value>,
+    options: FetchOptions = {},
+  ): Promise<Fetched<Value>> {
+    const value = await loadValue(resource, options);
+    const fetchedAt = getCurrentTime();
+    if (resource.storedSchema) {
+      void responses.write(resource.key, {
+        value,
+        fetchedAt,
+        usedAt: fetchedAt,
+      });
+    }
+    return { value, fetchedAt };
+  }
+
+  async function readCachedResource<Value>({
+    key,
+    storedSchema,
+  }: Resource<Value>): Promise<Fetched<Value> | null> {
+    if (!storedSchema) return null;
+    const entry = await responses.read(key, storedSchema.parse);
+    return entry && { value: entry.value, fetchedAt: entry.fetchedAt };
+  }
+
+  return { fetchResource, readCachedResource };
 }

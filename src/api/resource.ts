@@ -16,7 +16,12 @@ export interface LoadContext {
   /** Undefined when the publisher has no content API. */
   contentApiUrl: string | undefined;
   /** Resolves to the unvalidated JSON body, or rejects with an ApiError. */
-  fetchJson(url: string): Promise<unknown>;
+  fetchJson(url: string, method?: "GET" | "POST"): Promise<unknown>;
+  /** Another resource's value, even if stale. Waits only if none is stored. */
+  loadLookup<Value>(resource: Resource<Value>): Promise<Value>;
+  /** Like loadLookup, but never waits for the network. */
+  readLookup<Value>(resource: Resource<Value>): Promise<Value | undefined>;
+  getCurrentTime(): number;
   onInvalidRecord: InvalidRecordListener;
 }
 
@@ -78,7 +83,7 @@ export type QueryParams = Record<string, string | number | undefined>;
 export function buildUrl(path: string, params: QueryParams = {}): string {
   const query = Object.entries(params)
     .flatMap(([name, value]) =>
-      value ? `${name}=${encodeURIComponent(value)}` : [],
+      value ? `${encodeURIComponent(name)}=${encodeURIComponent(value)}` : [],
     )
     .join("&");
   return query ? `${path}?${query}` : path;

@@ -6,11 +6,11 @@ import { createHttpClient } from "../http-client";
 const PUSH_TOKENS_PATH = "/push-tokens";
 
 export function createPushTokenRegistry(
-  apiBaseUrl: string,
+  contentApiUrl: string | undefined,
   platform: string,
 ): PushTokenRegistry {
   // The registry outlives every runtime, so each call brings its own signal.
-  const httpClient = createHttpClient({ baseUrl: apiBaseUrl });
+  const httpClient = createHttpClient({ baseUrl: contentApiUrl });
 
   return {
     async registerToken(token, signal) {

@@ -61,7 +61,7 @@ export async function loadRuntimeCore(
   const contentStores = createContentStores(storage);
   const queryClient = createQueryClient(deviceStatus, signal);
   const httpClient = createHttpClient({
-    baseUrl: sources.contentApiUrl ?? sources.news.baseUrl,
+    baseUrl: sources.contentApiUrl,
     onResponse(event) {
       if (event.serverTime) clock.synchronize(event.serverTime);
       deviceStatus.recordResponse(event);

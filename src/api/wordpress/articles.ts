@@ -1,0 +1,260 @@
+import { normalizeArabic } from "@/lib/normalize-arabic";
+
+import { ApiError } from "../api-error";
+import {
+  type ArticleChanges,
+  type ChangeQuery,
+  MissingArticleError,
+} from "../news-source";
+import type { LoadContext, Page } from "../resource";
+import {
+  type Article,
+  type ArticleFilter,
+  type ArticlePage,
+  type ArticleSummary,
+  isArticleChanged,
+} from "../resources/articles";
+import type { SearchFilter } from "../resources/search";
+import {
+  decodeArticle,
+  decodeSummary,
+  type FullPost,
+  fullPostSchema,
+  type Post,
+  postSchema,
+  postStubSchema,
+  type Terms,
+} from "./decode-post";
+import { buildPostFilter, selectSection } from "./post-filter";
+import {
+  fetchLatestPosts,
+  fetchMatchingPosts,
+  fetchPostsById,
+  isPostId,
+  type PostView,
+} from "./posts";
+import { MAX_PAGE_SIZE } from "./rest-api";
+import { joinStems, parseSearchWords } from "./search-words";
+import type { Site } from "./site";
+import { createCommonTagsResource } from "./tags";
+
+const PAGE_SIZE = 20;
+const MAX_REQUESTS_PER_PAGE = 3;
+
+const SUMMARY_FIELDS = "date_gmt,modified_gmt,link,title,categories,tags";
+
+/** Without excerpts, which would double the size of a page. */
+const HEADLINE_VIEW: PostView<Post> = {
+  schema: postSchema,
+  fields: SUMMARY_FIELDS,
+  embeds: ["wp:featuredmedia"],
+};
+
+const EXCERPT_VIEW: PostView<Post> = {
+  schema: postSchema,
+  fields: `${SUMMARY_FIELDS},excerpt.rendered`,
+  embeds: ["wp:featuredmedia", "author"],
+};
+
+const ARTICLE_VIEW: PostView<FullPost> = {
+  schema: fullPostSchema,
+  fields: `${EXCERPT_VIEW.fields},content.rendered`,
+  embeds: ["wp:featuredmedia", "author", "wp:term"],
+};
+
+const VERSION_VIEW = {
+  schema: postStubSchema,
+  fields: "modified_gmt",
+};
+
+/** Call it after the posts arrive, so that the tags do not compete with them. */
+async function loadTerms(context: LoadContext, site: Site): Promise<Terms> {
+  const categories = await site.loadCategories(context);
+  const commonTags = await context.readLookup(
+    createCommonTagsResource(site.url),
+  );
+  return { categories, commonTags: commonTags ?? [] };
+}
+
+/** Continues past pages of which the app's own filtering leaves nothing. */
+async function skipEmptyPages<Result extends Page<unknown>>(
+  loadPage: (cursor?: string) => Promise<Result>,
+  cursor: string | undefined,
+): Promise<Result> {
+  let page = await loadPage(cursor);
+  for (let count = 1; count < MAX_REQUESTS_PER_PAGE; count++) {
+    if (page.items.length > 0 || !page.nextCursor) break;
+    page = await loadPage(page.nextCursor);
+  }
+  return page;
+}
+
+async function loadFilteredPage<
+  Item extends Post,
+  Value extends ArticleSummary,
+>(
+  context: LoadContext,
+  site: Site,
+  filter: ArticleFilter,
+  cursor: string | undefined,
+  selectView: (needsExcerpt: boolean) => PostView<Item>,
+  decodePost: (post: Item, terms: Terms) => Value,
+): Promise<Page<Value> & ArticlePage> {
+  const postFilter = await buildPostFilter(context, site, filter);
+  if (!postFilter) return { items: [] };
+  const { params, labels, accepts, isRegionSearch } = postFilter;
+  const isOpinion = filter.section === "opinion";
+
+  const view = selectView(isOpinion || accepts !== undefined);
+  const query = { params, pageSize: PAGE_SIZE, cursor };
+  const page = await fetchLatestPosts(context, site, view, query);
+  const terms = await loadTerms(context, site);
+  const items = page.items
+    .map((post) => decodePost(post, terms))
+    .filter(({ section }) => isOpinion || section !== "opinion")
+    .filter((summary) => accepts?.(summary) ?? true)
+    .map((summary) => ({ ...summary, ...labels }));
+  return { items, nextCursor: page.nextCursor, isRegionSearch };
+}
+
+export function loadSummaries(
+  context: LoadContext,
+  site: Site,
+  filter: ArticleFilter,
+  firstCursor?: string,
+): Promise<ArticlePage> {
+  const selectView = (needsExcerpt: boolean): PostView<Post> =>
+    needsExcerpt ? EXCERPT_VIEW : HEADLINE_VIEW;
+  return skipEmptyPages(
+    (cursor) =>
+      loadFilteredPage(
+        context,
+        site,
+        filter,
+        cursor,
+        selectView,
+        decodeSummary,
+      ),
+    firstCursor,
+  );
+}
+
+export function loadFullArticles(
+  context: LoadContext,
+  site: Site,
+  filter: ArticleFilter,
+  firstCursor?: string,
+): Promise<Page<Article>> {
+  const selectView = (): PostView<FullPost> => ARTICLE_VIEW;
+  return skipEmptyPages(
+    (cursor) =>
+      loadFilteredPage(
+        context,
+        site,
+        filter,
+        cursor,
+        selectView,
+        decodeArticle,
+      ),
+    firstCursor,
+  );
+}
+
+export async function loadArticlesById(
+  context: LoadContext,
+  site: Site,
+  articleIds: string[],
+): Promise<Article[]> {
+  const [posts] = await Promise.all([
+    fetchPostsById(context, site, ARTICLE_VIEW, articleIds),
+    site.loadCategories(context),
+  ]);
+  const terms = await loadTerms(context, site);
+  return posts.map((post) => decodeArticle(post, terms));
+}
+
+/**
+ * Asks the collection, because /posts/{id} answers a draft and a blocked API
+ * alike with 401. Only an empty list proves that the post is not published.
+ */
+export async function loadArticle(
+  context: LoadContext,
+  site: Site,
+  articleId: string,
+): Promise<Article> {
+  if (!isPostId(articleId))
+    throw new ApiError("server", "articleId is not a WordPress post id");
+  const [article] = await loadArticlesById(context, site, [articleId]);
+  if (!article) throw new MissingArticleError(false);
+  if (article.id !== articleId) throw new Error("the site ignores `include`");
+  return article;
+}
+
+export async function loadChanges(
+  context: LoadContext,
+  site: Site,
+  { filter, count, storedArticles }: ChangeQuery,
+): Promise<ArticleChanges> {
+  // Without the categories, the filter would not leave opinion out.
+  await site.loadCategories(context);
+  const postFilter = await buildPostFilter(context, site, filter);
+  const { items: latestPosts } = postFilter
+    ? await fetchLatestPosts(context, site, VERSION_VIEW, {
+        params: postFilter.params,
+        // The margin replaces posts that need a password.
+        pageSize: Math.min(count + 5, MAX_PAGE_SIZE),
+      })
+    : { items: [] };
+
+  const storedPosts = storedArticles.filter(({ id }) => isPostId(id));
+  const listedIds = new Set(latestPosts.map(({ id }) => id));
+  const olderPosts = await fetchPostsById(
+    context,
+    site,
+    VERSION_VIEW,
+    storedPosts.map(({ id }) => id).filter((id) => !listedIds.has(id)),
+  );
+  const postsById = new Map(
+    [...latestPosts, ...olderPosts].map((post) => [post.id, post]),
+  );
+
+  const outdatedArticles = storedPosts.filter((stored) => {
+    const post = postsById.get(stored.id);
+    return !post || isArticleChanged(stored, { updatedAt: post.modified_gmt });
+  });
+  return {
+    latestIds: [...listedIds].slice(0, count),
+    outdatedIds: outdatedArticles.map(({ id }) => id),
+  };
+}
+
+export async function loadSearchResults(
+  context: LoadContext,
+  site: Site,
+  { query, section }: SearchFilter,
+  firstCursor?: string,
+): Promise<Page<ArticleSummary>> {
+  const words = parseSearchWords(query);
+  const search = joinStems(words);
+  const sectionParams = section
+    ? selectSection(await site.loadCategories(context), section)
+    : {};
+  // An empty `search` would match every post.
+  if (!search || !sectionParams) return { items: [] };
+
+  function hasRequiredText({ title, excerpt = "" }: ArticleSummary): boolean {
+    const text = normalizeArabic(`${title} ${excerpt}`);
+    return words.every(({ requiredText = "" }) => text.includes(requiredText));
+  }
+
+  return skipEmptyPages(async (cursor) => {
+    const page = await fetchMatchingPosts(context, site, EXCERPT_VIEW, {
+      params: { ...sectionParams, search },
+      pageSize: PAGE_SIZE,
+      cursor,
+    });
+    const terms = await loadTerms(context, site);
+    const summaries = page.items.map((post) => decodeSummary(post, terms));
+    return { ...page, items: summaries.filter(hasRequiredText) };
+  }, firstCursor);
+}
