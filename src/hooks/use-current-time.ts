@@ -9,9 +9,21 @@ export function useCurrentTime(): number {
   return useStore(useRuntime().clock.displayTime);
 }
 
+// A row asks for its time several times in each render, so each minute's texts are kept.
+let elapsedTimeCache = { now: 0, texts: new Map<string | number, string>() };
+
+function getElapsedTime(instant: string | number, now: number): string {
+  if (elapsedTimeCache.now !== now)
+    elapsedTimeCache = { now, texts: new Map() };
+  const text =
+    elapsedTimeCache.texts.get(instant) ?? formatElapsedTime(instant, now);
+  elapsedTimeCache.texts.set(instant, text);
+  return text;
+}
+
 /** Renders the caller again only when the returned text changes. */
 export function useElapsedTime(instant: string | number): string {
   return useStore(useRuntime().clock.displayTime, (now) =>
-    formatElapsedTime(instant, now),
+    getElapsedTime(instant, now),
   );
 }

@@ -1,5 +1,6 @@
 import { translate } from "@/i18n/translate";
 import { eraseStoredData } from "@/stores/runtime/erase-stored-data";
+import { setToast } from "@/stores/runtime/interface-store";
 import type { Runtime } from "@/stores/runtime/runtime";
 
 import { useRuntime } from "./use-runtime";
@@ -23,11 +24,12 @@ export function useEraseData(): () => void {
       label: translate("common.retry"),
       onPress: () => void eraseData(nextRuntime),
     };
-    nextRuntime.interfaceState.setState({
-      toast: isErased
+    setToast(
+      nextRuntime.interfaceState,
+      isErased
         ? { message: translate("settings.erase.done") }
         : { message: translate("settings.erase.failed"), action: retryAction },
-    });
+    );
   }
 
   return () => void eraseData(currentRuntime);

@@ -1,6 +1,6 @@
 import { useCallback } from "react";
 
-import type { Toast } from "@/stores/runtime/interface-store";
+import { setToast, type Toast } from "@/stores/runtime/interface-store";
 
 import { useRuntime } from "./use-runtime";
 
@@ -10,8 +10,7 @@ export function useShowToast(): (
 ) => void {
   const { interfaceState } = useRuntime();
   return useCallback(
-    (message, action) =>
-      interfaceState.setState({ toast: { message, action } }),
+    (message, action) => setToast(interfaceState, { message, action }),
     [interfaceState],
   );
 }

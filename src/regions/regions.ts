@@ -15,7 +15,7 @@ export interface SudanState {
 
 export const SUDAN_STATES: SudanState[] = states;
 
-const COUNTRY_NAMES: Record<string, string> = countryNames;
+export const COUNTRY_NAMES: Record<string, string> = countryNames;
 
 export function findState(code: string): SudanState | undefined {
   return SUDAN_STATES.find((state) => state.code === code);

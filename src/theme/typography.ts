@@ -8,6 +8,8 @@ export const FONT_FAMILIES = {
   sansBold: "NotoSansArabic-SemiBold",
 } as const;
 
+export const MAX_SYSTEM_FONT_SCALE = 2;
+
 interface TypeStyle {
   fontFamily: string;
   fontSize: number;

@@ -53,7 +53,9 @@ it("renders no row again after an unchanged breaking poll", async () => {
   await waitForLaunchRequests(app);
   await screen.findByText(/31°/);
   const storedPoll = app.storage.values.get("responses//breaking");
-  const rowProps = getMountedRows().map((row) => row.props);
+  // A time in minutes changes with each poll, and a time in hours does not.
+  const getHourOldRows = () => screen.getAllByLabelText(/؛ .*ساع/);
+  const rowProps = getHourOldRows().map((row) => row.props);
 
   await advanceTime(60_000);
   await waitFor(() =>
@@ -63,7 +65,7 @@ it("renders no row again after an unchanged breaking poll", async () => {
   expect(listRequests(app.api, "/breaking")).toHaveLength(2);
   // React gives an element a new props object each time it renders.
   expect(
-    getMountedRows().filter((row, index) => row.props !== rowProps[index]),
+    getHourOldRows().filter((row, index) => row.props !== rowProps[index]),
   ).toHaveLength(0);
 });
 

@@ -28,8 +28,12 @@ export async function openArticle(title) {
 export async function findListedTitles(testId = "paged-list") {
   const list = await screen.findByTestId(testId);
   const links = await within(list).findAllByRole("link");
-  return links.map(
-    (link) => link.props.accessibilityLabel ?? link.props["aria-label"],
+  // A row's name is its headline, «؛», and its section, region and time.
+  return links.map((link) =>
+    (link.props.accessibilityLabel ?? link.props["aria-label"]).replace(
+      /؛ [^؛]*$/,
+      "",
+    ),
   );
 }
 
@@ -42,12 +46,18 @@ export function pullToRefresh() {
   return act(async () => scrollView.props.refreshControl.props.onRefresh());
 }
 
+function getListCells(testId) {
+  return screen
+    .UNSAFE_getAllByProps({ testID: testId })
+    .findLast((node) => node.props.data).props.data;
+}
+
 /** The ids of all the rows that a list has loaded, mounted or not. */
 export function getListedIds(testId = "paged-list") {
-  const { data } = screen
-    .UNSAFE_getAllByProps({ testID: testId })
-    .findLast((node) => node.props.data).props;
-  return data.map(({ id }) => id);
+  // A cell of Home holds no article, one or two.
+  return getListCells(testId)
+    .flatMap((cell) => cell.articles ?? cell)
+    .map(({ id }) => id);
 }
 
 const VIEWPORT = { width: 390, height: 844 };
@@ -70,6 +80,6 @@ export function scrollTo(
 
 /** Scrolls a list of 100-high rows to its end. */
 export function scrollToListEnd(testId = "paged-list") {
-  const rowCount = getListedIds(testId).length;
+  const rowCount = getListCells(testId).length;
   return scrollTo(testId, rowCount * 100 - VIEWPORT.height, rowCount * 100);
 }

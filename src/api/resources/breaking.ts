@@ -33,3 +33,20 @@ export const BREAKING_OPTIONS = {
   storedSchema: createPageSchema(breakingItemSchema),
   staleTimeMs: 0,
 };
+
+export function sortNewestFirst(items: BreakingItem[]): BreakingItem[] {
+  return [...items].sort(
+    (first, second) =>
+      Date.parse(second.createdAt) - Date.parse(first.createdAt),
+  );
+}
+
+/** The items that have not expired, newest first. */
+export function listLiveItems(
+  items: BreakingItem[],
+  now: number,
+): BreakingItem[] {
+  return sortNewestFirst(items).filter(
+    (item) => Date.parse(item.expiresAt) > now,
+  );
+}

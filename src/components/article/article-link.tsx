@@ -3,10 +3,15 @@ import type { ReactElement, ReactNode } from "react";
 import type { ArticleSummary } from "@/api/resources/articles";
 import { Touchable } from "@/components/ui/touchable";
 import type { ArticleStatus } from "@/hooks/use-article-status";
+import { useElapsedTime } from "@/hooks/use-current-time";
 import { useOpenArticle } from "@/hooks/use-open-article";
 import { useShare } from "@/hooks/use-share";
 import { translate } from "@/i18n/translate";
 import { decodeArabicLetters } from "@/lib/decode-arabic-letters";
+
+import { getOriginName, getSectionName } from "./describe-article";
+
+const SHARE_HINT = translate("feed.shareHint");
 
 interface ArticleLinkProps {
   article: ArticleSummary;
@@ -27,15 +32,19 @@ export function ArticleLink({
 }: ArticleLinkProps): ReactElement {
   const openArticle = useOpenArticle();
   const share = useShare();
+  const elapsedTime = useElapsedTime(article.publishedAt);
+  const details = [getSectionName(article), getOriginName(article), elapsedTime]
+    .filter(Boolean)
+    .join("، ");
 
   return (
     <Touchable
       role="link"
-      label={article.title}
+      label={`${article.title}؛ ${details}`}
       aria-valuetext={
         status === "unread" ? undefined : translate(`feed.${status}`)
       }
-      accessibilityHint={translate("feed.shareHint")}
+      accessibilityHint={SHARE_HINT}
       onPress={() => {
         onOpen?.();
         openArticle(article);

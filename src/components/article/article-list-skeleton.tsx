@@ -11,7 +11,7 @@ export function ArticleListSkeleton({
 }): ReactElement {
   return (
     <>
-      {hasFeaturedCard && <Skeleton className="h-60 rounded-card" />}
+      {hasFeaturedCard && <Skeleton className="h-56 rounded-card" />}
       {Array.from({ length: hasFeaturedCard ? 3 : 5 }, (_, index) => (
         <Card key={index} className="flex-row items-center gap-3 p-3">
           <View className="flex-1 gap-3">

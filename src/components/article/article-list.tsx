@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useCallback } from "react";
 
 import type { ArticleSummary } from "@/api/resources/articles";
 import { PagedList } from "@/components/layout/paged-list";
@@ -8,45 +8,37 @@ import { ArticleListSkeleton } from "./article-list-skeleton";
 import { ArticleRow } from "./article-row";
 import { FeaturedArticleCard } from "./featured-article-card";
 
-const OFFER_ROW_INDEX = 4;
-
 interface ArticleListProps {
   /** From useArticleList. */
   state: PagedListState<ArticleSummary>;
   emptyView: ReactNode;
-  /** A card shown after the first screenful of headlines. */
-  offer?: ReactElement;
-  onFirstPaint?: () => void;
+}
+
+function getCardType(_: ArticleSummary, index: number): string {
+  return index === 0 ? "featured" : "row";
 }
 
 /** A featured card over rows. */
 export function ArticleList({
   state,
   emptyView,
-  offer,
-  onFirstPaint,
 }: ArticleListProps): ReactElement {
   const isOffline = state.failure === "connection";
-
-  function renderCard(article: ArticleSummary, index: number): ReactElement {
-    if (index === 0)
-      return <FeaturedArticleCard article={article} isOffline={isOffline} />;
-    return (
-      <>
-        <ArticleRow article={article} isOffline={isOffline} />
-        {index === OFFER_ROW_INDEX && offer}
-      </>
-    );
-  }
+  const renderCard = useCallback(
+    (article: ArticleSummary, index: number) => {
+      const Card = index === 0 ? FeaturedArticleCard : ArticleRow;
+      return <Card article={article} isOffline={isOffline} />;
+    },
+    [isOffline],
+  );
 
   return (
     <PagedList
       state={state}
       renderCard={renderCard}
-      getCardType={(_, index) => (index === 0 ? "featured" : "row")}
+      getCardType={getCardType}
       skeleton={<ArticleListSkeleton hasFeaturedCard />}
       emptyView={emptyView}
-      onFirstPaint={onFirstPaint}
     />
   );
 }

@@ -5,42 +5,62 @@ import type { ArticleSummary } from "@/api/resources/articles";
 import { Text } from "@/components/ui/text";
 import type { ArticleStatus } from "@/hooks/use-article-status";
 import { useElapsedTime } from "@/hooks/use-current-time";
-import { translate } from "@/i18n/translate";
 import { SECTION_ACCENTS } from "@/theme/accents";
 import type { ColorToken } from "@/theme/colors";
 
 import { ArticleStatusMark } from "./article-status-mark";
+import { getOriginName, getSectionName } from "./describe-article";
+
+const SEPARATOR = " · ";
 
 interface ArticleMetadataProps {
   article: ArticleSummary;
   status: ArticleStatus;
-  regionName?: string;
+  /** The followed region or writer, which replaces the article's own in bold. */
+  followName?: string;
+  timePosition?: "inline" | "below" | "hidden";
   /** One colour for the whole line, for use on an image or a tint. */
   color?: ColorToken;
 }
 
-/** The section, relative time and reading status under a headline. */
+/** The section, region, relative time and reading status under a headline. */
 export function ArticleMetadata({
   article,
   status,
-  regionName,
+  followName,
+  timePosition = "inline",
   color,
 }: ArticleMetadataProps): ReactElement {
   const elapsedTime = useElapsedTime(article.publishedAt);
+  const { section } = article;
+  const originName = followName ?? getOriginName(article);
+  const timeSeparator = timePosition === "below" ? "\n" : SEPARATOR;
+
+  const line = (
+    <Text variant="caption" color={color ?? "muted"}>
+      {section && (
+        <Text
+          variant="captionBold"
+          color={color ?? `on-${SECTION_ACCENTS[section]}`}
+        >
+          {getSectionName(article)}
+        </Text>
+      )}
+      {section && originName && SEPARATOR}
+      {followName ? (
+        <Text variant="captionBold">{followName}</Text>
+      ) : (
+        originName
+      )}
+      {timePosition !== "hidden" &&
+        (section || originName ? timeSeparator + elapsedTime : elapsedTime)}
+    </Text>
+  );
+  if (status === "unread") return line;
+
   return (
-    <View className="flex-row flex-wrap items-center gap-x-2.5">
-      <Text variant="caption" color={color ?? "muted"}>
-        {article.section && (
-          <Text
-            variant="captionBold"
-            color={color ?? `on-${SECTION_ACCENTS[article.section]}`}
-          >
-            {translate(`sections.${article.section}`)}
-          </Text>
-        )}
-        {article.section && " · "}
-        {regionName ? `${regionName} · ${elapsedTime}` : elapsedTime}
-      </Text>
+    <View className="flex-row flex-wrap items-end gap-x-2.5">
+      {line}
       <ArticleStatusMark status={status} color={color} />
     </View>
   );

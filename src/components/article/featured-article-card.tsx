@@ -8,7 +8,6 @@ import { RemoteImage } from "@/components/ui/remote-image";
 import { Text } from "@/components/ui/text";
 import { useArticleStatus } from "@/hooks/use-article-status";
 import { useImageSource } from "@/hooks/use-image-source";
-import { findState } from "@/regions/regions";
 import { ACCENT_BACKGROUND_CLASSES, SECTION_ACCENTS } from "@/theme/accents";
 import { useThemeColors } from "@/theme/theme-provider";
 
@@ -25,7 +24,7 @@ function ImageScrim(): ReactElement {
   const { media } = useThemeColors();
   return (
     <LinearGradient
-      colors={[`${media}00`, `${media}B3`, `${media}EB`]}
+      colors={[`${media}00`, `${media}BF`, `${media}EB`]}
       locations={[0, 0.38, 1]}
       style={StyleSheet.absoluteFill}
     />
@@ -46,29 +45,23 @@ export const FeaturedArticleCard = memo(function FeaturedArticleCard({
       article={article}
       status={status}
       className={cx(
-        "overflow-hidden rounded-card",
+        "justify-end overflow-hidden rounded-card",
         ACCENT_BACKGROUND_CLASSES[accent],
+        image && "min-h-[224px]",
       )}
     >
       {image && <RemoteImage source={image} className="absolute inset-0" />}
-      <View className={cx("justify-end", image && "min-h-60")}>
-        <View className={cx("gap-1 px-4 pb-3", image ? "pt-12" : "pt-4")}>
-          {image && <ImageScrim />}
-          <Text variant="featuredTitle" color={color} numberOfLines={4}>
-            {article.title}
+      <View className={cx("gap-1 px-4 pb-3", image ? "pt-14" : "pt-4")}>
+        {image && <ImageScrim />}
+        <Text variant="featuredTitle" color={color}>
+          {article.title}
+        </Text>
+        {!image && article.excerpt ? (
+          <Text variant="excerpt" color={color} numberOfLines={3}>
+            {article.excerpt}
           </Text>
-          {!image && article.excerpt ? (
-            <Text variant="excerpt" color={color} numberOfLines={3}>
-              {article.excerpt}
-            </Text>
-          ) : null}
-          <ArticleMetadata
-            article={article}
-            status={status}
-            color={color}
-            regionName={findState(article.stateCode ?? "")?.nameAr}
-          />
-        </View>
+        ) : null}
+        <ArticleMetadata article={article} status={status} color={color} />
       </View>
     </ArticleLink>
   );

@@ -4,7 +4,7 @@ import { ChipRow } from "@/components/ui/chip-row";
 import { translate } from "@/i18n/translate";
 import { NEWS_SECTIONS, type Section } from "@/lib/sections";
 
-const SECTION_OPTIONS = [
+export const SECTION_OPTIONS = [
   { value: undefined, label: translate("common.all") },
   ...NEWS_SECTIONS.map((section) => ({
     value: section,

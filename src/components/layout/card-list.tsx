@@ -1,17 +1,29 @@
 import { useScrollToTop } from "@react-navigation/native";
 import {
+  AnimatedFlashList,
   FlashList,
   type FlashListProps,
   type FlashListRef,
+  type ListRenderItem,
 } from "@shopify/flash-list";
-import { type ReactElement, useEffect, useRef } from "react";
-import { View } from "react-native";
+import {
+  type ReactElement,
+  type RefObject,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+} from "react";
+import { Animated, StyleSheet, View, type ViewProps } from "react-native";
 
+import type { HeaderCollapse } from "./collapsible-header";
 import { PullToRefresh } from "./pull-to-refresh";
 import { useBottomPadding } from "./use-bottom-padding";
 
 // Rows, and so their thumbnails, mount only this far beyond the viewport.
 const DRAW_DISTANCE = 200;
+const CARD_GAP = 10;
+const NO_SCROLL_ANCHORING = { disabled: true };
 
 interface CardListProps<Item> extends Omit<
   FlashListProps<Item>,
@@ -22,35 +34,85 @@ interface CardListProps<Item> extends Omit<
   onRefresh?: () => Promise<unknown>;
   /** The list scrolls to the top when this changes. */
   revision?: string;
+  headerCollapse?: HeaderCollapse;
+  listRef?: RefObject<FlashListRef<Item> | null>;
+}
+
+/** The cell itself has the gutter and the gap, which saves a view in each row. */
+function CardCell({ style, ...props }: ViewProps): ReactElement {
+  return <View {...props} style={[style, styles.cell]} />;
+}
+
+/** For a card that has nothing to show. It cancels the gap under its cell. */
+export function EmptyCard(): ReactElement {
+  return <View style={styles.emptyCard} />;
 }
 
 /** A virtualised list with the page gutter and the gap between cards. */
 export function CardList<Item>({
   renderCard,
   onRefresh,
+  onScroll,
   revision,
+  headerCollapse,
+  listRef: callerListRef,
   ...props
 }: CardListProps<Item>): ReactElement {
-  const listRef = useRef<FlashListRef<Item>>(null);
+  const ownListRef = useRef<FlashListRef<Item>>(null);
+  const listRef = callerListRef ?? ownListRef;
   const paddingBottom = useBottomPadding();
+  const { height: paddingTop, scrollOffset } = headerCollapse ?? {};
+
   useScrollToTop(listRef);
   useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [revision]);
+    if (listRef.current?.getAbsoluteLastScrollOffset())
+      listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [listRef, revision]);
+  useEffect(() => () => scrollOffset?.setValue(0), [scrollOffset]);
+
+  const renderItem = useCallback<ListRenderItem<Item>>(
+    ({ item, index }) => renderCard(item, index),
+    [renderCard],
+  );
+  const handleScroll = useMemo(
+    () =>
+      scrollOffset
+        ? Animated.event(
+            [{ nativeEvent: { contentOffset: { y: scrollOffset } } }],
+            { useNativeDriver: true, listener: onScroll },
+          )
+        : onScroll,
+    [onScroll, scrollOffset],
+  );
+  const List = (
+    scrollOffset ? AnimatedFlashList : FlashList
+  ) as typeof FlashList;
 
   return (
-    <FlashList
+    <List
       ref={listRef}
-      renderItem={({ item, index }) => (
-        <View className="px-4 pb-2.5">{renderCard(item, index)}</View>
-      )}
+      renderItem={renderItem}
+      CellRendererComponent={CardCell}
       drawDistance={DRAW_DISTANCE}
-      maintainVisibleContentPosition={{ disabled: true }}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingBottom }}
-      refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
+      contentContainerStyle={{ paddingTop, paddingBottom }}
+      onScroll={handleScroll}
+      refreshControl={
+        onRefresh && (
+          <PullToRefresh
+            onRefresh={onRefresh}
+            progressViewOffset={paddingTop}
+          />
+        )
+      }
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  cell: { paddingHorizontal: 16, paddingBottom: CARD_GAP },
+  emptyCard: { height: 1, marginBottom: -CARD_GAP },
+});

@@ -6,6 +6,7 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useRuntime } from "@/hooks/use-runtime";
 import { SECOND_MS } from "@/lib/durations";
+import { setToast } from "@/stores/runtime/interface-store";
 
 import { useBottomPadding } from "./use-bottom-padding";
 
@@ -20,7 +21,7 @@ export function ToastHost(): ReactElement | null {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(
-      () => interfaceState.setState({ toast: null }),
+      () => setToast(interfaceState, null),
       TOAST_DURATION_MS,
     );
     return () => clearTimeout(timer);
@@ -40,7 +41,7 @@ export function ToastHost(): ReactElement | null {
         <Touchable
           label={action.label}
           onPress={() => {
-            interfaceState.setState({ toast: null });
+            setToast(interfaceState, null);
             action.onPress();
           }}
           className="justify-center px-4"

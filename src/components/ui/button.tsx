@@ -34,6 +34,8 @@ const getButtonClasses = cva("flex-row items-center justify-center gap-2", {
 
 interface ButtonProps {
   label: string;
+  /** Replaces label for a screen reader, where label needs its surroundings. */
+  accessibleName?: string;
   onPress: () => void;
   variant?: keyof typeof CONTENT_COLORS;
   size?: "regular" | "compact";
@@ -45,6 +47,7 @@ interface ButtonProps {
 
 export function Button({
   label,
+  accessibleName = label,
   onPress,
   variant = "primary",
   size = "regular",
@@ -58,7 +61,7 @@ export function Button({
 
   return (
     <Touchable
-      label={label}
+      label={accessibleName}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={onPress}

@@ -1,13 +1,37 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 
 import { Chip } from "./chip";
+import { EndFade } from "./end-fade";
 
 interface ChipRowProps<Value> {
   options: { value: Value; label: string }[];
   selectedValue: Value;
+  /** While it is stable, a selection renders only the two chips that change. */
   onSelect: (value: Value) => void;
 }
+
+function OptionChip<Value>({
+  value,
+  label,
+  isSelected,
+  onSelect,
+}: {
+  value: Value;
+  label: string;
+  isSelected: boolean;
+  onSelect: (value: Value) => void;
+}): ReactElement {
+  return (
+    <Chip
+      label={label}
+      isSelected={isSelected}
+      onPress={() => onSelect(value)}
+    />
+  );
+}
+
+const MemoizedOptionChip = memo(OptionChip) as typeof OptionChip;
 
 export function ChipRow<Value extends string | undefined>({
   options,
@@ -20,17 +44,19 @@ export function ChipRow<Value extends string | undefined>({
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-2 px-4 pb-2"
+        contentContainerClassName="gap-2 pb-[7px] pe-6 ps-4 pt-px"
       >
         {options.map(({ value, label }) => (
-          <Chip
+          <MemoizedOptionChip
             key={value ?? ""}
+            value={value}
             label={label}
             isSelected={value === selectedValue}
-            onPress={() => onSelect(value)}
+            onSelect={onSelect}
           />
         ))}
       </ScrollView>
+      <EndFade color="background" />
     </View>
   );
 }

@@ -12,9 +12,18 @@ import { SearchField } from "./search-field";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
+// One letter would match most of a long list.
+const MIN_SEARCH_LENGTH = 2;
+
 interface OptionSheetProps<Value> {
   title: string;
-  options: { value: Value; label: string; detail?: string }[];
+  options: {
+    value: Value;
+    label: string;
+    detail?: string;
+    /** Listed only when the search matches it, which keeps a long list short. */
+    isSearchOnly?: boolean;
+  }[];
   selectedValue?: Value;
   /** When set, a field with this label filters by label and detail. */
   searchLabel?: string;
@@ -32,8 +41,10 @@ export function OptionSheet<Value extends string | number>({
 }: OptionSheetProps<Value>): ReactElement {
   const [query, setQuery] = useState("");
   const normalizedQuery = normalizeArabic(query).trim();
-  const matches = options.filter(({ label, detail = "" }) =>
-    normalizeArabic(`${label} ${detail}`).includes(normalizedQuery),
+  const matches = options.filter(({ label, detail = "", isSearchOnly }) =>
+    isSearchOnly && normalizedQuery.length < MIN_SEARCH_LENGTH
+      ? false
+      : normalizeArabic(`${label} ${detail}`).includes(normalizedQuery),
   );
 
   return (

@@ -11,11 +11,10 @@ import type { ColorToken } from "@/theme/colors";
 import { useTextScale, useThemeColors } from "@/theme/theme-provider";
 import {
   getTypeStyle,
+  MAX_SYSTEM_FONT_SCALE,
   TEXT_ALIGNMENTS,
   type TextVariant,
 } from "@/theme/typography";
-
-const MAX_SYSTEM_FONT_SCALE = 2;
 
 interface TextProps extends NativeTextProps {
   style?: TextStyle;

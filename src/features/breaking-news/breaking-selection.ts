@@ -1,17 +1,14 @@
-import type { BreakingItem } from "@/api/resources/breaking";
+import {
+  type BreakingItem,
+  listLiveItems,
+  sortNewestFirst,
+} from "@/api/resources/breaking";
 import type { Settings } from "@/stores/settings-store";
 
 type Dismissal = Pick<
   Settings,
   "dismissedBreakingId" | "dismissedBreakingCreatedAt" | "dismissedPostdatedIds"
 >;
-
-function sortNewestFirst(items: BreakingItem[]): BreakingItem[] {
-  return [...items].sort(
-    (first, second) =>
-      Date.parse(second.createdAt) - Date.parse(first.createdAt),
-  );
-}
 
 function isDismissed(
   { articleId, createdAt }: BreakingItem,
@@ -33,8 +30,8 @@ export function selectBreakingItem(
   now: number,
   dismissal: Dismissal,
 ): BreakingItem | undefined {
-  return sortNewestFirst(items).find(
-    (item) => Date.parse(item.expiresAt) > now && !isDismissed(item, dismissal),
+  return listLiveItems(items, now).find(
+    (item) => !isDismissed(item, dismissal),
   );
 }
 

@@ -1,56 +1,69 @@
 import type { ReactElement } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { describeCondition } from "@/components/weather/describe-condition";
-import { useCurrentTime } from "@/hooks/use-current-time";
-import { useSelectedSudanState } from "@/hooks/use-selected-sudan-state";
 import { useReaderWeather } from "@/hooks/use-reader-weather";
+import { useRuntime } from "@/hooks/use-runtime";
+import { useSelectedSudanState } from "@/hooks/use-selected-sudan-state";
+import { formatHijriDate } from "@/i18n/format-calendar";
 import { formatTemperature } from "@/i18n/format-number";
 import { formatInstant } from "@/i18n/format-time";
+import { getDateFields } from "@/lib/calendar-date";
+import { convertGregorianToHijri } from "@/lib/hijri-date";
 
-// In a narrower header, the weekday would push the month out of the line.
-const MIN_WEEKDAY_WINDOW_WIDTH = 380;
+import { useToday } from "./use-today";
 
-export function DateWeatherLine(): ReactElement {
-  const { width } = useWindowDimensions();
-  const hasWeekday = width >= MIN_WEEKDAY_WINDOW_WIDTH;
-  const now = useCurrentTime();
-  const date = formatInstant(now, hasWeekday ? "EEEE d MMMM" : "d MMMM");
+function WeatherSummary(): ReactElement | null {
   const { nameAr } = useSelectedSudanState();
   const report = useReaderWeather();
-  const weather = report && {
-    ...describeCondition(report.condition),
-    temperature: formatTemperature(report.tempC),
-  };
+  if (!report) return null;
 
+  const { icon, accent, label } = describeCondition(report.condition);
+  const temperature = formatTemperature(report.tempC);
   return (
     <View
       accessible
-      aria-label={
-        weather
-          ? `${date}، ${nameAr} ${weather.temperature}، ${weather.label}`
-          : date
-      }
-      className="flex-row items-center gap-1"
+      aria-label={`${nameAr} ${temperature}، ${label}`}
+      className="flex-1 flex-row items-center justify-end gap-1"
     >
+      <Icon icon={icon} color={`on-${accent}`} size={15} />
       <Text
         variant="caption"
         color="muted"
         numberOfLines={1}
         className="shrink"
       >
-        {date}
+        {nameAr}
       </Text>
-      {weather && (
-        <>
-          <Icon icon={weather.icon} color={`on-${weather.accent}`} size={14} />
-          <Text variant="captionBold" color="subtle">
-            {weather.temperature}
-          </Text>
-        </>
-      )}
+      <Text variant="captionBold">{temperature}</Text>
+    </View>
+  );
+}
+
+/** Today in both calendars, and the weather in the reader's state. */
+export function DateWeatherLine({
+  hasTwoLines,
+}: {
+  hasTwoLines: boolean;
+}): ReactElement {
+  const { offers } = useRuntime();
+  const today = useToday();
+  const hijriDate = convertGregorianToHijri(getDateFields(today));
+
+  return (
+    <View className="flex-row items-start gap-2">
+      <Text
+        variant="caption"
+        color="muted"
+        numberOfLines={hasTwoLines ? 2 : 1}
+        className="shrink"
+      >
+        <Text variant="captionBold">{formatInstant(today, "EEEE d MMMM")}</Text>
+        {hijriDate && (hasTwoLines ? "\n" : " · ") + formatHijriDate(hijriDate)}
+      </Text>
+      {offers.weather && <WeatherSummary />}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { useStore } from "zustand";
 
+import { EmptyCard } from "@/components/layout/card-list";
 import { DownloadCard } from "@/components/offline-download/download-card";
 import { useCurrentTime } from "@/hooks/use-current-time";
 import { useRuntime } from "@/hooks/use-runtime";
@@ -14,7 +14,7 @@ export function DownloadOffer({
   isOffline,
 }: {
   isOffline: boolean;
-}): ReactElement | null {
+}): ReactElement {
   const { progress, record } = useRuntime().offlineDownload;
   const now = useCurrentTime();
   const hasStarted = useStore(progress, ({ status }) => status !== "idle");
@@ -22,11 +22,6 @@ export function DownloadOffer({
     record,
     ({ downloadedAt = 0 }) => now - downloadedAt < OFFER_INTERVAL_MS,
   );
-  if (!hasStarted && (isRecent || isOffline)) return null;
-
-  return (
-    <View className="pt-2.5">
-      <DownloadCard />
-    </View>
-  );
+  if (!hasStarted && (isRecent || isOffline)) return <EmptyCard />;
+  return <DownloadCard />;
 }

@@ -1,59 +1,57 @@
-import { type NavigationProp, useNavigation } from "@react-navigation/native";
-import Newspaper from "lucide-react-native/icons/newspaper";
-import type { ReactElement } from "react";
+import { type ReactElement, useCallback, useMemo, useState } from "react";
+import { Animated, View } from "react-native";
 
-import { ArticleList } from "@/components/article/article-list";
-import { SectionChips } from "@/components/article/section-chips";
-import { MessageView } from "@/components/layout/message-view";
-import { Screen } from "@/components/layout/screen";
-import { useArticleList } from "@/hooks/use-article-list";
-import { useRuntime } from "@/hooks/use-runtime";
-import { translate } from "@/i18n/translate";
-import type { ScreenProps, TabRoutes } from "@/lib/routes";
+import { SECTION_OPTIONS } from "@/components/article/section-chips";
+import { CollapsibleHeader } from "@/components/layout/collapsible-header";
+import { ChipRow } from "@/components/ui/chip-row";
+import type { ScreenProps } from "@/lib/routes";
 import type { Section } from "@/lib/sections";
 
-import { DownloadOffer } from "./download-offer";
-import { HomeHeader } from "./home-header";
+import { Masthead, useMastheadLayout } from "./masthead";
+import { SectionFeed } from "./section-feed";
 
-function Feed({ section }: { section: Section | undefined }): ReactElement {
-  const { interfaceState } = useRuntime();
-  const articles = useArticleList({ section });
+/** undefined is "All". */
+type FeedName = Section | undefined;
 
-  return (
-    <ArticleList
-      state={articles}
-      onFirstPaint={() => interfaceState.setState({ hasShownHeadlines: true })}
-      offer={
-        section ? undefined : (
-          <DownloadOffer isOffline={articles.failure === "connection"} />
-        )
-      }
-      emptyView={
-        <MessageView
-          icon={Newspaper}
-          title={translate("feed.emptyTitle")}
-          message={translate("feed.emptyMessage")}
-          action={{ label: translate("feed.refresh"), onPress: articles.retry }}
-        />
-      }
-    />
+export function HomeScreen({
+  route: { params },
+}: ScreenProps<"Home">): ReactElement {
+  // Not kept in params, because changing those renders every navigator.
+  const [feed, selectFeed] = useState<FeedName>(params?.section);
+  const [appliedParams, setAppliedParams] = useState(params);
+  if (params !== appliedParams) {
+    setAppliedParams(params);
+    selectFeed(params?.section);
+  }
+
+  // The calendars and the weather request wait for the first headline.
+  const [hasSettled, setHasSettled] = useState(false);
+  const handleSettled = useCallback(() => setHasSettled(true), []);
+
+  const mastheadLayout = useMastheadLayout();
+  const { height } = mastheadLayout;
+  const [scrollOffset] = useState(() => new Animated.Value(0));
+  const headerCollapse = useMemo(
+    () => ({ height, scrollOffset }),
+    [height, scrollOffset],
   );
-}
-
-export function HomeScreen({ route }: ScreenProps<"Home">): ReactElement {
-  const navigation = useNavigation<NavigationProp<TabRoutes, "Home">>();
-  const section = route.params?.section;
 
   return (
-    <Screen>
-      <HomeHeader />
-      <SectionChips
-        section={section}
-        onSelect={(nextSection) =>
-          navigation.setParams({ section: nextSection })
-        }
+    <View className="flex-1 overflow-hidden bg-background">
+      <CollapsibleHeader collapse={headerCollapse}>
+        <Masthead {...mastheadLayout} hasDate={hasSettled} />
+        <ChipRow<FeedName>
+          options={SECTION_OPTIONS}
+          selectedValue={feed}
+          onSelect={selectFeed}
+        />
+      </CollapsibleHeader>
+
+      <SectionFeed
+        section={feed}
+        headerCollapse={headerCollapse}
+        onSettled={handleSettled}
       />
-      <Feed section={section} />
-    </Screen>
+    </View>
   );
 }

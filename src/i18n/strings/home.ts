@@ -19,6 +19,7 @@ export const followingStrings = {
   limitReached:
     "يمكنك متابعة {{limit}} مناطق وكتّاب على الأكثر. ألغِ متابعة أحدها من «أتابع» في الرئيسية.",
   add: "إضافة متابعة",
+  loadOlder: "عرض ما هو أقدم",
   searchLabel: "ابحث عن ولاية أو بلد أو كاتب",
   kinds: { state: "ولاية", country: "بلد", writer: "كاتب رأي" },
   emptyTitle: "لا أخبار بعد عمّا تتابعه",
@@ -29,8 +30,8 @@ export const bulletinStrings = {
   title: "نشرة اليوم",
   description: "أهم العناوين في رسالة نصية واحدة",
   share: "مشاركة نشرة اليوم",
-  heading: "نشرة {{publisher}}",
-  newsTime: "الأخبار حتى {{date}}، {{time}}",
-  dollarRate: "الدولار: شراء {{buy}} وبيع {{sell}} جنيه ({{date}}، {{time}})",
+  heading: "نشرة {{publisher}}\nالأخبار حتى {{time}}",
+  breaking: "عاجل ({{time}}): {{title}}",
+  dollarRate: "الدولار ({{time}}): شراء {{buy}} جنيه، بيع {{sell}} جنيه",
   empty: "لا توجد أخبار على هاتفك بعد. اتصل بالإنترنت ثم حاول مرة أخرى.",
 };

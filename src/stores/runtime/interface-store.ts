@@ -18,3 +18,15 @@ export function createInterfaceStore(): StoreApi<InterfaceState> {
     toast: null,
   }));
 }
+
+export function recordHeadlinesShown(store: StoreApi<InterfaceState>): void {
+  store.setState({ hasShownHeadlines: true });
+}
+
+/** Replaces the current toast. null dismisses it. */
+export function setToast(
+  store: StoreApi<InterfaceState>,
+  toast: Toast | null,
+): void {
+  store.setState({ toast });
+}

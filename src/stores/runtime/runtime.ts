@@ -23,6 +23,7 @@ import {
   createVerifyService,
   type VerifyService,
 } from "../verify/verify-service";
+import { loadVisitStore, trackVisits, type VisitStore } from "../visit-store";
 
 /** All in-memory state of one run of the app. Erasing data replaces it. */
 export interface Runtime extends RuntimeCore {
@@ -33,6 +34,7 @@ export interface Runtime extends RuntimeCore {
   recentSearches: RecentSearchesStore;
   settings: StoreApi<Settings>;
   verify: VerifyService;
+  visit: VisitStore;
 }
 
 /** Reads a fixed number of small records, whatever else is stored. */
@@ -42,15 +44,24 @@ export async function loadRuntime(
 ): Promise<Runtime> {
   const { keyValueStorage, logger } = dependencies;
   const storage = createRecordStorage({ keyValueStorage, logger, signal });
-  const [core, follows, offlineDownload, push, recentSearches, settings] =
-    await Promise.all([
-      loadRuntimeCore(dependencies, storage, signal),
-      loadFollowStore(storage),
-      loadOfflineDownload(storage),
-      loadPushStore(storage),
-      loadRecentSearchesStore(storage),
-      loadSettingsStore(storage),
-    ]);
+  const [
+    core,
+    follows,
+    offlineDownload,
+    push,
+    recentSearches,
+    settings,
+    visit,
+  ] = await Promise.all([
+    loadRuntimeCore(dependencies, storage, signal),
+    loadFollowStore(storage),
+    loadOfflineDownload(storage),
+    loadPushStore(storage),
+    loadRecentSearchesStore(storage),
+    loadSettingsStore(storage),
+    loadVisitStore(storage),
+  ]);
+  trackVisits(visit, core);
 
   return {
     ...core,
@@ -61,5 +72,6 @@ export async function loadRuntime(
     recentSearches,
     settings,
     verify: createVerifyService(core),
+    visit,
   };
 }

@@ -1,0 +1,120 @@
+import { type ReactElement, type ReactNode, useCallback, useMemo } from "react";
+import { useStore } from "zustand";
+
+import type { ArticleSummary } from "@/api/resources/articles";
+import { ArticleListSkeleton } from "@/components/article/article-list-skeleton";
+import { ArticleRow } from "@/components/article/article-row";
+import { FeaturedArticleCard } from "@/components/article/featured-article-card";
+import type { HeaderCollapse } from "@/components/layout/collapsible-header";
+import { PagedList } from "@/components/layout/paged-list";
+import type { PagedListState } from "@/hooks/use-paged-list";
+import { useRuntime } from "@/hooks/use-runtime";
+import { useSetting } from "@/hooks/use-settings";
+import { type Follow, matchesFollow } from "@/stores/follow-store";
+import { useIsLargeText } from "@/theme/theme-provider";
+
+import { ArticlePair } from "./article-pair";
+import { DownloadOffer } from "./download-offer";
+import { DayHeading, VisitDivider } from "./feed-dividers";
+import { buildFeedEntries, type FeedEntry } from "./feed-entries";
+import { OpinionStrip } from "./opinion-strip";
+import { useToday } from "./use-today";
+
+interface FeedListProps {
+  state: PagedListState<ArticleSummary>;
+  headerCollapse: HeaderCollapse;
+  emptyView: ReactNode;
+  /** "All", which also has the divider, the download offer and the opinion strip. */
+  isFrontPage?: boolean;
+  /** Set for the followed feed, which has rows only and names each one's follow. */
+  follows?: Follow[];
+  header?: ReactElement;
+  footer?: ReactElement;
+  onFirstPaint?: () => void;
+}
+
+function getEntryType({ type }: FeedEntry): string {
+  return type;
+}
+
+/** A list of Home, arranged by day. */
+export function FeedList({
+  state,
+  isFrontPage = false,
+  follows,
+  ...listProps
+}: FeedListProps): ReactElement {
+  const { visit } = useRuntime();
+  const today = useToday();
+  const previousNewestSeenAt = useStore(visit, (record) =>
+    isFrontPage ? record.previousNewestSeenAt : undefined,
+  );
+  const isLargeText = useIsLargeText();
+  const isDataSaverEnabled = useSetting("isDataSaverEnabled");
+  const hasFeaturedCard = !follows;
+  const canPairCards = !follows && !isLargeText && !isDataSaverEnabled;
+  const isOffline = state.failure === "connection";
+
+  const entries = useMemo(
+    () =>
+      state.data &&
+      buildFeedEntries(state.data, {
+        today,
+        hasFeaturedCard,
+        canPairCards,
+        isFrontPage,
+        previousNewestSeenAt,
+      }),
+    [
+      canPairCards,
+      hasFeaturedCard,
+      isFrontPage,
+      previousNewestSeenAt,
+      state.data,
+      today,
+    ],
+  );
+
+  const renderEntry = useCallback(
+    (entry: FeedEntry): ReactElement => {
+      const article = entry.articles[0]!;
+      switch (entry.type) {
+        case "featured":
+          return (
+            <FeaturedArticleCard article={article} isOffline={isOffline} />
+          );
+        case "row":
+          return (
+            <ArticleRow
+              article={article}
+              isOffline={isOffline}
+              follow={follows?.find((follow) => matchesFollow(article, follow))}
+            />
+          );
+        case "pair":
+          return (
+            <ArticlePair articles={entry.articles} isOffline={isOffline} />
+          );
+        case "day-heading":
+          return <DayHeading day={entry.day} today={today} />;
+        case "visit-divider":
+          return <VisitDivider newCount={entry.newCount} />;
+        case "download-offer":
+          return <DownloadOffer isOffline={isOffline} />;
+        case "opinion-strip":
+          return <OpinionStrip isOffline={isOffline} />;
+      }
+    },
+    [follows, isOffline, today],
+  );
+
+  return (
+    <PagedList
+      state={{ ...state, data: entries }}
+      renderCard={renderEntry}
+      getCardType={getEntryType}
+      skeleton={<ArticleListSkeleton hasFeaturedCard={hasFeaturedCard} />}
+      {...listProps}
+    />
+  );
+}
