@@ -1,25 +1,18 @@
-import axios from "axios";
-
 import { type ApiError, isNotFoundError } from "@/api/api-error";
+import {
+  unwrapBody,
+  unwrapBreakingBody,
+} from "@/api/content-api/decode-response";
 import {
   createEndpointResource,
   type EndpointResource,
 } from "@/api/content-api/endpoint";
+import { breakingEndpoint } from "@/api/content-api/news-endpoints";
 import { createHttpClient, type HttpClient } from "@/api/http-client";
-import { SECOND_MS } from "@/lib/durations";
 
+import { fetchRawResponse } from "./check-headers";
 import { inspectBody } from "./inspect-body";
-
-export interface CallResult {
-  url: string;
-  problems: string[];
-}
-
-export interface Report {
-  calls: CallResult[];
-  /** Whether each optional feature was found. */
-  features: Record<string, boolean>;
-}
+import { addProblems, type Report } from "./report";
 
 /** Describes what is wrong with a response that the app's schema accepts. */
 type Rule<Value> = (value: Value, body: unknown) => string[];
@@ -36,7 +29,9 @@ export function createNextPageEndpoint<Value>(
 
 /** Sends GET requests with the app's HTTP client, and collects the report. */
 export class ApiChecker {
-  readonly report: Report = { calls: [], features: {} };
+  readonly report: Report = { calls: [], notes: [] };
+  /** Whether each optional feature was found. */
+  readonly features: Record<string, boolean> = {};
   private readonly httpClient: HttpClient;
 
   constructor(private readonly baseUrl: string) {
@@ -59,34 +54,30 @@ export class ApiChecker {
       }
     }
 
-    const { value, problems } = inspectBody(resource, body, this.baseUrl);
+    const content =
+      url === breakingEndpoint.key
+        ? unwrapBreakingBody(body)
+        : unwrapBody(body);
+    const { value, problems } = inspectBody(resource, content, this.baseUrl);
     this.addProblems(url, problems);
-    if (value !== undefined && rule) this.addProblems(url, rule(value, body));
+    if (value !== undefined && rule)
+      this.addProblems(url, rule(value, content));
     return value;
   }
 
-  /** The response headers, which the app's client hides. Undefined on failure. */
-  async fetchHeaders(
+  fetchRawResponse(
     resource: EndpointResource<unknown>,
-  ): Promise<Record<string, unknown> | undefined> {
-    const response = await axios
-      .get(resource.key, {
-        baseURL: this.baseUrl,
-        signal: AbortSignal.timeout(10 * SECOND_MS),
-      })
-      .catch(() => undefined);
-    return response?.headers;
+  ): ReturnType<typeof fetchRawResponse> {
+    return fetchRawResponse(resource.key, this.baseUrl);
   }
 
   addProblems(url: string, problems: string[]): void {
-    const call = this.report.calls.find((candidate) => candidate.url === url);
-    if (call) call.problems.push(...problems);
-    else this.report.calls.push({ url, problems: [...problems] });
+    addProblems(this.report, url, problems);
   }
 
   /** Marks a feature as found if any sample shows it. */
   recordFeature(name: string, isFound: boolean): void {
-    this.report.features[name] ||= isFound;
+    this.features[name] ||= isFound;
   }
 
   /** Records each field as a feature that is found if any record has it. */

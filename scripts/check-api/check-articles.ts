@@ -10,6 +10,7 @@ import { normalizeArabic } from "@/lib/normalize-arabic";
 import { SECTIONS } from "@/lib/sections";
 
 import { type ApiChecker, createNextPageEndpoint } from "./api-checker";
+import { findHeaderProblems } from "./check-headers";
 
 const UNKNOWN_ID = "0";
 const ARTICLE_SAMPLE_SIZE = 5;
@@ -70,6 +71,8 @@ async function checkLatest(checker: ApiChecker): Promise<ArticleSummary[]> {
       .filter(({ section }) => section === "opinion")
       .map(({ id }) => `article ${id} is opinion, which needs section=opinion`),
   ]);
+  const response = await checker.fetchRawResponse(resource);
+  checker.addProblems(resource.key, findHeaderProblems(response));
   if (page?.nextCursor) {
     await checker.checkCall(
       createNextPageEndpoint(resource, page.nextCursor),
@@ -144,7 +147,7 @@ async function checkSearch(
   checker.recordFields("SearchResult", page?.items, ["snippet"]);
   if (!page) return;
 
-  const headers = await checker.fetchHeaders(resource);
+  const headers = (await checker.fetchRawResponse(resource))?.headers;
   if (headers && !/no-store/i.test(String(headers["cache-control"]))) {
     checker.addProblems(resource.key, [
       "Cache-Control lacks no-store, so the phone keeps what a reader searched for",

@@ -1,5 +1,6 @@
 import { ZodError } from "zod/v3";
 
+import { EnvelopeError } from "@/api/content-api/decode-response";
 import type { EndpointResource } from "@/api/content-api/endpoint";
 import type { InvalidRecord } from "@/api/resource";
 
@@ -93,12 +94,18 @@ function describeOmissions(
   ];
 }
 
-function describeRejection(body: unknown, error: unknown): string[] {
-  const reasons =
-    error instanceof ZodError
-      ? error.issues.map(({ path }) => describeField(body, path.join(".")))
-      : [(error as Error).message];
-  return reasons.map((reason) => `${reason}; the app rejects the response`);
+function listRejectionReasons(body: unknown, error: unknown): string[] {
+  const received = `received ${quoteValue(body)}`;
+  if (error instanceof EnvelopeError) return [`${error.message}, ${received}`];
+  if (!(error instanceof ZodError)) return [(error as Error).message];
+
+  const paths = error.issues.map(({ path }) => path.join("."));
+  const isRecordMissing =
+    paths.includes("id") &&
+    paths.every((path) => getField(body, path) === undefined);
+  return isRecordMissing
+    ? [`expected a record as {"id":...} or {"data":{"id":...}}, ${received}`]
+    : paths.map((path) => describeField(body, path));
 }
 
 /** Parses body as the app does, and describes everything that the app loses. */
@@ -117,7 +124,9 @@ export function inspectBody<Value>(
     });
     problems = describeOmissions(body, value, invalidRecords);
   } catch (error) {
-    problems = describeRejection(body, error);
+    problems = listRejectionReasons(body, error).map(
+      (reason) => `${reason}; the app rejects the response`,
+    );
   }
 
   const recordProblems = invalidRecords.flatMap(({ index, fields }) => {

@@ -1,5 +1,5 @@
-import { checkApi } from "./check-api";
-import { countFailedCalls, formatReport } from "./format-report";
+import { checkContentApi } from "./check-content-api";
+import { countFailedCalls, formatReport } from "./report";
 
 const USAGE = `Usage: npm run check:api -- <url> [serverRef]
   url        the base URL of the content API, starting with https:// or http://
@@ -11,7 +11,7 @@ async function runCheck(baseUrl = "", serverRef?: string): Promise<number> {
     console.error(USAGE);
     return 2;
   }
-  const report = await checkApi(baseUrl, serverRef);
+  const report = await checkContentApi(baseUrl, serverRef);
   console.log(formatReport(report));
   return countFailedCalls(report) > 0 ? 1 : 0;
 }

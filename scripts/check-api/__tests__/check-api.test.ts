@@ -1,10 +1,20 @@
 import { execFile } from "node:child_process";
+import { once } from "node:events";
+import { createServer } from "node:http";
 import path from "node:path";
 
 import axios from "axios";
 
 import { startFakeApi } from "../../../dev/fake-api/start-fake-api";
-import { checkApi } from "../check-api";
+import { checkContentApi } from "../check-content-api";
+
+const ARTICLE = {
+  id: "a-1",
+  title: "جسر جديد",
+  section: "economy",
+  publishedAt: "2027-01-10 06:55:43",
+  canonicalUrl: "/a-1",
+};
 
 let api;
 
@@ -15,15 +25,34 @@ beforeEach(async () => {
 afterEach(() => api.close());
 
 async function listProblems(serverRef) {
-  const { calls } = await checkApi(api.baseUrl, serverRef);
+  const { calls } = await checkContentApi(api.baseUrl, serverRef);
   return calls.flatMap(({ url, problems }) =>
     problems.map((problem) => `${url} ${problem}`),
   );
 }
 
-async function listFeatures(isFound) {
-  const { features } = await checkApi(api.baseUrl);
-  return Object.keys(features).filter((name) => features[name] === isFound);
+async function listNotes() {
+  return (await checkContentApi(api.baseUrl)).notes.join("\n");
+}
+
+/** A server without gzip that answers with responses[path], or with 404. */
+async function listStubProblems(responses, url) {
+  const server = createServer((request, response) => {
+    const { body, headers } = responses[request.url] ?? {};
+    response.writeHead(body === undefined ? 404 : 200, headers);
+    response.end(JSON.stringify(body));
+  });
+  await once(server.listen(0, "127.0.0.1"), "listening");
+  const { calls } = await checkContentApi(
+    `http://127.0.0.1:${server.address().port}`,
+  );
+  server.closeAllConnections();
+  server.close();
+  return calls.find((call) => call.url === url).problems;
+}
+
+function formatHttpDate(offsetMinutes) {
+  return new Date(Date.now() + offsetMinutes * 60_000).toUTCString();
 }
 
 function runCommand(...commandArguments) {
@@ -44,11 +73,11 @@ describe("a conforming server", () => {
   });
 
   it("has every optional feature", async () => {
-    expect(await listFeatures(false)).toEqual([]);
+    expect(await listNotes()).toContain("Optional features not found:\n  none");
   });
 
   it("receives GET requests only", async () => {
-    await checkApi(api.baseUrl);
+    await checkContentApi(api.baseUrl);
     expect(new Set(api.requests.map(({ method }) => method))).toEqual(
       new Set(["GET"]),
     );
@@ -63,11 +92,67 @@ describe("a spec-only server", () => {
   });
 
   it("has no optional field, parameter or ETag", async () => {
-    expect(await listFeatures(true)).toEqual([
-      "Cache-Control: no-cache",
-      "Date header",
-      "/control-layer",
+    expect(await listNotes()).toContain(
+      "found:\n  Cache-Control: no-cache\n  Date header\n  /control-layer\nOptional",
+    );
+  });
+});
+
+describe("an envelope", () => {
+  it("may be a bare array", async () => {
+    const responses = { "/articles": { body: [ARTICLE] } };
+    expect(await listStubProblems(responses, "/articles")).toEqual([]);
+  });
+
+  it("does not hide which record is dropped", async () => {
+    const data = [ARTICLE, { ...ARTICLE, id: "a-2", title: "" }];
+    const responses = { "/articles": { body: { data } } };
+    expect(await listStubProblems(responses, "/articles")).toEqual([
+      'items.1 (id "a-2"): title is invalid, received ""; the app drops the record',
     ]);
+  });
+
+  it("of a list is named when the server uses another", async () => {
+    const responses = { "/writers": { body: { writers: [] } } };
+    expect(await listStubProblems(responses, "/writers")).toEqual([
+      'expected a list as {"items":[...]}, {"data":[...]} or a bare array, received {"writers":[]}; the app rejects the response',
+    ]);
+  });
+
+  it("of a record is named when the server uses another", async () => {
+    const responses = {
+      "/articles": { body: [ARTICLE] },
+      "/articles/a-1": { body: { article: {} } },
+    };
+    expect(await listStubProblems(responses, "/articles/a-1")).toEqual([
+      'expected a record as {"id":...} or {"data":{"id":...}}, received {"article":{}}; the app rejects the response',
+    ]);
+  });
+});
+
+describe("the headers", () => {
+  function listHeaderProblems(headers, body = [ARTICLE]) {
+    return listStubProblems({ "/articles": { body, headers } }, "/articles");
+  }
+
+  it("fail without gzip", async () => {
+    expect(await listHeaderProblems({}, Array(20).fill(ARTICLE))).toEqual([
+      expect.stringContaining("bytes came without gzip"),
+    ]);
+  });
+
+  it.each([
+    [60, "Date is 60 minutes ahead of"],
+    [-180, "Date is 180 minutes behind"],
+  ])("fail with a Date that is off by %i minutes", async (minutes, text) => {
+    expect(await listHeaderProblems({ Date: formatHttpDate(minutes) })).toEqual(
+      [expect.stringContaining(text)],
+    );
+  });
+
+  it("pass with an old Date that Age explains", async () => {
+    const headers = { Date: formatHttpDate(-30), Age: "1800" };
+    expect(await listHeaderProblems(headers)).toEqual([]);
   });
 });
 
@@ -108,6 +193,13 @@ describe("invalid content", () => {
     );
   });
 
+  it("reports a control layer that lies outside Sudan", async () => {
+    api.content.controlLayer.zones[0].polygonPath = "M2 48 L3 48 L3 49 Z";
+    expect(await listProblems()).toEqual([
+      expect.stringMatching(/^\/control-layer .*outside Sudan.*rejects/),
+    ]);
+  });
+
   it("accepts null, empty and unknown optional fields", async () => {
     Object.assign(api.content.writers[0], { avatarUrl: null, rank: 1 });
     api.content.writers[1].avatarUrl = "";
@@ -131,7 +223,7 @@ it.each([
   [{ type: "refusal" }, "no response arrived"],
   [{ type: "status", status: 503 }, "response has status 503"],
   [{ type: "status", status: 404 }, "response has status 404"],
-  [{ type: "captive-portal" }, "response is not JSON"],
+  [{ type: "captive-portal" }, "response is a web page, not JSON"],
   [{ type: "truncated-json" }, "response is not JSON"],
   [{ type: "oversized" }, "response exceeds 5000000 bytes"],
   [

@@ -14,6 +14,9 @@ export interface DecodeContext {
   onInvalidRecord?: InvalidRecordListener;
 }
 
+/** The body of a response is not in any of the accepted forms. */
+export class EnvelopeError extends Error {}
+
 type JsonObject = Record<string, unknown>;
 type FieldDecoder = (text: string, baseUrl: string) => string;
 
@@ -137,7 +140,7 @@ export function decodePage<Item>(
 ): Page<Item> {
   const page = unwrapBody(body);
   if (!isJsonObject(page) || !Array.isArray(page.items)) {
-    throw new Error(
+    throw new EnvelopeError(
       'expected a list as {"items":[...]}, {"data":[...]} or a bare array',
     );
   }

@@ -1,3 +1,4 @@
+import { decodeFields } from "@/api/content-api/decode-response";
 import {
   breakingEndpoint,
   regionCountsEndpoint,
@@ -12,15 +13,17 @@ import { createReviewResource } from "@/api/resources/verify";
 import { videosResource } from "@/api/resources/videos";
 import { weatherResource } from "@/api/resources/weather";
 
-import { ApiChecker, createNextPageEndpoint, type Report } from "./api-checker";
+import { ApiChecker, createNextPageEndpoint } from "./api-checker";
 import { checkArticles } from "./check-articles";
 import { describeRecord, getField, getItems, isAbsent } from "./inspect-body";
+import { formatList, type Report } from "./report";
 
 /** The parsed value hides an invalid expiresAt behind the default. */
 function findExpiryProblems(body: unknown): string[] {
   return getItems(body).flatMap((record, index) => {
     const expiresAt = getField(record, "expiresAt");
-    return isAbsent(expiresAt) || datetimeSchema.safeParse(expiresAt).success
+    const datetime = decodeFields(expiresAt, "", "expiresAt");
+    return isAbsent(expiresAt) || datetimeSchema.safeParse(datetime).success
       ? []
       : `${describeRecord(record, index)}: optional expiresAt is invalid, received ${JSON.stringify(expiresAt)}; the app uses the default`;
   });
@@ -30,7 +33,11 @@ async function checkBreaking(checker: ApiChecker): Promise<void> {
   await checker.checkCall(breakingEndpoint, (_, body) =>
     findExpiryProblems(body),
   );
-  const headers = await checker.fetchHeaders(breakingEndpoint);
+}
+
+async function checkWriters(checker: ApiChecker): Promise<void> {
+  await checker.checkCall(writersEndpoint);
+  const headers = (await checker.fetchRawResponse(writersEndpoint))?.headers;
   checker.recordFeature("ETag header", Boolean(headers?.etag));
   checker.recordFeature(
     "Cache-Control: no-cache",
@@ -81,18 +88,27 @@ async function checkReview(
   );
 }
 
-/** Checks the server at baseUrl with GET requests, one at a time. */
-export async function checkApi(
+/** Checks the content API at baseUrl with GET requests, one at a time. */
+export async function checkContentApi(
   baseUrl: string,
   serverRef?: string,
 ): Promise<Report> {
   const checker = new ApiChecker(baseUrl);
   await checkArticles(checker);
   await checkBreaking(checker);
-  await checker.checkCall(writersEndpoint);
+  await checkWriters(checker);
   await checkVideos(checker);
   await checkMap(checker);
   await checkServices(checker);
   if (serverRef) await checkReview(checker, serverRef);
-  return checker.report;
+
+  const { features, report } = checker;
+  const listFeatures = (isFound: boolean): string[] =>
+    Object.keys(features).filter((name) => features[name] === isFound);
+  report.notes.push(
+    ...formatList("Optional features found", listFeatures(true)),
+    ...formatList("Optional features not found", listFeatures(false)),
+    "Not checked, because they write: POST /verify and /push-tokens.",
+  );
+  return report;
 }
