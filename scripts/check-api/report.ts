@@ -1,4 +1,5 @@
 interface CallResult {
+  /** A content API's path and query, or what a WordPress request reads. */
   url: string;
   problems: string[];
 }

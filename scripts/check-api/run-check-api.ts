@@ -1,17 +1,51 @@
+import axios from "axios";
+
+import { SECOND_MS } from "@/lib/durations";
+
+import { PUBLISHER } from "../../publisher.config";
 import { checkContentApi } from "./check-content-api";
+import { checkWordPress } from "./check-wordpress";
+import { getField } from "./inspect-body";
 import { countFailedCalls, formatReport } from "./report";
 
 const USAGE = `Usage: npm run check:api -- <url> [serverRef]
-  url        the base URL of the content API, starting with https:// or http://
+  url        a content API's base URL or a WordPress site's home address,
+             starting with https:// or http://
   serverRef  an existing verify request, to check GET /verify/{serverRef}`;
 
+function fetchBody(url: string): Promise<unknown> {
+  return axios
+    .get(url, {
+      validateStatus: null,
+      signal: AbortSignal.timeout(10 * SECOND_MS),
+    })
+    .then(({ data }) => data)
+    .catch(() => undefined);
+}
+
+/** A content API may be a WordPress plugin, so an answer to /articles wins. */
+async function isWordPressSite(url: string): Promise<boolean> {
+  const baseUrl = url.replace(/\/+$/, "");
+  if (typeof (await fetchBody(`${baseUrl}/articles`)) === "object")
+    return false;
+  // WordPress's error codes start with "rest_", also when its API is blocked.
+  const error = await fetchBody(`${baseUrl}/?rest_route=/unknown`);
+  return String(getField(error, "code")).startsWith("rest_");
+}
+
 /** Resolves to the exit code. */
-async function runCheck(baseUrl = "", serverRef?: string): Promise<number> {
-  if (!/^https?:\/\//i.test(baseUrl) || !URL.canParse(baseUrl)) {
+async function runCheck(url = "", serverRef?: string): Promise<number> {
+  if (!/^https?:\/\//i.test(url) || !URL.canParse(url)) {
     console.error(USAGE);
     return 2;
   }
-  const report = await checkContentApi(baseUrl, serverRef);
+  const isWordPress = await isWordPressSite(url);
+  console.log(
+    isWordPress ? "Checking a WordPress site." : "Checking a content API.",
+  );
+  const report = await (isWordPress
+    ? checkWordPress(url, PUBLISHER.categories)
+    : checkContentApi(url, serverRef));
   console.log(formatReport(report));
   return countFailedCalls(report) > 0 ? 1 : 0;
 }
