@@ -11,7 +11,7 @@ import {
 } from "../../../../tests/support/render-app";
 
 const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
+const HOUR_MS = 60 * MINUTE_MS;
 
 const OLDER_ITEM = {
   articleId: "a-1002",
@@ -32,7 +32,7 @@ async function launchWithItems(items, options) {
   await app.launch();
   await screen.findByText(LEAD_TITLE);
   await waitFor(() =>
-    expect(app.storage.values.has("responses//breaking")).toBe(true),
+    expect(listRequests(app.api, "/breaking")).toMatchObject([{ status: 200 }]),
   );
   return app;
 }
@@ -147,14 +147,15 @@ it("scales the headline with the text size, on two lines at most", async () => {
 });
 
 describe.each([
-  ["ahead", DAY_MS],
-  ["behind", -DAY_MS],
-])("with the phone's clock a day %s", (_, skewMs) => {
+  ["ahead", HOUR_MS],
+  ["behind", -HOUR_MS],
+])("with the phone's clock an hour %s", (_, skewMs) => {
+  const liveItem = { ...OLDER_ITEM, expiresAt: "2027-01-10T12:30:00Z" };
   const expiredItem = { ...NEWER_ITEM, expiresAt: "2027-01-10T12:05:00Z" };
 
   function launchWithSkew() {
     jest.setSystemTime(START_TIME + skewMs);
-    return launchWithItems([OLDER_ITEM, expiredItem], {
+    return launchWithItems([liveItem, expiredItem], {
       apiOptions: { getCurrentTime: () => Date.now() - skewMs },
     });
   }

@@ -190,6 +190,31 @@ describe("system permission", () => {
   });
 });
 
+describe("without the content API", () => {
+  async function launchWithoutContentApi(pushRecord) {
+    const app = await setUpApp({
+      storedRecords: { "push-registration": pushRecord },
+    });
+    app.sources.contentApiUrl = undefined;
+    app.pushGateway.permission = "granted";
+    await app.launch();
+    await findHeadline();
+    return app;
+  }
+
+  it("shows no sheet", async () => {
+    await launchWithoutContentApi({});
+
+    expect(screen.queryByText(SHEET_TITLE)).not.toBeOnTheScreen();
+  });
+
+  it("requests no token", async () => {
+    const app = await launchWithoutContentApi({ breakingPush: true });
+
+    expect(app.pushGateway.isTokenIssued).toBe(false);
+  });
+});
+
 describe("without a transport", () => {
   it("shows no sheet in a build without credentials", async () => {
     const app = await setUpApp(FIRST_LAUNCH);

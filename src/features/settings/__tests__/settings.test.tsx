@@ -1,11 +1,18 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { openURL } from "expo-linking";
+import { NavigationBar } from "expo-navigation-bar";
 
+import { PUBLISHER } from "../../../../publisher.config";
 import {
   LEAD_TITLE,
   openArticle,
   tap,
 } from "../../../../tests/support/reader-actions";
-import { renderApp } from "../../../../tests/support/render-app";
+import {
+  renderApp,
+  renderScreen,
+  setUpApp,
+} from "../../../../tests/support/render-app";
 
 jest.mock("expo-constants", () => ({
   __esModule: true,
@@ -15,16 +22,8 @@ jest.mock("expo-constants", () => ({
 
 const CACHE_ROW = /^مسح الذاكرة المؤقتة/;
 
-async function openSettings(options) {
-  const app = await renderApp(options);
-  await tap("button", "الإعدادات");
-  return app;
-}
-
-async function reopenSettings(app) {
-  await app.launch();
-  await tap("button", "الإعدادات");
-}
+const openSettings = () => renderScreen("Settings");
+const reopenSettings = (app) => app.launchScreen("Settings");
 
 async function readArticleAndClearCache(options) {
   const app = await renderApp(options);
@@ -46,6 +45,22 @@ describe("preferences", () => {
 
     expect(screen.getByRole("radio", { name: "داكن" })).toBeChecked();
   });
+
+  it.each([
+    ["داكن", "light"],
+    ["فاتح", "dark"],
+  ])(
+    "gives Android's navigation bar buttons that suit the theme %s",
+    async (theme, expectedStyle) => {
+      await openSettings();
+
+      await tap("radio", theme);
+
+      expect(screen.UNSAFE_getByType(NavigationBar).props.style).toBe(
+        expectedStyle,
+      );
+    },
+  );
 
   it("enlarges the sample with the text size", async () => {
     await openSettings();
@@ -145,6 +160,38 @@ describe("About", () => {
     expect(screen.getByText("الإصدار 2.3.4")).toBeOnTheScreen();
   });
 
+  it("has no contact or privacy policy row until the publisher sets them", async () => {
+    await renderScreen("About");
+
+    expect(screen.queryByText(/اتصل بنا|سياسة الخصوصية/)).not.toBeOnTheScreen();
+  });
+
+  describe.each([
+    [
+      "contactEmail",
+      "news@paper.example",
+      /^اتصل بنا/,
+      "mailto:news@paper.example",
+    ],
+    [
+      "privacyPolicyUrl",
+      "https://paper.example/privacy",
+      "سياسة الخصوصية",
+      "https://paper.example/privacy",
+    ],
+  ])("with %s", (field, value, label, expectedUrl) => {
+    beforeEach(() => void (PUBLISHER[field] = value));
+    afterEach(() => void delete PUBLISHER[field]);
+
+    it("opens it", async () => {
+      await renderScreen("About");
+
+      await tap("button", label);
+
+      expect(openURL).toHaveBeenCalledWith(expectedUrl);
+    });
+  });
+
   it("shares the diagnostic log", async () => {
     const app = await openSettings();
     app.logger.logError("record_dropped");
@@ -168,5 +215,27 @@ describe("About", () => {
     await tap("button", /^مشاركة سجل الأعطال/);
 
     expect(await screen.findByText("لا توجد أعطال مسجّلة")).toBeOnTheScreen();
+  });
+});
+
+describe("without the content API", () => {
+  async function launchWithoutContentApi(screenName) {
+    const app = await setUpApp();
+    app.sources.contentApiUrl = undefined;
+    await app.launchScreen(screenName);
+  }
+
+  it("has no notifications switch", async () => {
+    await launchWithoutContentApi("Settings");
+
+    expect(screen.queryByText(/^إشعارات/)).not.toBeOnTheScreen();
+  });
+
+  it("lists neither verify requests nor a push token as sent data", async () => {
+    await launchWithoutContentApi("About");
+
+    expect(
+      screen.queryByText(/^(طلبات التحقق|رمز الإشعارات)$/),
+    ).not.toBeOnTheScreen();
   });
 });

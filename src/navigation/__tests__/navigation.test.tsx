@@ -3,7 +3,7 @@ import { AccessibilityInfo, Linking, Platform } from "react-native";
 import { PanGestureHandler } from "react-native-gesture-handler";
 
 import { LEAD_TITLE, tap } from "../../../tests/support/reader-actions";
-import { renderApp } from "../../../tests/support/render-app";
+import { renderApp, setUpApp } from "../../../tests/support/render-app";
 
 const OTHER_TITLE = /^الجماهير تعود/;
 
@@ -41,6 +41,16 @@ it("opens one screen when the same article is opened twice in a row", async () =
   expect(await screen.findByRole("tab", { name: "الرئيسية" })).toBeVisible();
 });
 
+it("has no Video tab without the content API", async () => {
+  const app = await setUpApp();
+  app.sources.contentApiUrl = undefined;
+
+  await app.launchScreen("Services");
+
+  expect(screen.getAllByRole("tab")).toHaveLength(4);
+  expect(screen.queryByRole("tab", { name: "فيديو" })).not.toBeOnTheScreen();
+});
+
 describe.each([false, true])("with reduced motion %s", (isMotionReduced) => {
   async function coverHome() {
     AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(isMotionReduced);
@@ -67,6 +77,6 @@ describe.each([false, true])("with reduced motion %s", (isMotionReduced) => {
 
     const { props } = screen.UNSAFE_getAllByType(PanGestureHandler).at(-1);
 
-    expect(props).toMatchObject({ enabled: true, minOffsetX: -5 });
+    expect(props).toMatchObject({ enabled: true, activeOffsetX: -5 });
   });
 });

@@ -1,0 +1,64 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { render, screen, waitFor } from "@testing-library/react-native";
+import { registerRootComponent } from "expo";
+import { Networking, Platform } from "react-native";
+
+import { startFakeApi } from "../dev/fake-api/start-fake-api";
+import { LEAD_TITLE } from "./support/reader-actions";
+
+jest.mock("expo", () => ({
+  ...jest.requireActual("expo"),
+  registerRootComponent: jest.fn(),
+}));
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("expo-network", () => ({
+  getNetworkStateAsync: async () => ({ isConnected: true }),
+  addNetworkStateListener: () => ({ remove() {} }),
+}));
+
+let api;
+let RootComponent;
+let launchCookieClearCount;
+
+beforeAll(async () => {
+  api = await startFakeApi();
+  process.env.EXPO_PUBLIC_CONTENT_API_URL = api.baseUrl;
+  // Loaded first, so that only the statements of index.ts run as on iOS.
+  require("@/app");
+  const platform = jest.replaceProperty(Platform, "OS", "ios");
+  const clearCookies = jest.spyOn(Networking, "clearCookies").mockReturnValue();
+
+  require("../index");
+
+  platform.restore();
+  launchCookieClearCount = clearCookies.mock.calls.length;
+  [RootComponent] = registerRootComponent.mock.lastCall;
+});
+
+afterAll(() => {
+  delete process.env.EXPO_PUBLIC_CONTENT_API_URL;
+  return api.close();
+});
+
+it("shows the headlines of the server in EXPO_PUBLIC_CONTENT_API_URL", async () => {
+  render(<RootComponent />);
+
+  expect(await screen.findByText(LEAD_TITLE)).toBeOnTheScreen();
+});
+
+it("stores the headlines in AsyncStorage", async () => {
+  render(<RootComponent />);
+
+  await waitFor(async () => {
+    const entries = await AsyncStorage.multiGet(
+      await AsyncStorage.getAllKeys(),
+    );
+    expect(entries.join()).toContain("افتتاح جسر جديد");
+  });
+});
+
+it("clears the cookies of earlier launches on iOS", () => {
+  expect(launchCookieClearCount).toBe(1);
+});
