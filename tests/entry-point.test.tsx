@@ -17,6 +17,17 @@ jest.mock("expo-network", () => ({
   getNetworkStateAsync: async () => ({ isConnected: true }),
   addNetworkStateListener: () => ({ remove() {} }),
 }));
+jest.mock("expo-notifications", () => {
+  const subscribe = () => ({ remove() {} });
+  return {
+    addNotificationReceivedListener: subscribe,
+    addNotificationResponseReceivedListener: subscribe,
+    addPushTokenListener: subscribe,
+    getLastNotificationResponse: () => null,
+    getPermissionsAsync: async () => ({ status: "denied", canAskAgain: true }),
+    setNotificationHandler() {},
+  };
+});
 
 let api;
 let RootComponent;
@@ -57,6 +68,13 @@ it("stores the headlines in AsyncStorage", async () => {
     );
     expect(entries.join()).toContain("افتتاح جسر جديد");
   });
+});
+
+it("logs no error while it starts", async () => {
+  render(<RootComponent />);
+  await screen.findByText(LEAD_TITLE);
+
+  expect(await AsyncStorage.getItem("log")).toBeNull();
 });
 
 it("clears the cookies of earlier launches on iOS", () => {
