@@ -89,7 +89,11 @@ export function createResourceLoader({
     resource: Resource<Value>,
     options: FetchOptions = {},
   ): Promise<Fetched<Value>> {
-    const value = await loadValue(resource, options);
+    let value: Value = await loadValue(resource, options);
+    if (resource.mergeStored) {
+      const stored = await readCachedResource(resource);
+      if (stored) value = resource.mergeStored(value, stored.value);
+    }
     const fetchedAt = getCurrentTime();
     if (resource.storedSchema) {
       void responses.write(resource.key, {

@@ -35,6 +35,8 @@ export interface Resource<Value> {
   load(context: LoadContext, cursor?: string): Promise<Value>;
   /** Validates the stored value. Without it, the value is never stored. */
   storedSchema?: Schema<Value>;
+  /** Carries part of the stored value over to the value that replaces it. */
+  mergeStored?(value: Value, storedValue: Value): Value;
   /** How long a value is shown before the next use requests it again. */
   staleTimeMs: number;
 }

@@ -12,7 +12,7 @@ import { type DecodeContext, decodePage } from "./decode-response";
 /** One GET call of the content API. */
 interface Endpoint<Value> extends Pick<
   Resource<Value>,
-  "storedSchema" | "staleTimeMs"
+  "storedSchema" | "mergeStored" | "staleTimeMs"
 > {
   path: string;
   /** Replaces path in logs, when path holds an id. */

@@ -10,6 +10,8 @@ import Wind from "lucide-react-native/icons/wind";
 import { translate } from "@/i18n/translate";
 import type { Accent } from "@/theme/accents";
 
+import type { WeatherIconName } from "./weather-icons";
+
 interface ConditionStyle {
   icon: LucideIcon;
   accent: Accent;
@@ -33,12 +35,18 @@ function isKnownCondition(
 /** An unknown condition is its own label, with a neutral icon. */
 export function describeCondition(
   condition: string,
-): ConditionStyle & { label: string } {
+): ConditionStyle & { label: string; iconName: WeatherIconName } {
   if (!isKnownCondition(condition)) {
-    return { icon: Thermometer, accent: "slate", label: condition };
+    return {
+      icon: Thermometer,
+      accent: "slate",
+      label: condition,
+      iconName: "unknown",
+    };
   }
   return {
     ...CONDITION_STYLES[condition],
+    iconName: condition,
     label: translate(`services.weather.conditions.${condition}`),
   };
 }

@@ -12,8 +12,11 @@ import { translate } from "@/i18n/translate";
 
 import { BbanForm } from "./bban-form";
 
+// The result moves money, so each opening checks for a corrected format.
+const CHECKED_FORMATS_RESOURCE = { ...bankFormatsResource, staleTimeMs: 0 };
+
 export function BbanScreen(): ReactElement {
-  const state = useResource(bankFormatsResource);
+  const state = useResource(CHECKED_FORMATS_RESOURCE);
 
   return (
     <Screen>

@@ -3,20 +3,41 @@ import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
 import { Card } from "@/components/ui/card";
+import { FieldError } from "@/components/ui/field-error";
 import { IconButton } from "@/components/ui/icon-button";
+import { Span } from "@/components/ui/span";
 import { Text } from "@/components/ui/text";
-import { TextField } from "@/components/ui/text-field";
+import { TextInput } from "@/components/ui/text-input";
 import { translate } from "@/i18n/translate";
+import { useIsLargeText } from "@/theme/theme-provider";
 
 import { convertCurrency } from "./convert-currency";
 import { type Currency, type CurrencyPair, swapPair } from "./currency-pair";
 import { CurrencyPicker } from "./currency-picker";
-import { describeMagnitude, describeRatesUsed } from "./describe-conversion";
+import {
+  describeMagnitude,
+  describeRatesUsed,
+  getUnitName,
+  OPPOSITE_SIDES,
+  type RateSide,
+} from "./describe-conversion";
 import { findAmountError, MAX_DIGIT_COUNT, parseAmount } from "./parse-amount";
 
 // Longer text needs a smaller font to fit a small phone.
 const MAX_LARGE_AMOUNT_LENGTH = 8;
-const MAX_LARGE_RESULT_LENGTH = 12;
+const MAX_LARGE_RESULT_LENGTH = 11;
+
+function convertAmount(
+  amount: string,
+  { source, target }: CurrencyPair,
+  sourceSide: RateSide,
+): string {
+  return convertCurrency({
+    amount,
+    sellRate: source[sourceSide],
+    buyRate: target[OPPOSITE_SIDES[sourceSide]],
+  });
+}
 
 interface ConverterCardProps {
   pair: CurrencyPair;
@@ -26,58 +47,58 @@ interface ConverterCardProps {
 
 export function ConverterCard(props: ConverterCardProps): ReactElement {
   const { pair, onChangePair } = props;
+  const isLargeText = useIsLargeText();
   const [amountText, setAmountText] = useState("1");
   const amount = parseAmount(amountText);
-  const error = findAmountError(amountText);
-  const result =
-    amount &&
-    convertCurrency({
-      amount,
-      sellRate: pair.source.sell,
-      buyRate: pair.target.buy,
+  const errorKind = findAmountError(amountText);
+  const error =
+    errorKind &&
+    translate(`services.currency.errors.${errorKind}`, {
+      maxDigitCount: MAX_DIGIT_COUNT,
     });
+  const result = amount && convertAmount(amount, pair, "sell");
+  const magnitude = result && describeMagnitude(result, pair.target);
+  const amountLabel = translate("services.currency.amount");
 
   function getCaption(): string {
     if (error) return translate("services.currency.correctAmount");
     if (!result) return translate("services.currency.enterAmount");
-    return [describeMagnitude(result, pair.target), describeRatesUsed(pair)]
-      .filter(Boolean)
-      .join(" · ");
+    return describeRatesUsed(pair, "sell");
   }
 
   return (
-    <Card className="gap-2 p-3.5">
-      <TextField
-        label={translate("services.currency.amount")}
-        variant={
-          amountText.length > MAX_LARGE_AMOUNT_LENGTH ? "bodyBold" : "value"
-        }
-        inputMode="decimal"
-        isLeftToRight
-        selectTextOnFocus
-        value={amountText}
-        onChangeText={setAmountText}
-        error={
-          error
-            ? translate(`services.currency.errors.${error}`, {
-                maxDigitCount: MAX_DIGIT_COUNT,
-              })
-            : undefined
-        }
-        accessory={
-          <View className="max-w-[55%] flex-row p-1.5">
-            <CurrencyPicker side="source" {...props} />
-          </View>
-        }
-      />
+    <Card className="p-3">
+      <View
+        className={`gap-x-2 rounded-control border px-3.5 pt-1.5 ${isLargeText ? "items-start pb-6" : "flex-row items-center pb-1.5"} ${error ? "border-on-red" : "border-control-border"}`}
+      >
+        <View className={isLargeText ? "self-stretch" : "flex-1"}>
+          <Text aria-hidden variant="caption" color="muted">
+            {amountLabel}
+          </Text>
+          <TextInput
+            label={amountLabel}
+            variant={
+              amountText.length > MAX_LARGE_AMOUNT_LENGTH ? "bodyBold" : "value"
+            }
+            inputMode="decimal"
+            isLeftToRight
+            selectTextOnFocus
+            accessibilityHint={error ?? undefined}
+            value={amountText}
+            onChangeText={setAmountText}
+            className="-mb-1 -mt-2 min-h-11 p-0"
+          />
+        </View>
+        <CurrencyPicker side="source" {...props} />
+      </View>
       <IconButton
         icon={ArrowDownUp}
         variant="tonal"
         label={translate("services.currency.swap")}
         onPress={() => onChangePair(swapPair(pair))}
-        className="self-center"
+        className="z-10 -my-[17px] self-center border-[3px] border-surface"
       />
-      <View className="gap-0.5 rounded-control bg-green-container pb-3 pe-1.5 ps-3.5 pt-2">
+      <View className="rounded-control bg-green-container px-3.5 pb-2.5 pt-3.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text
             selectable
@@ -94,10 +115,26 @@ export function ConverterCard(props: ConverterCardProps): ReactElement {
           </Text>
           <CurrencyPicker side="target" {...props} />
         </View>
-        <Text variant="caption" color="on-green">
+        <Text color="on-green">
+          {magnitude ? (
+            <Span variant="bodyBold" color="on-green">{`${magnitude} · `}</Span>
+          ) : null}
           {getCaption()}
         </Text>
       </View>
+      {error ? (
+        <View className="px-3.5 pt-2">
+          <FieldError message={error} />
+        </View>
+      ) : null}
+      {amount ? (
+        <Text variant="caption" color="muted" className="px-3.5 pt-2">
+          <Span variant="captionBold" color="subtle">
+            {convertAmount(amount, pair, "buy")}
+          </Span>
+          {` ${getUnitName(pair.target)} ${describeRatesUsed(pair, "buy")}`}
+        </Text>
+      ) : null}
     </Card>
   );
 }

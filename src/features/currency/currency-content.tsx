@@ -1,13 +1,18 @@
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import { type ReactElement, useRef, useState } from "react";
+import { type ReactElement, useRef } from "react";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
-import { type CurrencyRate, isRateStale } from "@/api/resources/rates";
+import {
+  type CurrencyRate,
+  isRateStale,
+  type RateTable,
+} from "@/api/resources/rates";
 import { FormScrollView } from "@/components/layout/form-scroll-view";
 import { Footnote } from "@/components/ui/footnote";
 import { Notice } from "@/components/ui/notice";
 import { useCurrentTime } from "@/hooks/use-current-time";
 import { useIsMotionReduced } from "@/hooks/use-is-motion-reduced";
+import { useSetting, useUpdateSettings } from "@/hooks/use-settings";
 import { formatUpdateTime } from "@/i18n/format-time";
 import { translate } from "@/i18n/translate";
 
@@ -27,28 +32,39 @@ const KEYBOARD_CLEARANCE = 200;
 interface CurrencyContentProps {
   /** At least one rate, and none for SDG. */
   rates: CurrencyRate[];
-  marketLabel?: string;
+  table: RateTable;
   onRefresh: () => Promise<unknown>;
 }
 
 export function CurrencyContent({
   rates,
-  marketLabel,
+  table: { marketLabelAr, previous },
   onRefresh,
 }: CurrencyContentProps): ReactElement {
   const now = useCurrentTime();
   const isMotionReduced = useIsMotionReduced();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const [selectedPair, setSelectedPair] = useState<CurrencyPair | null>(null);
-  const pair = resolvePair(selectedPair, rates);
+  const updateSettings = useUpdateSettings();
+  const pair = resolvePair(
+    useSetting("sourceCurrencyCode"),
+    useSetting("targetCurrencyCode"),
+    rates,
+  );
   const foreignSide = getForeignSide(pair);
   const staleRate = rates.find(
     (rate) =>
       (rate === pair.source || rate === pair.target) && isRateStale(rate, now),
   );
 
+  function storePair({ source, target }: CurrencyPair): void {
+    updateSettings({
+      sourceCurrencyCode: source.code,
+      targetCurrencyCode: target.code,
+    });
+  }
+
   function selectRate(rate: CurrencyRate): void {
-    setSelectedPair(selectCurrency(pair, foreignSide, rate));
+    storePair(selectCurrency(pair, foreignSide, rate));
     scrollRef.current?.scrollTo({ y: 0, animated: !isMotionReduced });
   }
 
@@ -71,14 +87,22 @@ export function CurrencyContent({
       <ConverterCard
         pair={pair}
         currencies={[SUDANESE_POUND, ...rates]}
-        onChangePair={setSelectedPair}
+        onChangePair={storePair}
       />
       <RatesTable
         rates={rates}
-        marketLabel={marketLabel}
+        previous={previous}
+        marketLabel={marketLabelAr}
         selectedCode={pair[foreignSide].code}
         onSelect={selectRate}
       />
+      {previous && (
+        <Footnote>
+          {translate("services.currency.changeFootnote", {
+            time: formatUpdateTime(previous.updatedAt, now),
+          })}
+        </Footnote>
+      )}
       <Footnote>{translate("services.currency.footnote")}</Footnote>
     </FormScrollView>
   );

@@ -46,18 +46,19 @@ export function getForeignSide(pair: CurrencyPair): keyof CurrencyPair {
 }
 
 /**
- * selectedPair with the current rates. Without a selection, or when a selected
- * currency is no longer listed, USD (else the first rate) converts to SDG.
+ * The pair with these codes. When either is no longer listed, USD (else the
+ * first rate) converts to SDG.
  */
 export function resolvePair(
-  selectedPair: CurrencyPair | null,
+  sourceCode: string,
+  targetCode: string,
   foreignRates: CurrencyRate[],
 ): CurrencyPair {
-  const findCurrency = (code?: string): Currency | undefined =>
+  const findCurrency = (code: string): Currency | undefined =>
     [SUDANESE_POUND, ...foreignRates].find((rate) => rate.code === code);
-  const source = findCurrency(selectedPair?.source.code);
-  const target = findCurrency(selectedPair?.target.code);
-  if (source && target) return { source, target };
+  const source = findCurrency(sourceCode);
+  const target = findCurrency(targetCode);
+  if (source && target && source !== target) return { source, target };
   return {
     source: findCurrency("USD") ?? foreignRates[0]!,
     target: SUDANESE_POUND,

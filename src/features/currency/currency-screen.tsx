@@ -1,4 +1,5 @@
 import Banknote from "lucide-react-native/icons/banknote";
+import Share from "lucide-react-native/icons/share-2";
 import type { ReactElement } from "react";
 
 import { ratesResource } from "@/api/resources/rates";
@@ -6,35 +7,58 @@ import { MessageView } from "@/components/layout/message-view";
 import { QueryStateView } from "@/components/layout/query-state-view";
 import { Screen } from "@/components/layout/screen";
 import { ScreenHeader } from "@/components/layout/screen-header";
+import { Button } from "@/components/ui/button";
+import { IconButton } from "@/components/ui/icon-button";
 import { Skeleton } from "@/components/ui/skeleton";
 import { useResource } from "@/hooks/use-resource";
+import { useShare } from "@/hooks/use-share";
 import { translate } from "@/i18n/translate";
+import { useIsLargeText } from "@/theme/theme-provider";
 
 import { CurrencyContent } from "./currency-content";
 import { listForeignRates } from "./currency-pair";
+import { buildRatesMessage } from "./describe-rates";
+
+function ShareButton({ onPress }: { onPress: () => void }): ReactElement {
+  const props = { icon: Share, label: translate("common.share"), onPress };
+  return useIsLargeText() ? (
+    <IconButton variant="tonal" {...props} />
+  ) : (
+    <Button variant="tonal" size="compact" {...props} />
+  );
+}
 
 export function CurrencyScreen(): ReactElement {
   const state = useResource(ratesResource);
+  const share = useShare();
+  const rates = listForeignRates(state.data?.items ?? []);
 
   return (
     <Screen>
-      <ScreenHeader title={translate("services.currency.title")} />
+      <ScreenHeader title={translate("services.currency.title")}>
+        {rates.length > 0 && (
+          <ShareButton
+            onPress={() =>
+              share(...buildRatesMessage(rates, state.data?.marketLabelAr))
+            }
+          />
+        )}
+      </ScreenHeader>
       <QueryStateView
         state={state}
         skeleton={
           <>
-            <Skeleton className="h-64 rounded-card" />
+            <Skeleton className="h-56 rounded-card" />
             <Skeleton className="my-1 h-4 w-48 rounded-full" />
             <Skeleton className="h-96 rounded-card" />
           </>
         }
       >
-        {({ items, marketLabelAr }) => {
-          const rates = listForeignRates(items);
-          return rates.length > 0 ? (
+        {(table) =>
+          rates.length > 0 ? (
             <CurrencyContent
               rates={rates}
-              marketLabel={marketLabelAr}
+              table={table}
               onRefresh={state.refresh}
             />
           ) : (
@@ -48,8 +72,8 @@ export function CurrencyScreen(): ReactElement {
                 onPress: state.retry,
               }}
             />
-          );
-        }}
+          )
+        }
       </QueryStateView>
     </Screen>
   );

@@ -17,6 +17,16 @@ const MAGNITUDES = [
   { name: "thousand", size: 1e3 },
 ] as const;
 
+export type RateSide = "buy" | "sell";
+
+export const OPPOSITE_SIDES = { buy: "sell", sell: "buy" } as const;
+
+export function getUnitName(currency: Currency): string {
+  return currency === SUDANESE_POUND
+    ? translate("services.currency.pound")
+    : currency.nameAr;
+}
+
 /** The amount in words, such as «20 ألف جنيه», or null below one thousand. */
 export function describeMagnitude(
   amount: string,
@@ -37,26 +47,28 @@ export function describeMagnitude(
           count,
           number: formatDecimal(count),
         });
-  const unit =
-    currency === SUDANESE_POUND
-      ? translate("services.currency.pound")
-      : currency.nameAr;
-  const words = `${quantity} ${unit}`;
+  const words = `${quantity} ${getUnitName(currency)}`;
   return isExact
     ? words
     : translate("services.currency.approximately", { amount: words });
 }
 
-export function describeRatesUsed({ source, target }: CurrencyPair): string {
-  const rates = {
-    sell: formatDecimal(source.sell),
-    buy: formatDecimal(target.buy),
-  };
-  if (target === SUDANESE_POUND) {
-    return translate("services.currency.atSellRate", rates);
-  }
-  if (source === SUDANESE_POUND) {
-    return translate("services.currency.atBuyRate", rates);
-  }
-  return translate("services.currency.atBothRates", rates);
+/** Names the source's rate on sourceSide and the target's opposite rate. */
+export function describeRatesUsed(
+  { source, target }: CurrencyPair,
+  sourceSide: RateSide,
+): string {
+  const usedRates = [
+    { currency: source, side: sourceSide },
+    { currency: target, side: OPPOSITE_SIDES[sourceSide] },
+  ]
+    .filter(({ currency }) => currency !== SUDANESE_POUND)
+    .map(({ currency, side }) =>
+      translate(`services.currency.rateNames.${side}`, {
+        rate: formatDecimal(currency[side]),
+      }),
+    );
+  return translate("services.currency.atRates", {
+    rates: usedRates.join(translate("services.and")),
+  });
 }

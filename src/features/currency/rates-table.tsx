@@ -1,79 +1,24 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { type CurrencyRate, isRateStale } from "@/api/resources/rates";
-import { RowGroup } from "@/components/ui/row-group";
+import {
+  type CurrencyRate,
+  getLatestUpdateTime,
+  isRateStale,
+  type RateTable,
+} from "@/api/resources/rates";
+import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
-import { Touchable } from "@/components/ui/touchable";
 import { useCurrentTime } from "@/hooks/use-current-time";
-import { formatDecimal } from "@/i18n/format-number";
 import { formatElapsedTime } from "@/i18n/format-time";
 import { translate } from "@/i18n/translate";
+import { useIsLargeText } from "@/theme/theme-provider";
 
-const RATE_COLUMN_CLASS = "min-w-14";
-
-interface RateRowProps {
-  rate: CurrencyRate;
-  /** Set when the rate is stale and older than the table's update time. */
-  age?: string;
-  isSelected: boolean;
-  onPress: () => void;
-}
-
-function RateRow({
-  rate,
-  age,
-  isSelected,
-  onPress,
-}: RateRowProps): ReactElement {
-  const buy = formatDecimal(rate.buy);
-  const sell = formatDecimal(rate.sell);
-  const label = translate("services.currency.rateRow", {
-    name: rate.nameAr,
-    buy,
-    sell,
-  });
-
-  return (
-    <Touchable
-      label={age ? `${label}، ${age}` : label}
-      aria-selected={isSelected}
-      onPress={onPress}
-      className="flex-row items-center gap-2 px-3.5 py-3"
-    >
-      <View
-        className={`min-w-11 rounded-lg px-1 py-1 ${isSelected ? "bg-primary" : "bg-slate-container"}`}
-      >
-        <Text
-          variant="captionBold"
-          color={isSelected ? "on-primary" : "on-slate"}
-          align="center"
-        >
-          {rate.code}
-        </Text>
-      </View>
-      <View className="flex-1 ps-1">
-        <Text variant="bodyBold" color={isSelected ? "primary" : "foreground"}>
-          {rate.nameAr}
-        </Text>
-        {age ? (
-          <Text variant="caption" color="on-amber">
-            {age}
-          </Text>
-        ) : null}
-      </View>
-      <Text align="end" className={RATE_COLUMN_CLASS}>
-        {buy}
-      </Text>
-      <Text variant="bodyBold" align="end" className={RATE_COLUMN_CLASS}>
-        {sell}
-      </Text>
-    </Touchable>
-  );
-}
+import { RATE_COLUMN_CLASS, RateRow } from "./rate-row";
 
 interface RatesTableProps {
   rates: CurrencyRate[];
+  previous: RateTable["previous"];
   marketLabel?: string;
   selectedCode: string;
   onSelect: (rate: CurrencyRate) => void;
@@ -81,51 +26,69 @@ interface RatesTableProps {
 
 export function RatesTable({
   rates,
+  previous,
   marketLabel,
   selectedCode,
   onSelect,
 }: RatesTableProps): ReactElement {
   const now = useCurrentTime();
-  const formatAge = (instant: string | number): string =>
+  const isLargeText = useIsLargeText();
+  const formatAge = (instant: string): string =>
     translate("services.currency.updated", {
       time: formatElapsedTime(instant, now),
     });
-  const tableAge = formatAge(
-    Math.max(...rates.map((rate) => Date.parse(rate.updatedAt))),
-  );
+  const tableAge = formatAge(getLatestUpdateTime(rates));
+  const columns = previous
+    ? (["buy", "sell", "change"] as const)
+    : (["buy", "sell"] as const);
+
+  function describeAge(rate: CurrencyRate): string | undefined {
+    if (!isRateStale(rate, now)) return undefined;
+    const age = formatAge(rate.updatedAt);
+    return age === tableAge ? undefined : age;
+  }
 
   return (
     <>
-      <View className="flex-row items-end gap-2 px-3.5 pt-1">
-        <Text variant="caption" color="muted" className="flex-1">
-          {marketLabel ? `${marketLabel} · ${tableAge}` : tableAge}
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-2 px-1">
+        <Text role="heading" variant="sectionTitle">
+          {marketLabel ?? translate("services.currency.tableTitle")}
         </Text>
-        {(["buy", "sell"] as const).map((column) => (
-          <Text
-            key={column}
-            variant="caption"
-            color="muted"
-            align="end"
-            className={RATE_COLUMN_CLASS}
-          >
-            {translate(`services.currency.${column}`)}
-          </Text>
-        ))}
+        <Text variant="caption" color="muted">
+          {tableAge}
+        </Text>
       </View>
-      <RowGroup>
-        {rates.map((rate) => {
-          const age = formatAge(rate.updatedAt);
-          return (
-            <RateRow
-              key={rate.code}
-              rate={rate}
-              age={isRateStale(rate, now) && age !== tableAge ? age : undefined}
-              isSelected={rate.code === selectedCode}
-              onPress={() => onSelect(rate)}
-            />
-          );
-        })}
-      </RowGroup>
+      <Card>
+        {!isLargeText && (
+          <View aria-hidden className="flex-row gap-1 px-3.5 py-1.5">
+            <Text variant="caption" color="muted" className="flex-1">
+              {translate("services.currency.currency")}
+            </Text>
+            {columns.map((column) => (
+              <Text
+                key={column}
+                variant="caption"
+                color="muted"
+                align="end"
+                className={RATE_COLUMN_CLASS}
+              >
+                {translate(`services.currency.${column}`)}
+              </Text>
+            ))}
+          </View>
+        )}
+        {rates.map((rate, index) => (
+          <RateRow
+            key={rate.code}
+            rate={rate}
+            previousSell={previous && (previous.sellByCode[rate.code] ?? null)}
+            age={describeAge(rate)}
+            isSelected={rate.code === selectedCode}
+            hasTopBorder={index > 0 || !isLargeText}
+            onSelect={onSelect}
+          />
+        ))}
+      </Card>
     </>
   );
 }

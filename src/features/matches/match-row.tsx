@@ -5,27 +5,26 @@ import type { Match } from "@/api/resources/matches";
 import { Badge } from "@/components/ui/badge";
 import { Text } from "@/components/ui/text";
 import { useCurrentTime } from "@/hooks/use-current-time";
-import { formatClockTime } from "@/i18n/format-time";
+import { formatClockTime, formatInstant } from "@/i18n/format-time";
 import { translate } from "@/i18n/translate";
 import type { Accent } from "@/theme/accents";
 
-const STATUS_ACCENTS: Record<Match["status"], Accent> = {
+import { getMatchPhase, type MatchPhase } from "./group-matches";
+
+const PHASE_ACCENTS: Record<MatchPhase, Accent> = {
   scheduled: "blue",
+  due: "blue",
   live: "green",
   finished: "slate",
+  unreported: "slate",
   postponed: "amber",
+  undated: "amber",
 };
 
-function describeStatus({ status, kickoff }: Match, now: number): string {
-  // A cached list can still say "scheduled" after the kickoff.
-  return status === "scheduled" && Date.parse(kickoff) < now
-    ? translate("services.matches.awaitingUpdate")
-    : translate(`services.matches.statuses.${status}`);
-}
-
-function hasScore({ status, homeScore, awayScore }: Match): boolean {
+function hasScore({ homeScore, awayScore }: Match, phase: MatchPhase): boolean {
+  // The score of an unreported match would read as its result.
   return (
-    (status === "live" || status === "finished") &&
+    (phase === "live" || phase === "finished") &&
     homeScore !== undefined &&
     awayScore !== undefined
   );
@@ -37,7 +36,7 @@ function Score({ match }: { match: Match }): ReactElement {
   const color = isLive ? "on-green" : "foreground";
   return (
     <View
-      className={`flex-row items-center gap-2 rounded-control px-3.5 py-1 ${isLive ? "bg-green-container" : "bg-background"}`}
+      className={`flex-row items-center gap-2 rounded-control px-3.5 py-1 ${isLive ? "bg-green-container" : "bg-inset"}`}
     >
       <Text variant="value" color={color}>
         {match.homeScore}
@@ -52,9 +51,14 @@ function Score({ match }: { match: Match }): ReactElement {
 
 export function MatchRow({ match }: { match: Match }): ReactElement {
   const { home, away, competition, status } = match;
-  const statusLabel = describeStatus(match, useCurrentTime());
-  const kickoffTime = formatClockTime(match.kickoff);
-  const teamsLabel = hasScore(match)
+  const phase = getMatchPhase(match, useCurrentTime());
+  const isScoreShown = hasScore(match, phase);
+  const statusLabel = translate(`services.matches.phases.${phase}`);
+  const kickoffTime =
+    phase === "undated"
+      ? formatInstant(match.kickoff, "d MMMM")
+      : formatClockTime(match.kickoff);
+  const teamsLabel = isScoreShown
     ? `${home} ${match.homeScore}، ${away} ${match.awayScore}`
     : `${home} ${translate("services.matches.versus")} ${away}`;
   const kickoffLabel = translate("services.matches.kickoff", {
@@ -71,18 +75,18 @@ export function MatchRow({ match }: { match: Match }): ReactElement {
     >
       <View className="flex-row items-center gap-2">
         <Text variant="caption" color="muted" className="flex-1">
-          {hasScore(match) ? `${competition} · ${kickoffTime}` : competition}
+          {isScoreShown ? `${competition} · ${kickoffTime}` : competition}
         </Text>
-        <Badge label={statusLabel} accent={STATUS_ACCENTS[status]} />
+        <Badge label={statusLabel} accent={PHASE_ACCENTS[phase]} />
       </View>
       <View className="flex-row items-center gap-2">
         <Text variant="label" align="center" className="flex-1">
           {home}
         </Text>
-        {hasScore(match) ? (
+        {isScoreShown ? (
           <Score match={match} />
         ) : (
-          <View className="rounded-control bg-background px-3 py-2">
+          <View className="rounded-control bg-inset px-3 py-2">
             <Text
               variant="label"
               color={status === "postponed" ? "muted" : "foreground"}

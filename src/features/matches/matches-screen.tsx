@@ -12,33 +12,66 @@ import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Skeleton } from "@/components/ui/skeleton";
 import { useCurrentTime } from "@/hooks/use-current-time";
 import { useResource } from "@/hooks/use-resource";
+import { useSetting } from "@/hooks/use-settings";
 import { formatRelativeDay } from "@/i18n/format-calendar";
+import { formatElapsedTime } from "@/i18n/format-time";
 import { translate } from "@/i18n/translate";
+import { MINUTE_MS } from "@/lib/durations";
 
 import {
   getLocalDate,
+  getMatchPhase,
   groupMatchesByDay,
+  type MatchPhase,
   type MatchTab,
 } from "./group-matches";
-import { LiveMatches } from "./live-matches";
 import { MatchGroup } from "./match-group";
 
 const TABS: MatchTab[] = ["upcoming", "finished"];
 
+/** Requests the list each minute while mounted, unless data saver is on. */
+function MatchPoller(): null {
+  const isDataSaverEnabled = useSetting("isDataSaverEnabled");
+  useResource(matchesResource, {
+    isEnabled: !isDataSaverEnabled,
+    pollIntervalMs: MINUTE_MS,
+  });
+  return null;
+}
+
 interface MatchListProps {
   matches: Match[];
+  fetchedAt: number | undefined;
   onRefresh: () => Promise<unknown>;
 }
 
-function MatchList({ matches, onRefresh }: MatchListProps): ReactElement {
-  const today = getLocalDate(useCurrentTime());
+function MatchList({
+  matches,
+  fetchedAt,
+  onRefresh,
+}: MatchListProps): ReactElement {
+  const now = useCurrentTime();
+  const today = getLocalDate(now);
   const [selectedTab, setSelectedTab] = useState<MatchTab>("upcoming");
-  const liveMatches = matches.filter((match) => match.status === "live");
-  const days = groupMatchesByDay(matches, selectedTab);
+  const listMatches = (phase: MatchPhase): Match[] =>
+    matches.filter((match) => getMatchPhase(match, now) === phase);
+  const liveMatches = listMatches("live");
+  const undatedMatches =
+    selectedTab === "upcoming" ? listMatches("undated") : [];
+  const days = groupMatchesByDay(matches, selectedTab, now);
 
   return (
     <ScreenScrollView onRefresh={onRefresh}>
-      {liveMatches.length > 0 && <LiveMatches matches={liveMatches} />}
+      {liveMatches.length + listMatches("due").length > 0 && <MatchPoller />}
+      {liveMatches.length > 0 && (
+        <MatchGroup
+          title={translate("services.matches.liveTitle")}
+          annotation={translate("services.matches.liveUpdated", {
+            time: formatElapsedTime(fetchedAt ?? now, now),
+          })}
+          matches={liveMatches}
+        />
+      )}
       <SegmentedControl
         options={TABS.map((tab) => ({
           value: tab,
@@ -54,7 +87,13 @@ function MatchList({ matches, onRefresh }: MatchListProps): ReactElement {
           matches={day.matches}
         />
       ))}
-      {days.length > 0 ? (
+      {undatedMatches.length > 0 && (
+        <MatchGroup
+          title={translate("services.matches.undatedTitle")}
+          matches={undatedMatches}
+        />
+      )}
+      {days.length + undatedMatches.length > 0 ? (
         <Footnote>{translate("services.matches.footnote")}</Footnote>
       ) : (
         <Message
@@ -90,7 +129,13 @@ export function MatchesScreen(): ReactElement {
           </>
         }
       >
-        {({ items }) => <MatchList matches={items} onRefresh={state.refresh} />}
+        {({ items }) => (
+          <MatchList
+            matches={items}
+            fetchedAt={state.fetchedAt}
+            onRefresh={state.refresh}
+          />
+        )}
       </QueryStateView>
     </Screen>
   );

@@ -6,7 +6,7 @@ import { useRuntime } from "@/hooks/use-runtime";
 import { translate } from "@/i18n/translate";
 
 import { DiscardDraftSheet } from "./confirmation-sheets";
-import { StatusCard } from "./status-card";
+import { CardActions, StatusCard } from "./status-card";
 
 export function DraftCard({ onOpen }: { onOpen: () => void }): ReactElement {
   const claimText = useStore(useRuntime().verify.draftState, ({ draft }) =>
@@ -18,13 +18,16 @@ export function DraftCard({ onOpen }: { onOpen: () => void }): ReactElement {
     <StatusCard
       status="draft"
       claimText={claimText || translate("verify.list.emptyClaim")}
-      deleteLabel={translate("verify.discard.action")}
-      onOpen={onOpen}
-      onDelete={() => setIsDiscarding(true)}
+      onPress={onOpen}
     >
-      <Text variant="caption" color="muted">
-        {translate("verify.statuses.draft.message")}
-      </Text>
+      <CardActions
+        deleteLabel={translate("verify.discard.action")}
+        onDelete={() => setIsDiscarding(true)}
+      >
+        <Text variant="caption" color="muted" className="shrink">
+          {translate("verify.statuses.draft.message")}
+        </Text>
+      </CardActions>
       {isDiscarding && (
         <DiscardDraftSheet onClose={() => setIsDiscarding(false)} />
       )}

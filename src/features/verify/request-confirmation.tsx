@@ -7,9 +7,9 @@ import { Button } from "@/components/ui/button";
 import { translate } from "@/i18n/translate";
 import { isAccepted, type VerifyRequest } from "@/stores/verify/verify-request";
 
-import { FailedRequestActions } from "./failed-request-actions";
 import { ReferenceCode } from "./reference-code";
-import { STATUS_STYLES, useDisplayStatus } from "./request-status";
+import { STATUS_STYLES, useStatusDisplay } from "./request-status";
+import { RetryActions } from "./retry-actions";
 
 interface RequestConfirmationProps {
   request: VerifyRequest;
@@ -23,7 +23,7 @@ export function RequestConfirmation({
   onOpenForm,
   onOpenList,
 }: RequestConfirmationProps): ReactElement {
-  const status = useDisplayStatus(request);
+  const { status, message, isRetryable } = useStatusDisplay(request);
   const title = translate(`verify.statuses.${status}.label`);
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 
@@ -31,15 +31,11 @@ export function RequestConfirmation({
     <ScreenScrollView>
       {/* Message would otherwise grow, and move a button under a double tap on Submit. */}
       <View>
-        <Message
-          {...STATUS_STYLES[status]}
-          title={title}
-          message={translate(`verify.statuses.${status}.message`)}
-        />
+        <Message {...STATUS_STYLES[status]} title={title} message={message} />
       </View>
       {isAccepted(request) && <ReferenceCode serverRef={request.serverRef} />}
-      {request.status === "failed" ? (
-        <FailedRequestActions request={request} onOpenForm={onOpenForm} />
+      {isRetryable && !isAccepted(request) ? (
+        <RetryActions request={request} onOpenForm={onOpenForm} />
       ) : (
         <Button
           label={translate("verify.confirmation.openList")}

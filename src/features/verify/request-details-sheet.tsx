@@ -9,7 +9,7 @@ import { translate } from "@/i18n/translate";
 import { isAccepted, type VerifyRequest } from "@/stores/verify/verify-request";
 
 import { ReferenceCode } from "./reference-code";
-import { STATUS_STYLES, useDisplayStatus } from "./request-status";
+import { STATUS_STYLES, useStatusDisplay } from "./request-status";
 
 interface RequestDetailsSheetProps {
   request: VerifyRequest;
@@ -20,16 +20,15 @@ export function RequestDetailsSheet({
   request,
   onClose,
 }: RequestDetailsSheetProps): ReactElement {
-  const status = useDisplayStatus(request);
+  const { status, message } = useStatusDisplay(request);
   const { claimText, source } = request.submission;
-  const verdictNote = isAccepted(request) ? request.verdictNote : undefined;
 
   return (
     <BottomSheet title={translate("verify.list.details")} onClose={onClose}>
       <Notice
         {...STATUS_STYLES[status]}
         title={translate(`verify.statuses.${status}.label`)}
-        message={verdictNote ?? translate(`verify.statuses.${status}.message`)}
+        message={message}
       />
       {isAccepted(request) && (
         // The toast that confirms the copy would be hidden behind this sheet.

@@ -1,5 +1,5 @@
 import ShieldCheck from "lucide-react-native/icons/shield-check";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 
@@ -9,6 +9,10 @@ import { OfflineBanner } from "@/components/layout/offline-banner";
 import { useRuntime } from "@/hooks/use-runtime";
 import { translate } from "@/i18n/translate";
 import { hasDraftText } from "@/stores/verify/draft-store";
+import {
+  hasUnseenVerdict,
+  type VerifyRequest,
+} from "@/stores/verify/verify-request";
 
 import { DeleteRequestSheet } from "./confirmation-sheets";
 import { DraftCard } from "./draft-card";
@@ -17,6 +21,18 @@ import { RequestDetailsSheet } from "./request-details-sheet";
 import { useSelectedRequest } from "./use-selected-request";
 import { useStatusRefresh } from "./use-status-refresh";
 import { VerifySkeleton } from "./verify-skeleton";
+
+/** The ids whose verdict has been unseen since mount, even if now seen. */
+function useNewVerdictIds(requests: VerifyRequest[]): string[] {
+  const [ids, setIds] = useState<string[]>([]);
+  const addedIds = requests
+    .filter(
+      (request) => hasUnseenVerdict(request) && !ids.includes(request.localId),
+    )
+    .map(({ localId }) => localId);
+  if (addedIds.length > 0) setIds([...ids, ...addedIds]);
+  return ids;
+}
 
 export function RequestList({
   onOpenForm,
@@ -31,6 +47,9 @@ export function RequestList({
   const refreshState = useStatusRefresh();
   const [openedRequest, setOpenedId] = useSelectedRequest();
   const [requestToDelete, setIdToDelete] = useSelectedRequest();
+  const newIds = useNewVerdictIds(requests);
+  const isNew = ({ localId }: VerifyRequest): boolean =>
+    newIds.includes(localId);
 
   if (!hasLoadedAccepted) return <VerifySkeleton />;
   if (requests.length === 0 && !hasDraft) {
@@ -51,7 +70,11 @@ export function RequestList({
     <>
       <OfflineBanner state={refreshState} />
       <CardList
-        data={requests}
+        data={[
+          ...requests.filter(isNew),
+          ...requests.filter((request) => !isNew(request)),
+        ]}
+        revision={newIds.join()}
         keyExtractor={(request) => request.localId}
         onRefresh={refreshState.refresh}
         ListHeaderComponent={
@@ -64,6 +87,7 @@ export function RequestList({
         renderCard={(request) => (
           <RequestCard
             request={request}
+            isNew={isNew(request)}
             onOpen={setOpenedId}
             onDelete={setIdToDelete}
             onOpenForm={onOpenForm}

@@ -10,8 +10,12 @@ import Search from "lucide-react-native/icons/search";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useStore } from "zustand";
 
+import { useCurrentTime } from "@/hooks/use-current-time";
 import { useIsOnline } from "@/hooks/use-device-status";
 import { useRuntime } from "@/hooks/use-runtime";
+import { formatHoursAndMinutes } from "@/i18n/format-duration";
+import { translate } from "@/i18n/translate";
+import { MINUTE_MS } from "@/lib/durations";
 import type { VerifyRequest } from "@/stores/verify/verify-request";
 import type { Accent } from "@/theme/accents";
 
@@ -37,17 +41,36 @@ export const STATUS_STYLES: Record<
   misleading: { icon: TriangleAlert, accent: "orange" },
 };
 
-export function useDisplayStatus(
-  request: VerifyRequest,
-): Exclude<DisplayStatus, "draft"> {
-  const isOnline = useIsOnline();
-  const isSending = useStore(
-    useRuntime().verify.sendingId,
-    (localId) => localId === request.localId,
-  );
+interface StatusDisplay {
+  status: Exclude<DisplayStatus, "draft">;
+  message: string;
+  /** It has failed, or waits long enough for the reader to be offered Retry. */
+  isRetryable: boolean;
+}
 
-  if (request.status === "failed" && request.isRejected) return "rejected";
-  if (request.status !== "queued") return request.status;
-  if (!isOnline) return "offline";
-  return isSending ? "sending" : "queued";
+export function useStatusDisplay(request: VerifyRequest): StatusDisplay {
+  const isOnline = useIsOnline();
+  const now = useCurrentTime();
+  const { sendingId, resumeTime } = useStore(useRuntime().verify.queueState);
+
+  function getStatus(): StatusDisplay["status"] {
+    if (request.status === "failed" && request.isRejected) return "rejected";
+    if (request.status !== "queued") return request.status;
+    if (!isOnline) return "offline";
+    return sendingId === request.localId ? "sending" : "queued";
+  }
+
+  const status = getStatus();
+  // now is the start of the current minute, so rounding down gives the wait.
+  const waitMinutes = Math.floor(((resumeTime ?? now) - now) / MINUTE_MS);
+  if (status === "queued" && waitMinutes > 1) {
+    const duration = formatHoursAndMinutes(waitMinutes);
+    const message = translate("verify.list.delayed", { duration });
+    return { status, message, isRetryable: true };
+  }
+  return {
+    status,
+    message: translate(`verify.statuses.${status}.message`),
+    isRetryable: request.status === "failed",
+  };
 }

@@ -6,7 +6,7 @@ import { VERIFY_PATH } from "@/api/resources/verify";
 import { useIsOnline } from "@/hooks/use-device-status";
 import type { QueryState } from "@/hooks/use-resource";
 import { useRuntime } from "@/hooks/use-runtime";
-import { isAwaitingVerdict } from "@/stores/verify/verify-request";
+import { isAccepted } from "@/stores/verify/verify-request";
 
 interface StatusRefresh extends QueryState<never> {
   refresh: () => Promise<unknown>;
@@ -18,7 +18,7 @@ export function useStatusRefresh(): StatusRefresh {
   const isOnline = useIsOnline();
   const oldestCheckTime = useStore(verify.requestState, ({ requests }) => {
     const checkTimes = requests
-      .filter(isAwaitingVerdict)
+      .filter(isAccepted)
       .map((request) => request.checkedAt);
     return checkTimes.length > 0 ? Math.min(...checkTimes) : undefined;
   });

@@ -1,4 +1,5 @@
-import Lock from "lucide-react-native/icons/lock";
+import { getStringAsync } from "expo-clipboard";
+import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
 import Trash from "lucide-react-native/icons/trash-2";
 import {
   type ComponentProps,
@@ -12,12 +13,13 @@ import { useStore } from "zustand";
 import { FormScrollView } from "@/components/layout/form-scroll-view";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
-import { Notice } from "@/components/ui/notice";
 import { useRuntime } from "@/hooks/use-runtime";
+import { useShowToast } from "@/hooks/use-show-toast";
 import { translate } from "@/i18n/translate";
 import { hasDraftText } from "@/stores/verify/draft-store";
 
 import { DiscardDraftSheet } from "./confirmation-sheets";
+import { ContactFields } from "./contact-fields";
 import { DraftField } from "./draft-field";
 import { SubmitBar } from "./submit-bar";
 import {
@@ -36,6 +38,7 @@ export function VerifyForm({
   onSubmitted: (localId: string) => void;
 }): ReactElement {
   const { verify } = useRuntime();
+  const showToast = useShowToast();
   const hasText = useStore(verify.draftState, ({ draft }) =>
     hasDraftText(draft.fields),
   );
@@ -69,6 +72,17 @@ export function VerifyForm({
     if (localId) onSubmitted(localId);
   }
 
+  /** Appends to the claim, so that typed text is never replaced. */
+  async function pasteClaim(): Promise<void> {
+    const text = await getStringAsync().catch(() => "");
+    if (text.trim() === "")
+      return showToast(translate("verify.form.nothingToPaste"));
+    const { claimText } = verify.draftState.getState().draft.fields;
+    void verify.updateDraft({
+      claimText: claimText.trim() === "" ? text : `${claimText}\n${text}`,
+    });
+  }
+
   function getFieldProps(
     name: FieldName,
     nextName?: FieldName,
@@ -97,36 +111,21 @@ export function VerifyForm({
             multiline
             placeholder={translate("verify.form.claimPlaceholder")}
           />
+          <Button
+            variant="tonal"
+            size="compact"
+            icon={ClipboardPaste}
+            label={translate("verify.form.paste")}
+            onPress={() => void pasteClaim()}
+            className="-mt-1.5 self-start"
+          />
           <DraftField
-            {...getFieldProps("source", "contactName")}
+            {...getFieldProps("source")}
             autoCapitalize="none"
             placeholder={translate("verify.form.sourcePlaceholder")}
           />
         </Card>
-        <Notice
-          icon={Lock}
-          accent="blue"
-          title={translate("verify.form.privacyTitle")}
-          message={translate("verify.form.privacyMessage")}
-        />
-        <Card className="gap-4 p-4">
-          <DraftField
-            {...getFieldProps("contactName", "contactPhone")}
-            autoCorrect={false}
-          />
-          <DraftField
-            {...getFieldProps("contactPhone", "contactEmail")}
-            isLeftToRight
-            inputMode="tel"
-          />
-          <DraftField
-            {...getFieldProps("contactEmail")}
-            isLeftToRight
-            inputMode="email"
-            autoCapitalize="none"
-            autoCorrect={false}
-          />
-        </Card>
+        <ContactFields getFieldProps={getFieldProps} />
         {hasText && (
           <Button
             variant="plain"

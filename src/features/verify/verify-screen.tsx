@@ -7,6 +7,7 @@ import { Screen } from "@/components/layout/screen";
 import { ScreenHeader } from "@/components/layout/screen-header";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { useRuntime } from "@/hooks/use-runtime";
+import { useVerifyAlerts } from "@/hooks/use-verify-alerts";
 import { translate } from "@/i18n/translate";
 
 import { RequestConfirmation } from "./request-confirmation";
@@ -25,14 +26,9 @@ export function VerifyScreen(): ReactElement {
   // A small phone needs the height of the tabs for the focused field.
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const [submittedRequest, setSubmittedId] = useSelectedRequest();
-  // A request that failed in the background must not go unnoticed.
-  const [tab, setTab] = useState<Tab>(() =>
-    verify.requestState
-      .getState()
-      .requests.some((request) => request.status === "failed")
-      ? "list"
-      : "form",
-  );
+  const { verdictCount, failureCount } = useVerifyAlerts();
+  const alertCount = verdictCount + failureCount;
+  const [tab, setTab] = useState<Tab>(alertCount > 0 ? "list" : "form");
 
   const openTab = useCallback(
     (nextTab: Tab) => {
@@ -65,6 +61,7 @@ export function VerifyScreen(): ReactElement {
             options={TABS.map((value) => ({
               value,
               label: translate(`verify.tabs.${value}`),
+              badgeCount: value === "list" ? alertCount : undefined,
             }))}
             selectedValue={tab}
             onSelect={openTab}

@@ -1,63 +1,144 @@
+import { cx } from "class-variance-authority";
+import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import type { WeatherReport } from "@/api/resources/weather";
+import type { ForecastDay, WeatherReport } from "@/api/resources/weather";
 import { StatePickerButton } from "@/components/preferences/state-picker-button";
 import { Card } from "@/components/ui/card";
-import { Icon } from "@/components/ui/icon";
+import { Span } from "@/components/ui/span";
 import { Text } from "@/components/ui/text";
 import { describeCondition } from "@/components/weather/describe-condition";
-import { useCurrentTime } from "@/hooks/use-current-time";
+import { WeatherIcons } from "@/components/weather/weather-icons";
 import { formatTemperature } from "@/i18n/format-number";
-import { formatElapsedTime } from "@/i18n/format-time";
 import { translate } from "@/i18n/translate";
-import { ACCENT_BACKGROUND_CLASSES } from "@/theme/accents";
+import { useIsLargeText, useThemeColors } from "@/theme/theme-provider";
 
-import { ForecastDays } from "./forecast-days";
+import {
+  describeForecastDay,
+  findForecastDay,
+  listForecastColumns,
+} from "./forecast";
 
-const TEMPERATURE_STYLE = { fontSize: 52, lineHeight: 84 };
+const TEMPERATURE_STYLE = { fontSize: 52, lineHeight: 72 };
+
+interface ForecastCellProps {
+  name: string;
+  day: ForecastDay;
+  isFirst: boolean;
+}
+
+function ForecastCell({ name, day, isFirst }: ForecastCellProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const { iconName, label } = describeCondition(day.condition);
+
+  return (
+    <View
+      accessible
+      aria-label={describeForecastDay(name, day)}
+      className={cx(
+        "items-center justify-between gap-x-2 border-border",
+        isLargeText ? "mx-4 flex-row py-1.5" : "flex-1 px-1",
+        !isFirst && (isLargeText ? "border-t" : "border-s"),
+      )}
+    >
+      <Text
+        variant="caption"
+        color="muted"
+        align={isLargeText ? "start" : "center"}
+        className="shrink"
+      >
+        <Span variant="captionBold" color="foreground">
+          {name}
+        </Span>
+        {` · ${label}`}
+      </Text>
+      <View className="flex-row items-center gap-1.5 pt-0.5">
+        <WeatherIcons names={[iconName]} size={22} />
+        <Text variant="label">{formatTemperature(day.maxC)}</Text>
+        <Text color="muted">{formatTemperature(day.minC)}</Text>
+      </View>
+    </View>
+  );
+}
+
+interface ReaderWeatherCardProps {
+  report?: WeatherReport;
+  /** Sudan's date as yyyy-MM-dd. */
+  today: string;
+}
+
+function Forecast({
+  report,
+  today,
+}: Required<ReaderWeatherCardProps>): ReactElement {
+  const isLargeText = useIsLargeText();
+  const columns = listForecastColumns([report], today);
+  if (columns.length === 0) {
+    return (
+      <Text variant="caption" color="muted" align="center" className="p-3">
+        {translate("services.weather.noForecast")}
+      </Text>
+    );
+  }
+  return (
+    <View className={isLargeText ? "py-1" : "flex-row py-3"}>
+      {columns.map((column, index) => (
+        <ForecastCell
+          key={column.isoDate}
+          name={column.name}
+          day={findForecastDay(report, column)!}
+          isFirst={index === 0}
+        />
+      ))}
+    </View>
+  );
+}
 
 export function ReaderWeatherCard({
   report,
-}: {
-  report?: WeatherReport;
-}): ReactElement {
-  const now = useCurrentTime();
-  if (!report) {
-    return (
-      <View className="gap-3 rounded-card bg-slate-container p-4">
-        <StatePickerButton />
-        <Text color="on-slate">{translate("services.weather.noReport")}</Text>
-      </View>
-    );
-  }
+  today,
+}: ReaderWeatherCardProps): ReactElement {
+  const colors = useThemeColors();
+  const isLargeText = useIsLargeText();
+  const condition = report && describeCondition(report.condition);
 
-  const { icon, accent, label } = describeCondition(report.condition);
-  const color = `on-${accent}` as const;
   return (
     <Card testID="reader-weather">
-      <View className={`gap-2 p-4 ${ACCENT_BACKGROUND_CLASSES[accent]}`}>
-        <StatePickerButton />
-        <View accessible className="flex-row items-center gap-3 pe-3">
-          <View className="flex-1">
-            <Text variant="display" color={color} style={TEMPERATURE_STYLE}>
-              {formatTemperature(report.tempC)}
+      <View className="flex-row items-center gap-2 px-4 pb-2 pt-3">
+        <LinearGradient
+          colors={[colors["sky-top"], colors["sky-bottom"]]}
+          style={StyleSheet.absoluteFill}
+        />
+        <View className="flex-1">
+          <StatePickerButton />
+          {report && condition ? (
+            <View
+              accessible
+              className="flex-row flex-wrap items-baseline gap-x-2.5"
+            >
+              <Text variant="display" style={TEMPERATURE_STYLE}>
+                {formatTemperature(report.tempC)}
+              </Text>
+              <Text variant="label" color="on-blue" className="shrink">
+                {condition.label}
+              </Text>
+            </View>
+          ) : (
+            <Text color="on-blue" className="py-3">
+              {translate("services.weather.noReport")}
             </Text>
-            <Text variant="value" color={color}>
-              {label}
-            </Text>
-            <Text variant="caption" color={color}>
-              {translate("services.weather.updated", {
-                time: formatElapsedTime(report.updatedAt, now),
-              })}
-            </Text>
-          </View>
-          <Icon icon={icon} color={color} size={96} strokeWidth={1.25} />
+          )}
         </View>
+        {condition && (
+          <WeatherIcons
+            names={[condition.iconName]}
+            size={isLargeText ? 72 : 108}
+            isIllustration
+          />
+        )}
       </View>
-      <View className="p-3">
-        <ForecastDays forecast={report.forecast} isLarge />
-      </View>
+      {report && <Forecast report={report} today={today} />}
     </Card>
   );
 }

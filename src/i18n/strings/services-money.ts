@@ -13,9 +13,8 @@ export const currencyStrings = {
     tooLong: "الحد الأقصى للمبلغ {{maxDigitCount}} رقمًا.",
     malformed: "اكتب المبلغ بالأرقام وبفاصلة عشرية واحدة، مثل 1500.75",
   },
-  atSellRate: "بسعر البيع {{sell}}",
-  atBuyRate: "بسعر الشراء {{buy}}",
-  atBothRates: "بسعر البيع {{sell}} وسعر الشراء {{buy}}",
+  rateNames: { sell: "سعر البيع {{rate}}", buy: "سعر الشراء {{rate}}" },
+  atRates: "ب{{rates}}",
   approximately: "نحو {{amount}}",
   /** The dual after «نحو», which takes the genitive. */
   genitiveDuals: {
@@ -50,6 +49,15 @@ export const currencyStrings = {
       other: "{{number}} تريليون",
     },
   },
+  tableTitle: "الأسعار بالجنيه",
+  currency: "العملة",
+  change: "التغيّر",
+  unchanged: "ثابت",
+  rose: "ارتفع {{size}}",
+  fell: "انخفض {{size}}",
+  changeFootnote: "التغيّر في سعر البيع مقارنةً بأسعار {{time}}",
+  shareTitle: "أسعار العملات بالجنيه السوداني",
+  shareRow: "{{name}}: شراء {{buy}}، بيع {{sell}}",
   buy: "شراء",
   sell: "بيع",
   rateRow: "{{name}}، شراء {{buy}}، بيع {{sell}}",
@@ -57,8 +65,8 @@ export const currencyStrings = {
   footnote: "الأسعار بالجنيه السوداني. اضغط على عملة لتحويلها.",
   staleTitle: "الأسعار أقدم من 24 ساعة",
   staleMessage: "آخر تحديث لها {{time}}. تأكد من السعر قبل أي تعامل.",
-  emptyTitle: "لم تُنشر الأسعار بعد",
-  emptyMessage: "ستظهر أسعار العملات هنا فور نشرها.",
+  emptyTitle: "لم تُنشر أسعار العملات بعد",
+  emptyMessage: "ستظهر هنا فور نشرها.",
 };
 
 export const bbanStrings = {

@@ -3,8 +3,9 @@ import { bbanStrings, currencyStrings } from "./services-money";
 
 const hubStrings = {
   subtitle: "مجانية، ولا تحتاج إلى حساب",
-  dollarRate: "الدولار {{rate}} جنيه",
-  currency: "الأسعار ومحوّل العملات",
+  dollar: "الدولار",
+  rate: "{{name}} {{rate}} جنيه",
+  currency: "الشراء والبيع والتحويل",
   weather: "الحرارة وتوقعات 3 أيام",
   matches: "المواعيد والنتائج",
   matchesToday: {
@@ -15,6 +16,19 @@ const hubStrings = {
   },
   dates: "ميلادي وهجري",
   bban: "من رقم حسابك البنكي",
+  verdicts: {
+    one: "وصلت نتيجة طلبك",
+    two: "وصلت نتيجتان جديدتان",
+    few: "وصلت {{count}} نتائج جديدة",
+    other: "وصلت {{count}} نتيجة جديدة",
+  },
+  failures: {
+    one: "تعذّر إرسال طلبك",
+    two: "تعذّر إرسال طلبين",
+    few: "تعذّر إرسال {{count}} طلبات",
+    many: "تعذّر إرسال {{count}} طلبًا",
+    other: "تعذّر إرسال {{count}} طلب",
+  },
   verifyTitle: "تحقق من خبر",
   verifyMessage: "وصلك خبر تشك فيه؟ أرسله إلينا ليراجعه فريق التحرير.",
 };
@@ -31,7 +45,9 @@ const weatherStrings = {
   },
   updated: "حُدّث {{time}}",
   otherStates: "بقية الولايات",
-  forecastDay: "{{day}}، {{condition}}، العظمى {{max}}، الصغرى {{min}}",
+  tapForMinima: "اضغط على ولاية لعرض الصغرى",
+  maximum: "العظمى",
+  minimum: "الصغرى",
   noForecast: "لا توجد توقعات للأيام القادمة.",
   noReport: "لم يصل طقس هذه الولاية بعد. اختر ولاية أخرى أو عد لاحقًا.",
   emptyTitle: "لم تُنشر حالة الطقس بعد",
@@ -43,13 +59,16 @@ const matchStrings = {
   liveTitle: "مباشر",
   liveUpdated: "حُدّثت النتيجة {{time}}",
   tabs: { upcoming: "القادمة", finished: "المنتهية" },
-  statuses: {
+  phases: {
     scheduled: "لم تبدأ",
+    due: "بانتظار التحديث",
     live: "جارية",
     finished: "انتهت",
+    unreported: "لم تصل النتيجة",
     postponed: "مؤجلة",
+    undated: "مؤجلة",
   },
-  awaitingUpdate: "بانتظار التحديث",
+  undatedTitle: "مؤجلة بانتظار موعد جديد",
   versus: "ضد",
   kickoff: "البداية {{time}}",
   footnote: "المواعيد بتوقيت هاتفك.",
@@ -66,6 +85,8 @@ const matchStrings = {
 export const servicesStrings = {
   state: "الولاية",
   refresh: "تحديث",
+  and: " و",
+  source: "المصدر: {{name}}",
   hoursAndMinutes: "{{hours}} و{{minutes}}",
   hub: hubStrings,
   currency: currencyStrings,

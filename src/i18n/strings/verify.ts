@@ -16,12 +16,16 @@ export const verifyStrings = {
     privacyTitle: "بيانات التواصل اختيارية",
     privacyMessage:
       "يراها فريق التحرير وحده ليتواصل معك بشأن طلبك، وتُحذف من هاتفك بعد إرساله.",
+    addContact: "إضافة بيانات التواصل",
+    paste: "لصق النص المنسوخ",
+    nothingToPaste: "لا يوجد نص منسوخ. انسخ الخبر أولًا ثم الصقه.",
     submit: "إرسال الطلب",
   },
   errors: {
     tooShort: "اكتب نص الخبر في {{limit}} أحرف على الأقل.",
     tooLong: "النص أطول من {{limit}} حرف. اختصره ثم أرسله.",
-    phone: "رقم الهاتف غير صحيح. اكتبه كاملًا، مثل 0912345678.",
+    phone:
+      "رقم الهاتف غير صحيح. اكتبه كاملًا، مثل 0912345678، أو مع رمز الدولة.",
     email:
       "البريد الإلكتروني غير صحيح. اكتبه بحروف لاتينية، مثل name@example.com",
     draftNotSaved:
@@ -80,6 +84,18 @@ export const verifyStrings = {
     emptyClaim: "لم تكتب نص الخبر بعد",
     details: "تفاصيل الطلب",
     verdictNote: "رد المحرر",
+    evidence: "الدليل",
+    showMore: "عرض الرد كاملًا",
+    showLess: "عرض أقل",
+    newVerdict: "نتيجة جديدة",
+    arrived: "وصلت {{time}}",
+    delayed: "الخادم مشغول. طلبك محفوظ، وسنحاول إرساله بعد {{duration}}.",
+  },
+  share: {
+    action: "مشاركة النتيجة",
+    verdict: "نتيجة التحقق: {{verdict}}",
+    claim: "الخبر المتداول",
+    signature: "فريق تحرير {{name}}، {{date}}",
   },
   discard: {
     action: "حذف المسودة",

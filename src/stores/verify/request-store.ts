@@ -4,6 +4,7 @@ import { createTaskQueue } from "@/lib/task-queue";
 import type { RecordStorage } from "@/storage/record-storage";
 
 import {
+  type AcceptedRequest,
   acceptedRequestSchema,
   isAccepted,
   unsentRequestSchema,
@@ -30,6 +31,11 @@ export interface RequestStore {
   addRequest(request: VerifyRequest): Promise<boolean>;
   /** Returns false, and changes nothing, if the request was deleted. */
   updateRequest(request: VerifyRequest): Promise<boolean>;
+  /** Applies change to the latest version of an accepted request. */
+  updateAccepted(
+    localId: string,
+    change: (request: AcceptedRequest) => AcceptedRequest,
+  ): Promise<void>;
   /** Returns whether the request is gone. */
   removeRequest(localId: string): Promise<boolean>;
 }
@@ -86,6 +92,13 @@ export function createRequestStore(storage: RecordStorage): RequestStore {
     );
   }
 
+  async function replaceRequest(request: VerifyRequest): Promise<void> {
+    // If the write fails, the next launch repeats the idempotent request.
+    await writeRequest(request);
+    requestsById.set(request.localId, request);
+    publishRequests();
+  }
+
   return {
     state,
     loadUnsent: () => enqueue(() => loadRequests(UNSENT_PREFIX, readUnsent)),
@@ -111,11 +124,14 @@ export function createRequestStore(storage: RecordStorage): RequestStore {
     updateRequest: (request) =>
       enqueue(async () => {
         if (!requestsById.has(request.localId)) return false;
-        // If the write fails, the next launch repeats the idempotent request.
-        await writeRequest(request);
-        requestsById.set(request.localId, request);
-        publishRequests();
+        await replaceRequest(request);
         return true;
+      }),
+    updateAccepted: (localId, change) =>
+      enqueue(async () => {
+        const request = requestsById.get(localId);
+        if (request && isAccepted(request))
+          await replaceRequest(change(request));
       }),
     removeRequest: (localId) =>
       enqueue(async () => {

@@ -6,17 +6,17 @@ import type { UnsentRequest } from "./verify-request";
 /** One delay for each retry. */
 const RETRY_DELAYS_MS = [5 * SECOND_MS, 20 * SECOND_MS, 60 * SECOND_MS];
 const MAX_RETRY_AFTER_MS = DAY_MS;
-const RETRYABLE_CLIENT_STATUSES = [408, 429];
+// Another 4xx, such as a firewall's 403, says nothing about what was typed.
+const REJECTION_STATUSES = [400, 413, 422];
 
 /** Returns request, as it was before an attempt, after that attempt failed. */
 export function applyFailure(
   request: UnsentRequest,
-  { status = 0, retryAfterMs = 0 }: ApiError,
+  { status = 0, retryAfterMs = 0, isHtmlPage }: ApiError,
   now: number,
 ): UnsentRequest {
   const isClientError = status >= 400 && status < 500;
-  const isRejected =
-    isClientError && !RETRYABLE_CLIENT_STATUSES.includes(status);
+  const isRejected = REJECTION_STATUSES.includes(status) && !isHtmlPage;
   const failedRequest: UnsentRequest = {
     ...request,
     status: "failed",

@@ -14,11 +14,19 @@ import {
   type UnsentRequest,
 } from "./verify-request";
 
-export interface SendQueue {
+interface QueueState {
   /** The localId of the request in flight. */
-  sendingId: StoreApi<string | null>;
+  sendingId: string | null;
+  /** When the backoff that holds the queue ends, in epoch milliseconds. */
+  resumeTime: number | null;
+}
+
+export interface SendQueue {
+  state: StoreApi<QueueState>;
   /** Sends the queued requests, oldest first and one at a time. */
   sendQueuedRequests(): Promise<void>;
+  /** Ends every backoff, and sends the queued requests. */
+  sendWithoutDelay(): Promise<void>;
   abortSending(localId: string): void;
 }
 
@@ -43,11 +51,18 @@ export function createSendQueue(
   requestStore: RequestStore,
 ): SendQueue {
   const enqueue = createTaskQueue();
-  const sendingId = createStore<string | null>(() => null);
+  const state = createStore<QueueState>(() => ({
+    sendingId: null,
+    resumeTime: null,
+  }));
   let attemptController: AbortController | undefined;
   let backoffTimer: ReturnType<typeof setTimeout> | undefined;
   // Whether the phone was offline or in the background during the attempt.
   let isInterrupted = false;
+
+  function listQueued(): UnsentRequest[] {
+    return requestStore.state.getState().requests.filter(isQueued);
+  }
 
   /** Returns false if the phone, not the server, ended the attempt. */
   async function attemptDelivery(
@@ -87,13 +102,14 @@ export function createSendQueue(
 
   async function drainQueue(): Promise<void> {
     clearTimeout(backoffTimer);
+    state.setState({ resumeTime: null });
     let shouldContinue = true;
 
     while (shouldContinue && !signal.aborted) {
       const { isOnline, isForeground } = deviceStatus.getState();
-      const queued = requestStore.state.getState().requests.filter(isQueued);
+      const queued = listQueued();
       const oldestRequest = queued.at(-1);
-      if (!oldestRequest || !isOnline) return;
+      if (!oldestRequest) return;
 
       // A backoff holds every request, since they all go to the same server.
       const now = clock.getCurrentTime();
@@ -102,17 +118,19 @@ export function createSendQueue(
       );
       if (delayMs > 0) {
         backoffTimer = setTimeout(sendQueuedRequests, delayMs);
+        state.setState({ resumeTime: now + delayMs });
         return;
       }
 
-      isInterrupted = !isForeground;
+      // The network monitor can be wrong, so an offline phone tries too.
+      isInterrupted = !isOnline || !isForeground;
       attemptController = new AbortController();
-      sendingId.setState(oldestRequest.localId);
+      state.setState({ sendingId: oldestRequest.localId });
       shouldContinue = await attemptDelivery(
         oldestRequest,
         attemptController.signal,
       );
-      sendingId.setState(null);
+      state.setState({ sendingId: null });
     }
   }
 
@@ -127,10 +145,17 @@ export function createSendQueue(
   signal.addEventListener("abort", () => clearTimeout(backoffTimer));
 
   return {
-    sendingId,
+    state,
     sendQueuedRequests,
+    sendWithoutDelay: () =>
+      enqueue(async () => {
+        for (const request of listQueued().filter(({ backoff }) => backoff)) {
+          await requestStore.updateRequest({ ...request, backoff: undefined });
+        }
+        await drainQueue();
+      }),
     abortSending(localId) {
-      if (sendingId.getState() === localId) attemptController?.abort();
+      if (state.getState().sendingId === localId) attemptController?.abort();
     },
   };
 }

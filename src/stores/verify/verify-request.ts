@@ -19,7 +19,7 @@ export const unsentRequestSchema = identitySchema.extend({
   failureCount: z.number().catch(0),
   /** The interval after the last failure in which no attempt may start. */
   backoff: dropInvalidValue(z.object({ start: z.number(), end: z.number() })),
-  /** The server refused the last attempt with a 4xx that a retry cannot fix. */
+  /** The server refused the last attempt with a status that blames its content. */
   isRejected: z.boolean().catch(false),
   /** An attempt has an unknown outcome, so the server may hold the request. */
   mayBeDelivered: z.boolean().catch(true),
@@ -32,6 +32,11 @@ export const acceptedRequestSchema = identitySchema.extend({
   verdictNote: dropInvalidValue(textSchema),
   /** When the server last confirmed status, in epoch milliseconds. */
   checkedAt: z.number(),
+  /** When the phone received the current status and note. */
+  changedAt: dropInvalidValue(z.number()),
+  /** When the app last asked without the reader opening the list. */
+  polledAt: dropInvalidValue(z.number()),
+  isVerdictUnseen: dropInvalidValue(z.boolean()),
 });
 
 export type UnsentRequest = z.infer<typeof unsentRequestSchema>;
@@ -50,4 +55,12 @@ export function isAwaitingVerdict(
   request: VerifyRequest,
 ): request is AcceptedRequest {
   return request.status === "submitted" || request.status === "in_review";
+}
+
+export function hasVerdict(request: AcceptedRequest): boolean {
+  return !isAwaitingVerdict(request);
+}
+
+export function hasUnseenVerdict(request: VerifyRequest): boolean {
+  return isAccepted(request) && request.isVerdictUnseen === true;
 }

@@ -2,7 +2,9 @@ import { randomUUID } from "expo-crypto";
 
 import type { FailureKind } from "@/api/api-error";
 import type { Submission } from "@/api/resources/verify";
+import { createTaskQueue } from "@/lib/task-queue";
 
+import { subscribeToRecovery } from "../runtime/device-status-store";
 import type { RuntimeCore } from "../runtime/runtime-core";
 import {
   createDraft,
@@ -10,7 +12,7 @@ import {
   type DraftFields,
   type DraftStore,
 } from "./draft-store";
-import { refreshStatuses } from "./refresh-statuses";
+import { pollVerdicts, refreshStatuses } from "./refresh-statuses";
 import { createRequestStore, type RequestStore } from "./request-store";
 import { createSendQueue, type SendQueue } from "./send-queue";
 import type { UnsentRequest } from "./verify-request";
@@ -19,7 +21,7 @@ import type { UnsentRequest } from "./verify-request";
 export interface VerifyService {
   draftState: DraftStore["state"];
   requestState: RequestStore["state"];
-  sendingId: SendQueue["sendingId"];
+  queueState: SendQueue["state"];
   updateDraft(changes: Partial<DraftFields>): Promise<boolean>;
   discardDraft(): Promise<boolean>;
   /**
@@ -27,11 +29,15 @@ export interface VerifyService {
    * Resolves to its localId, or to null if storing failed and the draft stays.
    */
   submitDraft(submission: Submission): Promise<string | null>;
+  /** Sends now, whatever wait the server asked for. */
   retryRequest(request: UnsentRequest): Promise<boolean>;
   /** Turns a failed request into the draft, replacing the current one. */
   editRequest(request: UnsentRequest): Promise<boolean>;
   deleteRequest(localId: string): Promise<boolean>;
   refreshStatuses(): Promise<FailureKind | null>;
+  /** Polls now and on each resume or reconnection. Later calls do nothing. */
+  startVerdictChecks(): void;
+  markVerdictSeen(localId: string): Promise<void>;
 }
 
 const FIRST_ATTEMPT = {
@@ -45,6 +51,8 @@ export function createVerifyService(core: RuntimeCore): VerifyService {
   const draftStore = createDraftStore(core.storage);
   const requestStore = createRequestStore(core.storage);
   const sendQueue = createSendQueue(core, requestStore);
+  const enqueuePoll = createTaskQueue();
+  let hasStartedChecks = false;
 
   async function restoreState(): Promise<void> {
     const [draft] = await Promise.all([
@@ -61,19 +69,13 @@ export function createVerifyService(core: RuntimeCore): VerifyService {
     await sendQueue.sendQueuedRequests();
   }
 
-  async function queueRequest(request: UnsentRequest): Promise<boolean> {
-    const isStored = await requestStore.addRequest(request);
-    void sendQueue.sendQueuedRequests();
-    return isStored;
-  }
-
   async function submitDraft(submission: Submission): Promise<string | null> {
     // The draft holds localId, so a double tap or a restart reuses the key.
     const { fields, localId = randomUUID() } =
       draftStore.state.getState().draft;
     const isStored =
       (await draftStore.saveDraft({ fields, localId })) &&
-      (await queueRequest({
+      (await requestStore.addRequest({
         ...FIRST_ATTEMPT,
         localId,
         createdAt: new Date(core.clock.getCurrentTime()).toISOString(),
@@ -84,6 +86,7 @@ export function createVerifyService(core: RuntimeCore): VerifyService {
       draftStore.state.setState({ hasSaveFailed: true });
       return null;
     }
+    void sendQueue.sendQueuedRequests();
     await draftStore.saveDraft(createDraft());
     return localId;
   }
@@ -95,23 +98,47 @@ export function createVerifyService(core: RuntimeCore): VerifyService {
     return isRemoved;
   }
 
-  void restoreState();
+  async function retryRequest(request: UnsentRequest): Promise<boolean> {
+    const isStored = await requestStore.addRequest({
+      ...request,
+      ...FIRST_ATTEMPT,
+    });
+    void sendQueue.sendWithoutDelay();
+    return isStored;
+  }
+
+  function startVerdictChecks(): void {
+    if (hasStartedChecks || !core.offers.verify) return;
+    hasStartedChecks = true;
+    const poll = (): void =>
+      void enqueuePoll(() => pollVerdicts(core, requestStore));
+    poll();
+    subscribeToRecovery(core.deviceStatus, poll);
+  }
+
+  if (core.offers.verify) void restoreState();
 
   return {
     draftState: draftStore.state,
     requestState: requestStore.state,
-    sendingId: sendQueue.sendingId,
+    queueState: sendQueue.state,
     updateDraft: (changes) =>
       draftStore.saveDraft({
         fields: { ...draftStore.state.getState().draft.fields, ...changes },
       }),
     discardDraft: () => draftStore.saveDraft(createDraft()),
     submitDraft,
-    retryRequest: (request) => queueRequest({ ...request, ...FIRST_ATTEMPT }),
+    retryRequest,
     editRequest: async ({ submission, localId }) =>
       (await draftStore.saveDraft(createDraft(submission, localId))) &&
       deleteRequest(localId),
     deleteRequest,
     refreshStatuses: () => refreshStatuses(core, requestStore),
+    startVerdictChecks,
+    markVerdictSeen: (localId) =>
+      requestStore.updateAccepted(localId, (request) => ({
+        ...request,
+        isVerdictUnseen: false,
+      })),
   };
 }

@@ -1,7 +1,5 @@
-import Pencil from "lucide-react-native/icons/pencil";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { ConfirmationSheet } from "@/components/ui/confirmation-sheet";
@@ -12,19 +10,19 @@ import type { UnsentRequest } from "@/stores/verify/verify-request";
 
 import { useReportFailure } from "./use-report-failure";
 
-interface FailedRequestActionsProps {
+interface RetryActionsProps {
   request: UnsentRequest;
   onOpenForm: () => void;
 }
 
 /**
- * Only a rejected request can be edited. After a timeout the server may hold
- * the request, and edited text, which needs a new key, would duplicate it.
+ * After a timeout the server may hold the request, and edited text, which needs
+ * a new key, would duplicate it. Editing then asks first.
  */
-export function FailedRequestActions({
+export function RetryActions({
   request,
   onOpenForm,
-}: FailedRequestActionsProps): ReactElement {
+}: RetryActionsProps): ReactElement {
   const { verify } = useRuntime();
   const reportFailure = useReportFailure();
   const [editWarning, setEditWarning] = useState("");
@@ -45,24 +43,22 @@ export function FailedRequestActions({
   }
 
   return (
-    <View className="flex-row flex-wrap gap-2">
-      {request.isRejected && (
-        <Button
-          size="compact"
-          icon={Pencil}
-          label={translate("verify.edit.action")}
-          onPress={confirmEdit}
-          className="grow"
-        />
-      )}
+    <>
       <Button
         size="compact"
         variant="tonal"
         icon={RotateCw}
         label={translate("common.retry")}
         onPress={() => reportFailure(verify.retryRequest(request))}
-        className="grow"
       />
+      {request.status === "failed" && (
+        <Button
+          size="compact"
+          variant={request.isRejected ? "primary" : "plain"}
+          label={translate("verify.edit.action")}
+          onPress={confirmEdit}
+        />
+      )}
       {editWarning !== "" && (
         <ConfirmationSheet
           title={translate("verify.edit.title")}
@@ -72,6 +68,6 @@ export function FailedRequestActions({
           onClose={() => setEditWarning("")}
         />
       )}
-    </View>
+    </>
   );
 }
