@@ -1,5 +1,4 @@
 import { readBlocks } from "./article-html/read-blocks";
-import { parseUrl } from "./article-html/resolve-url";
 import { writeBlocks } from "./article-html/write-html";
 
 /**
@@ -16,9 +15,6 @@ export function sanitizeArticleHtml(
   baseUrl: string,
   apiBaseUrl?: string,
 ): string {
-  const blocks = readBlocks(html, {
-    baseUrl: parseUrl(baseUrl)?.href,
-    apiBaseUrl,
-  });
+  const blocks = readBlocks(html, { baseUrl, apiBaseUrl });
   return writeBlocks(blocks).join("\n");
 }

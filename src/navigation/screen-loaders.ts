@@ -48,5 +48,5 @@ export const STACK_SCREEN_LOADERS: ScreenLoaders<
 /** Does ahead of time the module evaluation that would delay the first article. */
 export function preloadArticleScreen(): void {
   STACK_SCREEN_LOADERS.Article();
-  require("@/features/article/body/sanitized-html-view").warmUpHtmlRenderer();
+  require("@/features/article/body/html-renderer").warmUpHtmlRenderer();
 }

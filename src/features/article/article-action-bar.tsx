@@ -2,7 +2,7 @@ import ALargeSmall from "lucide-react-native/icons/a-large-small";
 import Bookmark from "lucide-react-native/icons/bookmark";
 import ExternalLink from "lucide-react-native/icons/external-link";
 import Share2 from "lucide-react-native/icons/share-2";
-import { type ReactElement, useState } from "react";
+import { memo, type ReactElement, useState } from "react";
 
 import type { Article, ArticleSummary } from "@/api/resources/articles";
 import { FloatingBar, FloatingBarItem } from "@/components/layout/floating-bar";
@@ -15,17 +15,23 @@ import {
 } from "@/hooks/use-saved-articles";
 import { useShare } from "@/hooks/use-share";
 import { translate } from "@/i18n/translate";
-import type { Fetched } from "@/storage/entry-store";
+import { decodeArabicLetters } from "@/lib/decode-arabic-letters";
+
+import type { ReadingPosition } from "./reading-position";
 
 interface ArticleActionBarProps {
   summary: ArticleSummary;
   /** Absent until the body has loaded. Only a whole article can be saved. */
-  article: Fetched<Article> | undefined;
+  article: Article | undefined;
+  fetchedAt: number | undefined;
+  position: ReadingPosition;
 }
 
-export function ArticleActionBar({
+export const ArticleActionBar = memo(function ArticleActionBar({
   summary,
   article,
+  fetchedAt,
+  position,
 }: ArticleActionBarProps): ReactElement {
   const share = useShare();
   const openUrl = useOpenUrl();
@@ -35,7 +41,19 @@ export function ArticleActionBar({
 
   function toggleSaved(): void {
     if (isSaved) void removeArticle(summary.id);
-    else if (article) void saveArticle(article);
+    else if (article && fetchedAt !== undefined) {
+      void saveArticle({ value: article, fetchedAt });
+    }
+  }
+
+  function openTextSize(): void {
+    position.hold();
+    setIsTextSizeOpen(true);
+  }
+
+  function closeTextSize(): void {
+    position.release();
+    setIsTextSizeOpen(false);
   }
 
   return (
@@ -45,7 +63,9 @@ export function ArticleActionBar({
           icon={Share2}
           label={translate("common.share")}
           isHighlighted
-          onPress={() => share(summary.title, summary.canonicalUrl)}
+          onPress={() =>
+            share(summary.title, decodeArabicLetters(summary.canonicalUrl))
+          }
         />
         <FloatingBarItem
           icon={Bookmark}
@@ -57,7 +77,7 @@ export function ArticleActionBar({
         <FloatingBarItem
           icon={ALargeSmall}
           label={translate("common.textSize")}
-          onPress={() => setIsTextSizeOpen(true)}
+          onPress={openTextSize}
         />
         <FloatingBarItem
           icon={ExternalLink}
@@ -68,11 +88,11 @@ export function ArticleActionBar({
       {isTextSizeOpen && (
         <BottomSheet
           title={translate("article.readingOptions")}
-          onClose={() => setIsTextSizeOpen(false)}
+          onClose={closeTextSize}
         >
           <TextSizeCard />
         </BottomSheet>
       )}
     </>
   );
-}
+});

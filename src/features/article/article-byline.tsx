@@ -1,58 +1,142 @@
-import type { ReactElement } from "react";
+import { useNavigation } from "@react-navigation/native";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import RefreshCw from "lucide-react-native/icons/refresh-cw";
+import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
 import type { ArticleSummary } from "@/api/resources/articles";
-import { isColumnByWriter } from "@/api/resources/writers";
 import { Avatar } from "@/components/ui/avatar";
+import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { useCurrentTime } from "@/hooks/use-current-time";
 import { useResource } from "@/hooks/use-resource";
 import { useRuntime } from "@/hooks/use-runtime";
-import { formatDate } from "@/i18n/format-time";
+import {
+  formatClockTime,
+  formatDate,
+  formatUpdateTime,
+} from "@/i18n/format-time";
 import { translate } from "@/i18n/translate";
+import { MINUTE_MS } from "@/lib/durations";
+import { findWriter, getWriterIdentity } from "@/lib/writer-identity";
 
-const WORDS_PER_MINUTE = 140;
+/** Wraps the listen button to its own line when the text is large. */
+const AUTHOR_CLASSES = "max-w-full grow flex-row items-center gap-3";
 
-function formatReadingTime(plainText: string): string {
-  const wordCount = plainText.split(/\s+/).length;
-  const count = Math.ceil(wordCount / WORDS_PER_MINUTE);
-  return translate("article.readingTime", {
-    duration: translate("time.minutes", { count }),
+function formatPublicationTime(publishedAt: string): string {
+  return `${formatDate(publishedAt)} · ${formatClockTime(publishedAt)}`;
+}
+
+/** Publishing itself sets updatedAt, seconds after publishedAt. */
+function getEditTime({
+  publishedAt,
+  updatedAt = publishedAt,
+}: ArticleSummary): string | undefined {
+  const isEdited = Date.parse(updatedAt) - Date.parse(publishedAt) >= MINUTE_MS;
+  return isEdited ? updatedAt : undefined;
+}
+
+function formatEditTime(editTime: string, now: number): string {
+  return translate("article.updatedAt", {
+    time: formatUpdateTime(editTime, now),
   });
+}
+
+function EditTime({ editTime }: { editTime: string }): ReactElement {
+  const now = useCurrentTime();
+  return (
+    <View className="flex-row items-center gap-1">
+      <Icon icon={RefreshCw} size={12} />
+      <Text variant="captionBold" className="shrink">
+        {formatEditTime(editTime, now)}
+      </Text>
+    </View>
+  );
+}
+
+function Timestamps({ summary }: { summary: ArticleSummary }): ReactElement {
+  const editTime = getEditTime(summary);
+  return (
+    <>
+      <Text variant="caption" color="muted">
+        {formatPublicationTime(summary.publishedAt)}
+      </Text>
+      {editTime && <EditTime editTime={editTime} />}
+    </>
+  );
+}
+
+function Reporter({ summary }: { summary: ArticleSummary }): ReactElement {
+  const name = summary.authorName ?? translate("article.newsroom");
+  return (
+    <View className={AUTHOR_CLASSES}>
+      <Avatar name={name} />
+      <View className="shrink">
+        <Text variant="bodyBold">{name}</Text>
+        <Timestamps summary={summary} />
+      </View>
+    </View>
+  );
+}
+
+function Columnist({ summary }: { summary: ArticleSummary }): ReactElement {
+  const navigation = useNavigation();
+  const now = useCurrentTime();
+  const writers = useResource(useRuntime().news.writersResource).data?.items;
+  const identity = getWriterIdentity(summary, writers);
+  if (!identity) return <Reporter summary={summary} />;
+
+  const { avatarUrl, columnTitle } = findWriter(summary, writers) ?? {};
+  const editTime = getEditTime(summary);
+  return (
+    <Touchable
+      role="link"
+      label={identity.name}
+      aria-valuetext={[
+        columnTitle,
+        formatPublicationTime(summary.publishedAt),
+        editTime && formatEditTime(editTime, now),
+      ]
+        .filter(Boolean)
+        .join("، ")}
+      onPress={() => navigation.navigate("Writer", identity)}
+      className={AUTHOR_CLASSES}
+    >
+      <Avatar name={identity.name} imageUrl={avatarUrl} />
+      <View className="shrink">
+        <View className="flex-row items-center gap-1">
+          <Text variant="bodyBold" color="primary" className="shrink">
+            {identity.name}
+          </Text>
+          <Icon icon={ChevronLeft} color="primary" size={14} />
+        </View>
+        {columnTitle ? (
+          <Text variant="caption" color="subtle">
+            {columnTitle}
+          </Text>
+        ) : null}
+        <Timestamps summary={summary} />
+      </View>
+    </Touchable>
+  );
 }
 
 interface ArticleBylineProps {
   summary: ArticleSummary;
-  /** Empty until the body has loaded, and for a body without text. */
-  plainText: string;
+  /** An action at the end of the row. */
+  children: ReactNode;
 }
 
 export function ArticleByline({
   summary,
-  plainText,
+  children,
 }: ArticleBylineProps): ReactElement {
-  const { news } = useRuntime();
-  const isColumn = summary.section === "opinion";
-  const writers = useResource(news.writersResource, { isEnabled: isColumn });
-  const writer = isColumn
-    ? writers.data?.items.find((candidate) =>
-        isColumnByWriter(summary, candidate),
-      )
-    : undefined;
-  const name =
-    writer?.name ?? summary.authorName ?? translate("article.newsroom");
-  const readingTime = plainText && formatReadingTime(plainText);
-
+  const Author = summary.section === "opinion" ? Columnist : Reporter;
   return (
-    <View className="flex-row items-center gap-3 border-y border-border py-2.5">
-      <Avatar name={name} imageUrl={writer?.avatarUrl} />
-      <View className="flex-1">
-        <Text variant="bodyBold">{name}</Text>
-        <Text variant="caption" color="muted">
-          {[writer?.columnTitle, formatDate(summary.publishedAt), readingTime]
-            .filter(Boolean)
-            .join(" · ")}
-        </Text>
-      </View>
+    <View className="mx-5 flex-row flex-wrap items-center gap-2 border-y border-border py-2.5">
+      <Author summary={summary} />
+      {children}
     </View>
   );
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import FileText from "lucide-react-native/icons/file-text";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -8,52 +7,60 @@ import { Card } from "@/components/ui/card";
 import { Chip } from "@/components/ui/chip";
 import { ListRow } from "@/components/ui/list-row";
 import { useShare } from "@/hooks/use-share";
+import { formatDate } from "@/i18n/format-time";
 import { translate } from "@/i18n/translate";
+import { getBlocksText } from "@/lib/article-html/write-text";
+import { decodeArabicLetters } from "@/lib/decode-arabic-letters";
 
-import { listArticleRegions } from "./list-article-regions";
+import { listTags, useOpenTopic } from "./article-topics";
+import type { Body } from "./body/read-body";
 
-function listTags(article: Article): string[] {
-  if (article.tags?.length) return [...new Set(article.tags)];
-  return [
-    ...(article.section ? [translate(`sections.${article.section}`)] : []),
-    ...listArticleRegions(article).map(({ name }) => name),
-  ];
+interface ArticleFooterProps {
+  article: Article;
+  body: Body;
 }
 
 export function ArticleFooter({
   article,
-  plainText,
-}: {
-  article: Article;
-  plainText: string;
-}): ReactElement {
-  const navigation = useNavigation();
+  body,
+}: ArticleFooterProps): ReactElement {
+  const openTopic = useOpenTopic();
   const share = useShare();
 
+  function shareFullText(): void {
+    share(
+      article.title,
+      // A forwarded text must not pass for today's news.
+      `${translate("common.appName")} · ${formatDate(article.publishedAt)}`,
+      "",
+      getBlocksText(body.blocks),
+      "",
+      decodeArabicLetters(article.canonicalUrl),
+    );
+  }
+
   return (
-    <View className="gap-3 px-4 pt-3">
+    <View className="gap-3 px-4 pt-2">
       <View
         aria-label={translate("article.tags")}
         className="flex-row flex-wrap gap-x-2"
       >
         {listTags(article).map((tag) => (
           <Chip
-            key={tag}
-            label={tag}
-            onPress={() => navigation.navigate("Search", { query: tag })}
+            key={tag.name}
+            label={tag.name}
+            onPress={() => openTopic(tag)}
           />
         ))}
       </View>
-      {plainText !== "" && (
+      {body.wordCount > 0 && (
         <Card>
           <ListRow
             icon={FileText}
             accent="blue"
             title={translate("article.shareFullText")}
             subtitle={translate("article.shareFullTextHint")}
-            onPress={() =>
-              share(article.title, "", plainText, "", article.canonicalUrl)
-            }
+            onPress={shareFullText}
           />
         </Card>
       )}

@@ -1,52 +1,90 @@
-import { useNavigation } from "@react-navigation/native";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import MapPin from "lucide-react-native/icons/map-pin";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import type { ArticleSummary } from "@/api/resources/articles";
-import { Badge } from "@/components/ui/badge";
+import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { translate } from "@/i18n/translate";
-import { SECTION_ACCENTS } from "@/theme/accents";
+import { ACCENT_BACKGROUND_CLASSES, SECTION_ACCENTS } from "@/theme/accents";
 
-import { listArticleRegions } from "./list-article-regions";
+import { listTopics, type Topic, useOpenTopic } from "./article-topics";
+
+const WORDS_PER_MINUTE = 140;
+
+function formatReadingTime(wordCount: number): string {
+  const count = Math.ceil(wordCount / WORDS_PER_MINUTE);
+  return translate("article.readingTime", {
+    duration: translate("time.minutes", { count }),
+  });
+}
+
+function TopicPill({ topic }: { topic: Topic }): ReactElement {
+  if (topic.kind === "section") {
+    const accent = SECTION_ACCENTS[topic.section];
+    return (
+      <Text
+        variant="captionBold"
+        color={`on-${accent}`}
+        align="center"
+        className={`overflow-hidden rounded-full px-3 py-1.5 ${ACCENT_BACKGROUND_CLASSES[accent]}`}
+      >
+        {topic.name}
+      </Text>
+    );
+  }
+  return (
+    <View className="flex-row items-center gap-1.5 rounded-full bg-surface py-1.5 pe-2 ps-2.5">
+      <Icon icon={MapPin} color="primary" size={14} />
+      <Text variant="captionBold" color="primary" className="shrink">
+        {topic.name}
+      </Text>
+      <Icon icon={ChevronLeft} color="primary" size={14} />
+    </View>
+  );
+}
+
+interface ArticleHeadingProps {
+  summary: ArticleSummary;
+  /** 0 until the body has loaded, and for a body without text. */
+  wordCount: number;
+}
 
 export function ArticleHeading({
   summary,
-}: {
-  summary: ArticleSummary;
-}): ReactElement {
-  const navigation = useNavigation();
-
+  wordCount,
+}: ArticleHeadingProps): ReactElement {
+  const openTopic = useOpenTopic();
   return (
-    <View className="pb-2.5 pt-1.5">
-      <View className="min-h-11 flex-row flex-wrap items-center gap-x-2">
-        {summary.section && (
-          <Badge
-            label={translate(`sections.${summary.section}`)}
-            accent={SECTION_ACCENTS[summary.section]}
-          />
-        )}
-        {listArticleRegions(summary).map(({ kind, code, name }) => (
+    <>
+      <View className="min-h-11 flex-row flex-wrap items-center gap-x-2 px-5 pt-1">
+        {listTopics(summary).map((topic) => (
           <Touchable
-            key={kind}
+            key={topic.kind}
             role="link"
-            label={name}
-            onPress={() =>
-              navigation.navigate("RegionArticles", { kind, code })
-            }
-            className="flex-row items-center"
+            label={topic.name}
+            onPress={() => openTopic(topic)}
+            className="max-w-full justify-center"
           >
-            {summary.section && (
-              <Badge label={name} accent="slate" icon={MapPin} />
-            )}
+            <TopicPill topic={topic} />
           </Touchable>
         ))}
+        {wordCount > 0 && (
+          <Text variant="caption" color="muted" align="end" className="grow">
+            {formatReadingTime(wordCount)}
+          </Text>
+        )}
       </View>
-      <Text role="heading" variant="articleTitle">
+      <Text
+        selectable
+        role="heading"
+        variant="articleTitle"
+        className="px-5 pb-3"
+      >
         {summary.title}
       </Text>
-    </View>
+    </>
   );
 }

@@ -5,6 +5,7 @@ import type { FailureKind } from "@/api/api-error";
 import { FailureMessage } from "@/components/layout/failure-view";
 import { LoadingView } from "@/components/layout/loading-view";
 import { Skeleton } from "@/components/ui/skeleton";
+import { Text } from "@/components/ui/text";
 
 const LINE_WIDTH_CLASSES = [
   "w-full",
@@ -16,16 +17,30 @@ const LINE_WIDTH_CLASSES = [
 ];
 
 interface PendingBodyProps {
+  /** What the list knew of the text. It stands in for a body that failed to load. */
+  excerpt?: string;
   failure: FailureKind | null;
   onRetry: () => void;
 }
 
 /** Stands under the headline until the body has loaded. */
 export function PendingBody({
+  excerpt,
   failure,
   onRetry,
 }: PendingBodyProps): ReactElement {
-  if (failure) return <FailureMessage failure={failure} onRetry={onRetry} />;
+  if (failure) {
+    return (
+      <>
+        {excerpt ? (
+          <Text selectable variant="articleBody" className="px-5 pt-2">
+            {excerpt}
+          </Text>
+        ) : null}
+        <FailureMessage failure={failure} onRetry={onRetry} />
+      </>
+    );
+  }
   return (
     <LoadingView>
       <View className="gap-5 px-1 pt-6">

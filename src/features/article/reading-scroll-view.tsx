@@ -1,123 +1,90 @@
-import { type ReactElement, type ReactNode, useMemo, useState } from "react";
 import {
-  Animated,
-  type NativeScrollEvent,
-  type NativeSyntheticEvent,
-  useWindowDimensions,
-  View,
-} from "react-native";
+  type ReactElement,
+  type ReactNode,
+  startTransition,
+  useState,
+} from "react";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 
-import { BackButton } from "@/components/layout/back-button";
 import { useBottomPadding } from "@/components/layout/use-bottom-padding";
-import { Text } from "@/components/ui/text";
-import { useThemeColors } from "@/theme/theme-provider";
 
-// The top bar fades in between these scroll offsets.
-const TOP_BAR_FADE_RANGE = [8, 20];
+import { BodyChunk } from "./body/body-chunk";
+import type { Body } from "./body/read-body";
+import { HEADER_INDEX, type ReadingPosition } from "./reading-position";
+
+// The next part mounts when the content ends within this many window heights of
+// the scroll offset. The footer waits longer, because its images cost data.
+const CHUNK_MOUNT_DISTANCE = 2;
+const FOOTER_MOUNT_DISTANCE = 1.5;
 
 interface ReadingScrollViewProps {
-  /** Shown in the top bar once the reader scrolls. */
-  title: string;
-  /** The text that the progress bar measures. */
-  children: ReactNode;
-  /** Mounted when the end of children nears, so that its images cost nothing before. */
-  continuation: ReactNode;
+  position: ReadingPosition;
+  header: ReactNode;
+  /** undefined until the article has loaded. */
+  body: Body | undefined;
+  highlightedIndex: number | undefined;
+  /** Mounted after the last chunk of body, or at once when body has none. */
+  footer: ReactNode;
 }
 
+/** Mounts the first screenful of the body, and the rest as the reader nears it. */
 export function ReadingScrollView({
-  title,
-  children,
-  continuation,
+  position,
+  header,
+  body,
+  highlightedIndex,
+  footer,
 }: ReadingScrollViewProps): ReactElement {
-  const colors = useThemeColors();
   const paddingBottom = useBottomPadding(true);
-  const window = useWindowDimensions();
-  const [scrollOffset] = useState(() => new Animated.Value(0));
-  const [textHeight, setTextHeight] = useState(Infinity);
-  const [hasScrolledNearEnd, setHasScrolledNearEnd] = useState(false);
-  const endOffset = textHeight - window.height;
+  const { height: windowHeight } = useWindowDimensions();
+  const [mountedCount, setMountedCount] = useState(1);
+  const chunks = body?.chunks ?? [];
+  const isFooterMounted = mountedCount > chunks.length;
 
-  const handleScroll = useMemo(
-    () =>
-      Animated.event(
-        [{ nativeEvent: { contentOffset: { y: scrollOffset } } }],
-        {
-          useNativeDriver: true,
-          listener: ({
-            nativeEvent,
-          }: NativeSyntheticEvent<NativeScrollEvent>) => {
-            const { contentOffset, contentSize, layoutMeasurement } =
-              nativeEvent;
-            if (
-              contentOffset.y >
-              contentSize.height - 1.5 * layoutMeasurement.height
-            )
-              setHasScrolledNearEnd(true);
-          },
-        },
-      ),
-    [scrollOffset],
-  );
-  const progress = scrollOffset.interpolate({
-    inputRange: [
-      0,
-      Number.isFinite(endOffset)
-        ? Math.max(endOffset + paddingBottom, 1)
-        : window.height,
-    ],
-    outputRange: [0, 1],
-    extrapolate: "clamp",
-  });
+  function mountNextPartIfNear(contentHeight: number): void {
+    if (isFooterMounted) return;
+    const distance =
+      mountedCount < chunks.length
+        ? CHUNK_MOUNT_DISTANCE
+        : FOOTER_MOUNT_DISTANCE;
+    if (contentHeight - position.getOffset() < distance * windowHeight) {
+      startTransition(() => setMountedCount(mountedCount + 1));
+    }
+  }
 
   return (
-    <View className="flex-1">
-      <Animated.ScrollView
-        testID="article-scroll"
-        onScroll={handleScroll}
-        scrollEventThrottle={16}
-        contentContainerStyle={{ paddingBottom }}
+    <ScrollView
+      ref={position.attachScrollView}
+      testID="article-scroll"
+      contentContainerStyle={{ paddingBottom }}
+      scrollEventThrottle={32}
+      onScroll={({ nativeEvent }) => {
+        position.recordScroll(nativeEvent, body?.segments.length ?? 0);
+        mountNextPartIfNear(nativeEvent.contentSize.height);
+      }}
+      onContentSizeChange={(_, height) => mountNextPartIfNear(height)}
+    >
+      <View
+        testID="article-header"
+        className="pb-1.5"
+        onLayout={({ nativeEvent }) =>
+          position.recordHeight(HEADER_INDEX, nativeEvent.layout.height)
+        }
       >
-        <View
-          onLayout={({ nativeEvent }) =>
-            setTextHeight(nativeEvent.layout.height)
+        {header}
+      </View>
+      {chunks.slice(0, mountedCount).map((segments, index) => (
+        <BodyChunk
+          key={index}
+          segments={segments}
+          highlightedIndex={
+            segments.find((segment) => segment.index === highlightedIndex)
+              ?.index
           }
-        >
-          {children}
-        </View>
-        {(hasScrolledNearEnd || endOffset < 0) && continuation}
-      </Animated.ScrollView>
-      <Animated.View
-        aria-hidden
-        style={{
-          position: "absolute",
-          top: 0,
-          width: "100%",
-          pointerEvents: "none",
-          opacity: scrollOffset.interpolate({
-            inputRange: TOP_BAR_FADE_RANGE,
-            outputRange: [0, 1],
-            extrapolate: "clamp",
-          }),
-        }}
-      >
-        <View className="h-[60px] justify-center border-b border-border bg-background pe-5 ps-[72px]">
-          <Text variant="label" numberOfLines={1}>
-            {title}
-          </Text>
-        </View>
-      </Animated.View>
-      <Animated.View
-        style={{
-          position: "absolute",
-          top: 0,
-          width: "100%",
-          height: 3,
-          backgroundColor: colors.primary,
-          transformOrigin: "right",
-          transform: [{ scaleX: progress }],
-        }}
-      />
-      <BackButton className="absolute start-4 top-2 border border-border" />
-    </View>
+          onSegmentLayout={position.recordHeight}
+        />
+      ))}
+      {isFooterMounted && footer}
+    </ScrollView>
   );
 }

@@ -21,12 +21,14 @@ export function RelatedArticles({
   isOffline,
 }: RelatedArticlesProps): ReactElement | null {
   const { news } = useRuntime();
-  const publisherChoice = article.related?.length ? article.related : undefined;
+  const publisherRelated = article.related?.length
+    ? article.related
+    : undefined;
   const sectionPage = useResource(
     news.createArticleListResource({ section: article.section }),
-    { isEnabled: !publisherChoice },
+    { isEnabled: !publisherRelated },
   );
-  const related = (publisherChoice ?? sectionPage.data?.items ?? [])
+  const related = (publisherRelated ?? sectionPage.data?.items ?? [])
     .filter(({ id }) => id !== article.id)
     .slice(0, RELATED_COUNT);
   if (related.length === 0) return null;

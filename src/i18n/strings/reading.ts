@@ -25,7 +25,7 @@ export const articleStrings = {
   readingOptions: "خيارات القراءة",
   shareFullText: "مشاركة النص كاملًا",
   shareFullTextHint: "لمن لا يستطيع فتح الموقع",
-  imageCaption: "الصورة: {{caption}}",
+  imageFailed: "تعذّر تحميل الصورة",
   updatedAt: "آخر تحديث {{time}}",
   viewImage: "تكبير الصورة",
   loadImage: "تحميل الصورة",

@@ -89,7 +89,9 @@ export function readScriptedEmbed(
   const source = attributeName ? attribs[attributeName] : attribs.cite;
   const embed = source ? createEmbed(source, context) : undefined;
   // A like or share button names the article itself.
-  return embed?.href === context.baseUrl ? undefined : embed;
+  return embed && embed.href !== resolveWebUrl(context.baseUrl, context)?.href
+    ? embed
+    : undefined;
 }
 
 /** Reads an embed in the form that the sanitiser writes. */

@@ -5,6 +5,7 @@ import { upgradeToHttps } from "../upgrade-to-https";
 const MAX_URL_LENGTH = 4096;
 const WEB_PROTOCOLS = ["http:", "https:"];
 const LINK_PROTOCOLS = [...WEB_PROTOCOLS, "mailto:", "tel:"];
+const ABSOLUTE_URL = /^(https?:\/\/|mailto:|tel:)/i;
 
 export interface UrlContext {
   /** The article's URL. Without it, relative URLs are dropped. */
@@ -14,7 +15,7 @@ export interface UrlContext {
 }
 
 // Expo installs a WHATWG URL on native, so results match Node's and a browser's.
-export function parseUrl(text: string, baseUrl?: string): URL | undefined {
+function parseUrl(text: string, baseUrl?: string): URL | undefined {
   try {
     return new URL(text, baseUrl);
   } catch {
@@ -30,11 +31,13 @@ function resolveUrl(
   const text = removeInvisibleMarks(value ?? "").trim();
   if (text === "" || text.length > MAX_URL_LENGTH) return undefined;
 
+  const reference = /^tel:/i.test(text)
+    ? normalizeDigits(text).replace(/\s/g, "")
+    : text.replace(/^www\./i, "https://$&");
+  // Parsing baseUrl is slow, and an invalid one would fail an absolute URL too.
   const url = parseUrl(
-    /^tel:/i.test(text)
-      ? normalizeDigits(text).replace(/\s/g, "")
-      : text.replace(/^www\./i, "https://$&"),
-    baseUrl,
+    reference,
+    ABSOLUTE_URL.test(reference) ? undefined : baseUrl,
   );
   // Credentials can disguise the host: https://trusted.example@other.example
   if (!url || url.username || url.password) return undefined;

@@ -4,38 +4,18 @@ import { View } from "react-native";
 
 import { Text } from "@/components/ui/text";
 
-import { BlockContent, BodyTextStyleContext } from "./body-text";
+import { BlockContent, BodyTextStyleContext } from "./block-content";
+import { TEXT_BLOCK_STYLES } from "./body-text";
 
-const HEADING_STYLES = {
-  h2: { variant: "featuredTitle", color: "foreground", role: "heading" },
-  h3: {
-    variant: "articleBody",
-    color: "foreground",
-    role: "heading",
-    isBold: true,
-  },
-  h4: { variant: "articleBody", color: "muted", role: "heading", isBold: true },
-} as const;
 const QUOTE_STYLE = { variant: "articleBody", color: "on-blue" } as const;
-const CAPTION_STYLE = { variant: "caption", color: "muted" } as const;
 
-export function ChunkRenderer({ tnode }: { tnode: TNode }): ReactElement {
+/** A heading or a caption. */
+export function TextBlockRenderer({ tnode }: { tnode: TNode }): ReactElement {
+  const tagName = tnode.tagName as keyof typeof TEXT_BLOCK_STYLES;
   return (
-    <View className="gap-4">
+    <BodyTextStyleContext value={TEXT_BLOCK_STYLES[tagName]}>
       <BlockContent tnode={tnode} />
-    </View>
-  );
-}
-
-export function HeadingRenderer({ tnode }: { tnode: TNode }): ReactElement {
-  const style = HEADING_STYLES[tnode.tagName as keyof typeof HEADING_STYLES];
-  return (
-    // The margins place a heading nearer to the text below it than above it.
-    <View className="-mb-2 mt-2">
-      <BodyTextStyleContext value={style}>
-        <BlockContent tnode={tnode} />
-      </BodyTextStyleContext>
-    </View>
+    </BodyTextStyleContext>
   );
 }
 
@@ -90,14 +70,6 @@ export function FigureRenderer({ tnode }: { tnode: TNode }): ReactElement {
     <View className="gap-2">
       <BlockContent tnode={tnode} />
     </View>
-  );
-}
-
-export function CaptionRenderer({ tnode }: { tnode: TNode }): ReactElement {
-  return (
-    <BodyTextStyleContext value={CAPTION_STYLE}>
-      <BlockContent tnode={tnode} />
-    </BodyTextStyleContext>
   );
 }
 

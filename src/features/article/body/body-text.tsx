@@ -1,78 +1,65 @@
-import { type TNode, TNodeChildrenRenderer } from "@native-html/render";
-import { createContext, type ReactElement, useContext } from "react";
+import type { ComponentProps, ReactElement } from "react";
 
 import { Text } from "@/components/ui/text";
+import type { TextBlock } from "@/lib/article-html/blocks";
 import type { ColorToken } from "@/theme/colors";
 import { FONT_FAMILIES, type TextVariant } from "@/theme/typography";
 
-interface BodyTextStyle {
+export interface BodyTextStyle {
   variant: TextVariant;
   color: ColorToken;
   isBold?: boolean;
   role?: "heading";
 }
 
-/** The style of the text in the enclosing heading, quote, cell or caption. */
-export const BodyTextStyleContext = createContext<BodyTextStyle>({
-  variant: "articleBody",
-  color: "foreground",
-});
+export const TEXT_BLOCK_STYLES: Record<TextBlock["tagName"], BodyTextStyle> = {
+  p: { variant: "articleBody", color: "foreground" },
+  h2: { variant: "featuredTitle", color: "foreground", role: "heading" },
+  h3: {
+    variant: "articleBody",
+    color: "foreground",
+    role: "heading",
+    isBold: true,
+  },
+  h4: { variant: "articleBody", color: "muted", role: "heading", isBold: true },
+  figcaption: { variant: "caption", color: "muted" },
+};
 
 const LATIN_LETTER = /[A-Za-z]/;
 const ARABIC_CHARACTER = /[\u0600-\u06FF\uFB50-\uFEFC]/;
 
-export function getNodeText(tnode: TNode): string {
-  return tnode.type === "text"
-    ? tnode.data
-    : tnode.children.map(getNodeText).join("");
-}
-
-export function useBoldFontFamily(): string {
-  const { variant } = useContext(BodyTextStyleContext);
+export function getBoldFontFamily(variant: TextVariant): string {
   return variant === "caption"
     ? FONT_FAMILIES.sansBold
     : FONT_FAMILIES.serifBold;
 }
 
-function BodyText({ tnode }: { tnode: TNode }): ReactElement {
-  const { isBold, ...textProps } = useContext(BodyTextStyleContext);
-  const boldFontFamily = useBoldFontFamily();
-  const text = getNodeText(tnode);
-  const isLatin = !ARABIC_CHARACTER.test(text) && LATIN_LETTER.test(text);
-
-  return (
-    <Text
-      {...textProps}
-      style={{
-        ...(isBold && { fontFamily: boldFontFamily }),
-        ...(isLatin && { writingDirection: "ltr" }),
-      }}
-    >
-      <TNodeChildrenRenderer
-        tnode={tnode}
-        // Unstyled text needs no component of its own.
-        renderChild={({ childTnode, childElement }) =>
-          childTnode.type === "text" && !childTnode.tagName
-            ? childTnode.data
-            : childElement
-        }
-      />
-    </Text>
-  );
+interface BodyTextProps extends Pick<
+  ComponentProps<typeof Text>,
+  "children" | "onLayout" | "style"
+> {
+  /** The characters of children, which decide the direction. */
+  text: string;
+  textStyle: BodyTextStyle;
 }
 
-/** Renders the children of a block, with its text in the app's Text component. */
-export function BlockContent({ tnode }: { tnode: TNode }): ReactElement {
+export function BodyText({
+  text,
+  textStyle: { isBold, ...textProps },
+  style,
+  ...props
+}: BodyTextProps): ReactElement {
+  const isLatin = !ARABIC_CHARACTER.test(text) && LATIN_LETTER.test(text);
   return (
-    <TNodeChildrenRenderer
-      tnode={tnode}
-      renderChild={({ key, childTnode, childElement }) =>
-        childTnode.type === "phrasing" ? (
-          <BodyText key={key} tnode={childTnode} />
-        ) : (
-          childElement
-        )
-      }
+    <Text
+      selectable
+      {...textProps}
+      {...props}
+      style={{
+        ...style,
+        ...(isBold && { fontFamily: getBoldFontFamily(textProps.variant) }),
+        ...(isLatin && { writingDirection: "ltr" }),
+      }}
     />
   );
 }

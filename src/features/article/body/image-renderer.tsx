@@ -5,62 +5,29 @@ import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
-import { RemoteImage } from "@/components/ui/remote-image";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { useImageSource } from "@/hooks/use-image-source";
-import { useSetting } from "@/hooks/use-settings";
 import { translate } from "@/i18n/translate";
+
+import { ImageLoader, type ImageState } from "../images/image-loader";
+import { ViewableImage } from "../images/viewable-image";
 
 const DEFAULT_ASPECT_RATIO = 16 / 10;
 
-interface BodyImageProps {
-  attributes: TNode["attributes"];
-  isRequested: boolean;
-  onRequest: () => void;
-}
-
-function BodyImage({
-  attributes,
-  isRequested,
-  onRequest,
-}: BodyImageProps): ReactElement {
-  const source = useImageSource(attributes.src, isRequested);
-  const isDataSaverEnabled = useSetting("isDataSaverEnabled");
-  // The declared size reserves the space, so that text does not move on load.
-  const [{ width, height }, setSize] = useState({
-    width: Number(attributes.width),
-    height: Number(attributes.height),
-  });
-
-  if (source) {
-    return (
-      <View
-        testID="body-image"
-        className="w-full self-center"
-        style={{
-          aspectRatio: width / height || DEFAULT_ASPECT_RATIO,
-          maxWidth: Number(attributes.width) || undefined,
-        }}
-      >
-        <RemoteImage
-          source={source}
-          alt={attributes.alt}
-          className="flex-1 rounded-control"
-          onLoad={(event) => setSize(event.source)}
-        />
-      </View>
-    );
-  }
-
-  const hasFailed = isRequested || !isDataSaverEnabled;
+function ImagePlaceholder({
+  alt,
+  state: { hasFailed, request },
+}: {
+  alt: string | undefined;
+  state: ImageState;
+}): ReactElement {
   const label = translate(
     hasFailed ? "articleBody.imageFailed" : "article.loadImage",
   );
   return (
     <Touchable
-      label={attributes.alt ? `${label}، ${attributes.alt}` : label}
-      onPress={onRequest}
+      label={alt ? `${label}، ${alt}` : label}
+      onPress={request}
       className="items-center gap-1 rounded-control bg-surface-muted p-4"
     >
       <Icon icon={hasFailed ? ImageOff : ImageDown} color="primary" size={24} />
@@ -72,14 +39,14 @@ function BodyImage({
       >
         {label}
       </Text>
-      {attributes.alt ? (
+      {alt ? (
         <Text
           variant="caption"
           color="muted"
           align="center"
           className="self-stretch"
         >
-          {attributes.alt}
+          {alt}
         </Text>
       ) : null}
     </Touchable>
@@ -87,14 +54,36 @@ function BodyImage({
 }
 
 export function ImageRenderer({ tnode }: { tnode: TNode }): ReactElement {
-  const [requestCount, setRequestCount] = useState(0);
+  const { src, alt } = tnode.attributes;
+  const declaredWidth = Number(tnode.attributes.width);
+  // The declared size reserves the space, so that text does not move on load.
+  const [{ width, height }, setSize] = useState({
+    width: declaredWidth,
+    height: Number(tnode.attributes.height),
+  });
+
   return (
-    // A new key discards the state of a failed load, which retries it.
-    <BodyImage
-      key={requestCount}
-      attributes={tnode.attributes}
-      isRequested={requestCount > 0}
-      onRequest={() => setRequestCount(requestCount + 1)}
-    />
+    <ImageLoader url={src}>
+      {(state) =>
+        state.source ? (
+          // Yoga applies aspectRatio before maxWidth, so each has its own view.
+          <View
+            testID="body-image-frame"
+            className="w-full self-center"
+            style={{ maxWidth: declaredWidth || undefined }}
+          >
+            <ViewableImage
+              source={state.source}
+              description={alt}
+              aspectRatio={width / height || DEFAULT_ASPECT_RATIO}
+              isRounded
+              onLoad={(event) => setSize(event.source)}
+            />
+          </View>
+        ) : (
+          <ImagePlaceholder alt={alt} state={state} />
+        )
+      }
+    </ImageLoader>
   );
 }

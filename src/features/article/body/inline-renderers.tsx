@@ -2,11 +2,13 @@ import type {
   CustomMixedRenderer,
   CustomTextualRenderer,
 } from "@native-html/render";
+import { useContext } from "react";
 
 import { useOpenUrl } from "@/hooks/use-open-url";
 import { useThemeColors } from "@/theme/theme-provider";
 
-import { getNodeText, useBoldFontFamily } from "./body-text";
+import { BodyTextStyleContext, getNodeText } from "./block-content";
+import { getBoldFontFamily } from "./body-text";
 
 // Native text cannot shift its baseline, so digits use Unicode's own forms.
 const SUBSCRIPT_DIGITS = "₀₁₂₃₄₅₆₇₈₉";
@@ -16,7 +18,9 @@ export const BoldRenderer: CustomTextualRenderer = ({
   TDefaultRenderer,
   ...props
 }) => {
-  const fontFamily = useBoldFontFamily();
+  const fontFamily = getBoldFontFamily(
+    useContext(BodyTextStyleContext).variant,
+  );
   return <TDefaultRenderer {...props} style={{ fontFamily }} />;
 };
 

@@ -2,7 +2,12 @@ import type { TNode } from "@native-html/render";
 import { cx } from "class-variance-authority";
 import MoveHorizontal from "lucide-react-native/icons/move-horizontal";
 import { type ReactElement, useMemo, useState } from "react";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import {
+  ScrollView,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from "react-native";
 
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
@@ -11,7 +16,11 @@ import { translate } from "@/i18n/translate";
 import { useTextScale } from "@/theme/theme-provider";
 import { getTypeStyle } from "@/theme/typography";
 
-import { BlockContent, BodyTextStyleContext, getNodeText } from "./body-text";
+import {
+  BlockContent,
+  BodyTextStyleContext,
+  getNodeText,
+} from "./block-content";
 import { layOutTable } from "./lay-out-table";
 
 const CELL_STYLE = { variant: "excerpt", color: "foreground" } as const;
@@ -21,15 +30,27 @@ const CHARACTER_WIDTH_EM = 0.58;
 /** The sum of both sides of the class px-3. */
 const CELL_PADDING = 24;
 
-function TableCell({ tnode }: { tnode: TNode }): ReactElement {
+/** Growing in proportion keeps the columns of a narrow table aligned. */
+function getSlotStyle(width: number): ViewStyle {
+  return { width, flexGrow: width };
+}
+
+function TableCell({
+  tnode,
+  width,
+}: {
+  tnode: TNode;
+  width: number;
+}): ReactElement {
   const isHeader = tnode.tagName === "th";
   return (
     <View
       role={isHeader ? "columnheader" : "cell"}
       className={cx(
-        "grow gap-1 border-t border-border px-3 py-2",
+        "gap-1 border-t border-border px-3 py-2",
         isHeader && "bg-surface-muted",
       )}
+      style={getSlotStyle(width)}
     >
       <BodyTextStyleContext value={isHeader ? HEADER_STYLE : CELL_STYLE}>
         <BlockContent tnode={tnode} />
@@ -81,12 +102,13 @@ export function TableRenderer({ tnode }: { tnode: TNode }): ReactElement {
                     "bg-surface-muted",
                 )}
               >
-                {slots.map(({ cell, width }, index) => (
-                  // Growing in proportion keeps the columns of a narrow table aligned.
-                  <View key={index} style={{ width, flexGrow: width }}>
-                    {cell && <TableCell tnode={cell.tnode} />}
-                  </View>
-                ))}
+                {slots.map(({ cell, width }, index) =>
+                  cell ? (
+                    <TableCell key={index} tnode={cell.tnode} width={width} />
+                  ) : (
+                    <View key={index} style={getSlotStyle(width)} />
+                  ),
+                )}
               </View>
             ))}
           </View>

@@ -2,7 +2,7 @@ import { act, screen, within } from "@testing-library/react-native";
 import { openURL } from "expo-linking";
 import { Image } from "react-native";
 
-import { LEAD_TITLE, tap } from "../../../../../tests/support/reader-actions";
+import { scrollTo, tap } from "../../../../../tests/support/reader-actions";
 import { setUpApp } from "../../../../../tests/support/render-app";
 
 const CANONICAL_URL = "https://news.example/2027/bridge";
@@ -17,8 +17,7 @@ async function openBody(bodyHtml, settings = {}) {
     app.api.content.articles.find(({ id }) => id === "a-1001"),
     { bodyHtml, canonicalUrl: CANONICAL_URL },
   );
-  await app.launch();
-  await tap("link", LEAD_TITLE);
+  await app.launchScreen("Article", { articleId: "a-1001" });
 }
 
 function queryBodyImage() {
@@ -84,10 +83,44 @@ describe("text", () => {
     expect(await screen.findByText("\u200F8.")).toBeOnTheScreen();
   });
 
-  test("shows a long body to its end", async () => {
-    await openBody(`${`<p>${"نص ".repeat(200)}</p>`.repeat(60)}<p>النهاية</p>`);
+  test.each([
+    ["an unformatted paragraph", "<p>نص الخبر</p>"],
+    ["a list item", "<ul><li>نص الخبر</li></ul>"],
+  ])("lets the reader select %s", async (_description, bodyHtml) => {
+    await openBody(bodyHtml);
 
-    expect(await screen.findByText("النهاية")).toBeOnTheScreen();
+    expect(await screen.findByText("نص الخبر")).toHaveProp("selectable", true);
+  });
+
+  test("marks an unformatted line that starts with a Latin word", async () => {
+    await openBody("<p>للشاحنات<br>SMS للركاب</p>");
+
+    expect(
+      await screen.findByText("للشاحنات \u200FSMS للركاب"),
+    ).toBeOnTheScreen();
+  });
+
+  test("shows a long body to its end as the reader scrolls", async () => {
+    await openBody(`${`<p>${"نص ".repeat(200)}</p>`.repeat(12)}<p>النهاية</p>`);
+    await screen.findByText(/قراءة في/);
+
+    for (const offset of [500, 3000, 6000]) {
+      await scrollTo("article-scroll", offset);
+    }
+
+    expect(screen.getByText("النهاية")).toBeOnTheScreen();
+  });
+
+  test("mounts only the first rows of a 1,000-row table", async () => {
+    await openBody(`<table>${"<tr><td>صف<td>1".repeat(1000)}</table>`);
+
+    expect(await screen.findAllByText("صف")).toHaveLength(20);
+  });
+
+  test("scales a table with the reader's text size", async () => {
+    await openBody("<table><tr><td>السمسم<td>900</table>", { textScale: 1.5 });
+
+    expect(await screen.findByText("السمسم")).toHaveStyle({ fontSize: 24 });
   });
 
   test("puts a table in a horizontal scroll view", async () => {
@@ -137,7 +170,18 @@ describe("images", () => {
       queryBodyImage().props.onLoad({ source: { width: 300, height: 400 } }),
     );
 
-    expect(screen.getByTestId("body-image")).toHaveStyle({ aspectRatio: 0.75 });
+    expect(screen.getByLabelText("تكبير الصورة، جسر")).toHaveStyle({
+      aspectRatio: 0.75,
+    });
+  });
+
+  test("limits a small image's width outside the view with its aspect ratio", async () => {
+    await openBody('<img src="/a.webp" width="150" height="150">');
+
+    const frame = await screen.findByTestId("body-image-frame");
+
+    expect(frame).toHaveStyle({ maxWidth: 150 });
+    expect(frame).not.toHaveStyle({ aspectRatio: 1 });
   });
 
   test("loads an image only after a tap under data saver", async () => {

@@ -6,32 +6,24 @@ import {
   type TRenderEngineConfig,
   TRenderEngineProvider,
 } from "@native-html/render";
-import {
-  type ReactElement,
-  startTransition,
-  useEffect,
-  useMemo,
-  useState,
-} from "react";
-import { useWindowDimensions, View } from "react-native";
+import { memo, type ReactElement, type ReactNode } from "react";
 
+import type { Block } from "@/lib/article-html/blocks";
+import { writeBlocks } from "@/lib/article-html/write-html";
 import { sanitizeArticleHtml } from "@/lib/sanitize-article-html";
 
+import { BlockContent } from "./block-content";
 import {
-  CaptionRenderer,
-  ChunkRenderer,
   FigureRenderer,
-  HeadingRenderer,
   ListRenderer,
   QuoteRenderer,
   RuleRenderer,
+  TextBlockRenderer,
 } from "./block-renderers";
-import { BlockContent } from "./body-text";
 import { EmbedRenderer } from "./embed-renderer";
 import { ImageRenderer } from "./image-renderer";
 import { BoldRenderer, LinkRenderer, ScriptRenderer } from "./inline-renderers";
 import { markRightToLeftLines } from "./mark-right-to-left-lines";
-import { splitIntoChunks } from "./split-into-chunks";
 import { TableRenderer } from "./table-renderer";
 
 // The renderers read the theme and the text size, so a change to either
@@ -50,15 +42,15 @@ const ENGINE_CONFIG: TRenderEngineConfig = {
 const RENDERERS: CustomTagRendererRecord = {
   a: LinkRenderer,
   blockquote: QuoteRenderer,
-  body: ChunkRenderer,
+  body: BlockContent,
   div: EmbedRenderer,
   // Arabic type has no italics.
   em: BoldRenderer,
-  figcaption: CaptionRenderer,
+  figcaption: TextBlockRenderer,
   figure: FigureRenderer,
-  h2: HeadingRenderer,
-  h3: HeadingRenderer,
-  h4: HeadingRenderer,
+  h2: TextBlockRenderer,
+  h3: TextBlockRenderer,
+  h4: TextBlockRenderer,
   hr: RuleRenderer,
   img: ImageRenderer,
   ol: ListRenderer,
@@ -76,30 +68,31 @@ export function warmUpHtmlRenderer(): void {
   buildTREFromConfig(ENGINE_CONFIG).buildTTree(html);
 }
 
-/** Shows the first screenful at once, and the rest in interruptible renders. */
-export function SanitizedHtmlView({ html }: { html: string }): ReactElement {
-  const { width } = useWindowDimensions();
-  const chunks = useMemo(() => splitIntoChunks(html), [html]);
-  const [mountedCount, setMountedCount] = useState(1);
-
-  useEffect(() => {
-    if (mountedCount >= chunks.length) return;
-    startTransition(() => setMountedCount(mountedCount + 1));
-  }, [mountedCount, chunks.length]);
-
+export function HtmlProvider({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
   return (
     <TRenderEngineProvider {...ENGINE_CONFIG}>
       <RenderHTMLConfigProvider renderers={RENDERERS}>
-        <View className="gap-4">
-          {chunks.slice(0, mountedCount).map((chunk, index) => (
-            <RenderHTMLSource
-              key={index}
-              contentWidth={width}
-              source={{ html: chunk }}
-            />
-          ))}
-        </View>
+        {children}
       </RenderHTMLConfigProvider>
     </TRenderEngineProvider>
   );
 }
+
+/** Renders blocks inside an HtmlProvider. */
+export const HtmlBlocks = memo(function HtmlBlocks({
+  blocks,
+}: {
+  blocks: Block[];
+}): ReactElement {
+  return (
+    <RenderHTMLSource
+      // Only the library's own image renderer, which is replaced, reads this.
+      contentWidth={0}
+      source={{ html: writeBlocks(blocks).join("") }}
+    />
+  );
+});
