@@ -7,8 +7,12 @@ import type { Resource } from "./resource";
  * categories. A stale value is used at once and refreshed in the background.
  */
 export interface LookupCache {
-  /** Waits for the network only if no value is in memory or storage. */
-  load<Value>(resource: Resource<Value>, timeoutMs?: number): Promise<Value>;
+  /** Waits for the network only if it holds no value younger than maxAgeMs. */
+  load<Value>(
+    resource: Resource<Value>,
+    timeoutMs?: number,
+    maxAgeMs?: number,
+  ): Promise<Value>;
   /** Never waits for the network, but requests a value that is absent. */
   read<Value>(
     resource: Resource<Value>,
@@ -59,23 +63,30 @@ export function createLookupCache(options: LookupCacheOptions): LookupCache {
     return lookup.request;
   }
 
+  function isYoungerThan(
+    { fetchedAt }: Fetched<unknown>,
+    ageMs: number,
+  ): boolean {
+    // A value dated in the future, after a clock change, is not young.
+    return Math.abs(options.getCurrentTime() - fetchedAt) < ageMs;
+  }
+
   async function read<Value>(
     resource: Resource<Value>,
     timeoutMs?: number,
+    maxAgeMs = Infinity,
   ): Promise<Value | undefined> {
     const latest = await getLookup(resource).latest;
-    const isFresh =
-      latest !== null &&
-      Math.abs(options.getCurrentTime() - latest.fetchedAt) <
-        resource.staleTimeMs;
     // The next use repeats a failed request.
-    if (!isFresh) requestValue(resource, timeoutMs).catch(() => undefined);
-    return latest?.value;
+    if (!latest || !isYoungerThan(latest, resource.staleTimeMs))
+      requestValue(resource, timeoutMs).catch(() => undefined);
+    return latest && isYoungerThan(latest, maxAgeMs) ? latest.value : undefined;
   }
 
   return {
     read,
-    load: async (resource, timeoutMs) =>
-      (await read(resource, timeoutMs)) ?? requestValue(resource, timeoutMs),
+    load: async (resource, timeoutMs, maxAgeMs) =>
+      (await read(resource, timeoutMs, maxAgeMs)) ??
+      requestValue(resource, timeoutMs),
   };
 }

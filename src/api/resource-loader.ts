@@ -64,7 +64,8 @@ export function createResourceLoader({
       contentApiUrl,
       fetchJson: (url, method) =>
         httpClient.sendRequest({ url, method, ...options }),
-      loadLookup: (lookup) => lookups.load(lookup, options.timeoutMs),
+      loadLookup: (lookup, maxAgeMs) =>
+        lookups.load(lookup, options.timeoutMs, maxAgeMs),
       readLookup: (lookup) => lookups.read(lookup, options.timeoutMs),
       getCurrentTime,
       onInvalidRecord: ({ index, fields }) =>

@@ -17,8 +17,14 @@ export interface LoadContext {
   contentApiUrl: string | undefined;
   /** Resolves to the unvalidated JSON body, or rejects with an ApiError. */
   fetchJson(url: string, method?: "GET" | "POST"): Promise<unknown>;
-  /** Another resource's value, even if stale. Waits only if none is stored. */
-  loadLookup<Value>(resource: Resource<Value>): Promise<Value>;
+  /**
+   * Another resource's value, even if stale. Waits for the network only if none
+   * is stored, or if the stored one is older than maxAgeMs.
+   */
+  loadLookup<Value>(
+    resource: Resource<Value>,
+    maxAgeMs?: number,
+  ): Promise<Value>;
   /** Like loadLookup, but never waits for the network. */
   readLookup<Value>(resource: Resource<Value>): Promise<Value | undefined>;
   getCurrentTime(): number;

@@ -9,14 +9,16 @@ import { setUpSite } from "./set-up-site";
 const site = setUpSite();
 let news;
 let loader;
+let clockOffsetMs;
 
 beforeEach(() => {
+  clockOffsetMs = 0;
   news = site.createNews();
   loader = createResourceLoader({
     httpClient: createHttpClient({}),
     responses: { read: async () => null, write: async () => "stored" },
     logger: { logError: jest.fn() },
-    getCurrentTime: Date.now,
+    getCurrentTime: () => Date.now() + clockOffsetMs,
   });
 });
 
@@ -90,6 +92,16 @@ describe("sections", () => {
     news = site.createNews({ ...PUBLISHER.categories, society: ["حوارات"] });
 
     expect(await listTitles({ section: "society" })).toEqual(["حوار"]);
+  });
+
+  it("labels a post in a category that is newer than the stored ones", async () => {
+    await loadList();
+    clockOffsetMs = 120_000;
+    await site.publishPost({ title: "سباحة", categories: ["الرياضة/السباحة"] });
+
+    const { items } = await loadList();
+
+    expect(items[0].section).toBe("sports");
   });
 
   it("reaches the news behind a page of columns on the first launch", async () => {

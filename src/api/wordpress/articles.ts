@@ -68,8 +68,15 @@ const VERSION_VIEW = {
 };
 
 /** Call it after the posts arrive, so that the tags do not compete with them. */
-async function loadTerms(context: LoadContext, site: Site): Promise<Terms> {
-  const categories = await site.loadCategories(context);
+async function loadTerms(
+  context: LoadContext,
+  site: Site,
+  posts: Post[],
+): Promise<Terms> {
+  const categories = await site.loadCategories(
+    context,
+    posts.flatMap((post) => post.categories),
+  );
   const commonTags = await context.readLookup(
     createCommonTagsResource(site.url),
   );
@@ -108,7 +115,7 @@ async function loadFilteredPage<
   const view = selectView(isOpinion || accepts !== undefined);
   const query = { params, pageSize: PAGE_SIZE, cursor };
   const page = await fetchLatestPosts(context, site, view, query);
-  const terms = await loadTerms(context, site);
+  const terms = await loadTerms(context, site, page.items);
   const items = page.items
     .map((post) => decodePost(post, terms))
     .filter(({ section }) => isOpinion || section !== "opinion")
@@ -169,7 +176,7 @@ export async function loadArticlesById(
     fetchPostsById(context, site, ARTICLE_VIEW, articleIds),
     site.loadCategories(context),
   ]);
-  const terms = await loadTerms(context, site);
+  const terms = await loadTerms(context, site, posts);
   return posts.map((post) => decodeArticle(post, terms));
 }
 
@@ -253,7 +260,7 @@ export async function loadSearchResults(
       pageSize: PAGE_SIZE,
       cursor,
     });
-    const terms = await loadTerms(context, site);
+    const terms = await loadTerms(context, site, page.items);
     const summaries = page.items.map((post) => decodeSummary(post, terms));
     return { ...page, items: summaries.filter(hasRequiredText) };
   }, firstCursor);

@@ -1,3 +1,5 @@
+import { MINUTE_MS } from "@/lib/durations";
+
 import type { LoadContext } from "../resource";
 import {
   type Category,
@@ -11,8 +13,11 @@ import {
 export interface Site {
   /** The home address, without a trailing slash. */
   url: string;
-  /** Waits for the network only if the phone has never had the categories. */
-  loadCategories(context: LoadContext): Promise<CategoryIndex>;
+  /** Waits for the network only if the phone has none, or lacks one of requiredIds. */
+  loadCategories(
+    context: LoadContext,
+    requiredIds?: number[],
+  ): Promise<CategoryIndex>;
   /** Never waits for the network. undefined until the categories first arrive. */
   readCategories(context: LoadContext): Promise<CategoryIndex | undefined>;
 }
@@ -30,7 +35,14 @@ export function createSite(homeUrl: string, mapping: CategoryMapping): Site {
 
   return {
     url,
-    loadCategories: (context) => context.loadLookup(resource).then(getIndex),
+    async loadCategories(context, requiredIds = []) {
+      const index = getIndex(await context.loadLookup(resource));
+      if (requiredIds.every((id) => index.has(id))) return index;
+      // A plugin may hide a category, so a recent list is not requested again.
+      return context
+        .loadLookup(resource, MINUTE_MS)
+        .then(getIndex, () => index);
+    },
     async readCategories(context) {
       const categories = await context.readLookup(resource);
       return categories && getIndex(categories);
