@@ -18,7 +18,7 @@ defineScreenshots("WordPress alone", async ({ page, capture }) => {
   await page.addInitScript((url) => (globalThis.wordpressUrl = url), site.url);
   await page.goto("/");
   await expectText(page, /^افتتاح جسر جديد/);
-  await expectText(page, /^عودة (الكهرباء|التيار)/);
+  await expectText(page, /^التيار الكهربائي يعود/);
   await capture("wordpress-home");
 
   await tap(page, "link", /^افتتاح جسر جديد/);
