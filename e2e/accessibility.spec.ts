@@ -7,7 +7,7 @@ import { findAccessibilityFaults } from "./support/find-accessibility-faults";
 const SCREENS: [string, (string | RegExp)[], string | RegExp][] = [
   ["Home", [], /^افتتاح جسر/],
   ["Article", [/^افتتاح جسر/], "مشاركة النص كاملًا"],
-  ["Saved", ["المحفوظات"], "لم تحفظ أي خبر بعد"],
+  ["Saved", ["على هاتفك"], "لا أخبار في «المحفوظة»"],
   ["Search", ["بحث"], "تصفّح الأقسام"],
   ["Settings", ["الإعدادات"], "حسب الجهاز"],
   ["About", ["الإعدادات", "عن المقرن"], "بلا حساب ولا تتبّع"],

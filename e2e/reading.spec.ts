@@ -104,7 +104,7 @@ test.describe("with data saver", () => {
       .evaluate((view) => (view.scrollTop = view.scrollHeight));
     await expectText(page, "اقرأ أيضًا");
     await tap(page, "button", "رجوع");
-    await tap(page, "button", "المحفوظات");
+    await tap(page, "button", "على هاتفك");
     await expectText(page, "خبر محفوظ واحد");
     await tap(page, "button", "رجوع");
     await tap(page, "button", "بحث");

@@ -8,10 +8,4 @@ export const queryKeys = {
     ["restored-resource", resource.key] as const,
   nextPages: (resource: Resource<unknown>, firstPageFetchedAt?: number) =>
     ["next-pages", resource.key, firstPageFetchedAt] as const,
-  articleSummary: (articleId: string) =>
-    ["article-summary", articleId] as const,
-  savedArticleSummary: (articleId: string) =>
-    ["saved-article-summary", articleId] as const,
-  downloadedSummaries: (articleIds: string[]) =>
-    ["downloaded-summaries", articleIds] as const,
 };

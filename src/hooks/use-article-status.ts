@@ -1,7 +1,7 @@
-import type { EntryIndex } from "@/storage/entry-index";
+import { useStore } from "zustand";
 
-import { useIndexCondition } from "./use-entry-index";
 import { useRuntime } from "./use-runtime";
+import { useLoadArticleIndexes } from "./use-stored-articles";
 
 export type ArticleStatus = "unread" | "read" | "unavailable";
 
@@ -10,20 +10,14 @@ export function useArticleStatus(
   articleId: string,
   isOffline: boolean,
 ): ArticleStatus {
-  const { openedArticles, downloadedArticles, savedArticles } =
-    useRuntime().contentStores;
-  const lacksArticle = (index: EntryIndex): boolean =>
-    isOffline && !index.has(articleId);
-
-  const isRead = useIndexCondition(openedArticles, (index) =>
-    index.has(articleId),
+  useLoadArticleIndexes(isOffline ? "all" : "recent");
+  return useStore(
+    useRuntime().articles.state,
+    ({ opened, downloaded, saved }) => {
+      if (opened?.has(articleId)) return "read";
+      if (!isOffline || !saved) return "unread";
+      const isStored = saved.has(articleId) || downloaded?.has(articleId);
+      return isStored ? "unread" : "unavailable";
+    },
   );
-  const absences = [
-    useIndexCondition(openedArticles, lacksArticle),
-    useIndexCondition(downloadedArticles, lacksArticle, isOffline),
-    useIndexCondition(savedArticles, lacksArticle, isOffline),
-  ];
-
-  if (isRead) return "read";
-  return absences.every(Boolean) ? "unavailable" : "unread";
 }

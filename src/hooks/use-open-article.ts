@@ -1,10 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useCallback } from "react";
 
-import { queryKeys } from "@/api/query-keys";
 import type { ArticleSummary } from "@/api/resources/articles";
-import { preloadResource } from "@/stores/runtime/resource-queries";
-import { readStoredArticle } from "@/stores/stored-articles";
+import { preloadArticle } from "@/stores/articles/open-article";
 
 import { useRuntime } from "./use-runtime";
 
@@ -15,18 +13,8 @@ export function useOpenArticle(): (summary: ArticleSummary) => void {
 
   return useCallback(
     async (summary) => {
-      const articleId = summary.id;
-      runtime.queryClient.setQueryData(
-        queryKeys.articleSummary(articleId),
-        summary,
-      );
-      // The request starts first, so that it overlaps the screen's render.
-      await preloadResource(
-        runtime,
-        runtime.news.createArticleResource(articleId),
-        () => readStoredArticle(runtime.contentStores, articleId),
-      );
-      navigation.navigate("Article", { articleId });
+      await preloadArticle(runtime, summary);
+      navigation.navigate("Article", { articleId: summary.id });
     },
     [navigation, runtime],
   );

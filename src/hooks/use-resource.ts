@@ -5,7 +5,6 @@ import { queryKeys } from "@/api/query-keys";
 import type { Resource } from "@/api/resource";
 import type { Fetched } from "@/storage/entry-store";
 import {
-  type CacheReader,
   createResourceQuery,
   restoreResource,
 } from "@/stores/runtime/resource-queries";
@@ -25,40 +24,36 @@ export interface QueryState<Value> {
 }
 
 export interface ResourceState<Value> extends QueryState<Value> {
-  error: unknown;
-  /** Like fetchedAt, but on the uncorrected clock that React Query uses. */
-  receivedAt: number;
   /** Requests the resource now. Resolves to null if the request fails. */
   refresh: () => Promise<Fetched<Value> | null>;
 }
 
-interface ResourceOptions<Value> {
+interface ResourceOptions {
   /** When false, the cached value is shown and nothing is requested. */
   isEnabled?: boolean;
   pollIntervalMs?: number;
-  readCache?: CacheReader<Value>;
 }
 
 /** Shows the cached value at once, and refreshes it while the screen has focus. */
 export function useResource<Value>(
   resource: Resource<Value>,
-  { isEnabled = true, pollIntervalMs, readCache }: ResourceOptions<Value> = {},
+  { isEnabled = true, pollIntervalMs }: ResourceOptions = {},
 ): ResourceState<Value> {
   const runtime = useRuntime();
   const isOnline = useIsOnline();
   const isScreenFocused = useIsScreenFocused();
   const resourceQuery = createResourceQuery(runtime, resource);
-  const isInMemory =
+  const hasNothingToRestore =
+    !resource.storedSchema ||
     runtime.queryClient.getQueryData(resourceQuery.queryKey) !== undefined;
 
   const restoration = useQuery({
     queryKey: queryKeys.restoredResource(resource),
-    queryFn: () =>
-      restoreResource(runtime, resource, readCache).then(() => true),
-    enabled: !isInMemory,
+    queryFn: () => restoreResource(runtime, resource).then(() => true),
+    enabled: !hasNothingToRestore,
     gcTime: 0,
   });
-  const isRestored = isInMemory || restoration.isSuccess;
+  const isRestored = hasNothingToRestore || restoration.isSuccess;
 
   const query = useQuery({
     ...resourceQuery,
@@ -80,8 +75,6 @@ export function useResource<Value>(
   return {
     data: query.data?.value,
     fetchedAt: query.data?.fetchedAt,
-    error: query.error,
-    receivedAt: query.dataUpdatedAt,
     failure: getFailure(),
     isFetching: query.isFetching,
     refresh,

@@ -1,14 +1,15 @@
+import { useMemo } from "react";
+import { useStore } from "zustand";
+
 import type { Article } from "@/api/resources/articles";
 import { translate } from "@/i18n/translate";
 import { playConfirmationHaptic } from "@/platform/haptics";
-import type { Entry, Fetched } from "@/storage/entry-store";
-import { readArticleEntry } from "@/stores/stored-articles";
+import type { Fetched } from "@/storage/entry-store";
 
-import { useIndexCondition } from "./use-entry-index";
 import { useRuntime } from "./use-runtime";
 import { useShowToast } from "./use-show-toast";
 
-const WRITE_MESSAGES = {
+const SAVE_MESSAGES = {
   stored: "saved.added",
   "over-limit": "saved.limitReached",
   failed: "saved.saveFailed",
@@ -20,41 +21,42 @@ interface SavedArticleActions {
   removeArticle: (articleId: string) => Promise<void>;
 }
 
+/** Needs the article's screen, or the saved index, to have been loaded. */
 export function useIsArticleSaved(articleId: string): boolean {
-  return useIndexCondition(useRuntime().contentStores.savedArticles, (index) =>
-    index.has(articleId),
+  return useStore(
+    useRuntime().articles.state,
+    ({ saved, loadedArticles }) =>
+      saved?.has(articleId) ??
+      loadedArticles.get(articleId)?.reasons.saved !== undefined,
   );
 }
 
 export function useSavedArticleActions(): SavedArticleActions {
-  const { clock, contentStores } = useRuntime();
-  const { savedArticles } = contentStores;
+  const { articles } = useRuntime();
   const showToast = useShowToast();
 
-  async function writeEntry(entry: Entry<Article>): Promise<void> {
-    const result = await savedArticles.write(entry.value.id, entry);
-    if (result === "stored") playConfirmationHaptic();
-    showToast(translate(WRITE_MESSAGES[result]));
-  }
+  return useMemo(() => {
+    async function saveArticle(
+      article: Fetched<Article>,
+      savedAt?: number,
+    ): Promise<void> {
+      const result = await articles.save(article, savedAt);
+      if (result === "stored") playConfirmationHaptic();
+      showToast(translate(SAVE_MESSAGES[result]));
+    }
 
-  return {
-    saveArticle: (article) =>
-      writeEntry({ ...article, usedAt: clock.getCurrentTime() }),
-    async removeArticle(articleId) {
-      const entry = await readArticleEntry(savedArticles, articleId);
-      if (!(await savedArticles.remove(articleId))) {
-        showToast(translate("saved.removeFailed"));
-        return;
-      }
-      showToast(
-        translate("saved.removed"),
-        entry
-          ? {
-              label: translate("common.undo"),
-              onPress: () => void writeEntry(entry),
-            }
-          : undefined,
-      );
-    },
-  };
+    async function removeArticle(articleId: string): Promise<void> {
+      const result = await articles.unsave(articleId);
+      if (result === "failed")
+        return showToast(translate("saved.removeFailed"));
+      // A repeated tap finds nothing to remove, and leaves the first one's Undo.
+      if (result?.reasons.saved === undefined) return;
+      showToast(translate("saved.removed"), {
+        label: translate("common.undo"),
+        onPress: () => void saveArticle(result, result.reasons.saved),
+      });
+    }
+
+    return { saveArticle, removeArticle };
+  }, [articles, showToast]);
 }

@@ -11,14 +11,13 @@ import {
 import { bulletinStrings, followingStrings, homeStrings } from "./strings/home";
 import { listeningStrings } from "./strings/listening";
 import { mapStrings } from "./strings/map";
+import { downloadStrings, savedStrings } from "./strings/offline";
 import { opinionStrings } from "./strings/opinion";
 import { pushStrings } from "./strings/push";
 import {
   articleStrings,
   breakingStrings,
-  downloadStrings,
   feedStrings,
-  savedStrings,
 } from "./strings/reading";
 import { searchStrings } from "./strings/search";
 import { servicesStrings } from "./strings/services";

@@ -1,21 +1,18 @@
-import { createStore, type StoreApi } from "zustand/vanilla";
+import { z } from "zod/v3";
 
-import { MEGABYTE } from "@/lib/byte-size";
+import { countUtf8Bytes } from "@/lib/byte-size";
 import { createTaskQueue } from "@/lib/task-queue";
 
-import {
-  type EntryIndex,
-  entrySchema,
-  measureEntry,
-  readEntryIndex,
-  sortKeysByUse,
-  sumEntryBytes,
-  writeEntryIndex,
-} from "./entry-index";
-import type { RecordStorage } from "./record-storage";
+import { MAX_RECORD_BYTES, type RecordStorage } from "./record-storage";
 
-// AsyncStorage on Android cannot read a value above about 2 MB.
-const MAX_ENTRY_BYTES = 1.9 * MEGABYTE;
+const entrySchema = z.object({
+  value: z.unknown(),
+  fetchedAt: z.number(),
+  usedAt: z.number(),
+});
+
+const metadataSchema = z.object({ byteCount: z.number(), usedAt: z.number() });
+const indexSchema = z.array(z.tuple([z.string(), metadataSchema]));
 
 export interface Fetched<Value> {
   value: Value;
@@ -23,122 +20,145 @@ export interface Fetched<Value> {
   fetchedAt: number;
 }
 
-export interface Entry<Value> extends Fetched<Value> {
+interface Entry<Value> extends Fetched<Value> {
   /** Orders the entries. The lowest is evicted first. */
   usedAt: number;
 }
 
-type WriteResult = "stored" | "over-limit" | "failed";
+type EntryMetadata = z.infer<typeof metadataSchema>;
 
-/** Entries under one key each, within a count and a byte limit. */
+/** The size and last use of each entry, by entry key. */
+type EntryIndex = ReadonlyMap<string, EntryMetadata>;
+
+/** A cache of entries under one key each, within a byte limit. */
 export interface EntryStore {
-  /** Holds null until loadIndex or a change has read the index. */
-  index: StoreApi<EntryIndex | null>;
   loadIndex(): Promise<EntryIndex>;
   read<Value>(
     key: string,
     parse: (value: unknown) => Value,
   ): Promise<Entry<Value> | null>;
-  write(key: string, entry: Entry<unknown>): Promise<WriteResult>;
-  remove(key: string): Promise<boolean>;
-  clear(): Promise<void>;
+  /** Resolves to whether entry was stored. */
+  write(key: string, entry: Entry<unknown>): Promise<boolean>;
+  /** Until the app stops, these keys are neither evicted nor cleared. */
+  pin(keys: string[]): void;
+  /** The size of what clear would remove. */
+  countClearableBytes(): Promise<number>;
+  /** Resolves to whether every entry that is not pinned was removed. */
+  clear(): Promise<boolean>;
 }
 
 interface EntryStoreOptions {
   storage: RecordStorage;
   namespace: string;
   maxBytes: number;
-  maxCount?: number;
-  onLimit: "evict" | "refuse";
+}
+
+function measureEntry(entry: { usedAt: number }): EntryMetadata {
+  return {
+    byteCount: countUtf8Bytes(JSON.stringify(entry)),
+    usedAt: entry.usedAt,
+  };
+}
+
+function sumBytes(entries: Iterable<[string, EntryMetadata]>): number {
+  return [...entries].reduce((sum, [, { byteCount }]) => sum + byteCount, 0);
 }
 
 export function createEntryStore({
   storage,
   namespace,
   maxBytes,
-  maxCount = Infinity,
-  onLimit,
 }: EntryStoreOptions): EntryStore {
-  const indexStore = createStore<EntryIndex | null>(() => null);
   const enqueue = createTaskQueue();
   const prefix = `${namespace}/`;
+  const indexKey = `index/${namespace}`;
+  let loadedIndex: EntryIndex | undefined;
+  let pinnedKeys = new Set<string>();
 
-  async function getIndex(): Promise<EntryIndex> {
-    const index =
-      indexStore.getState() ?? (await readEntryIndex(storage, namespace));
-    indexStore.setState(index, true);
+  async function listStoredKeys(): Promise<string[]> {
+    const storageKeys = await storage.listKeys(prefix);
+    return storageKeys.map((storageKey) => storageKey.slice(prefix.length));
+  }
+
+  async function rebuildIndex(): Promise<EntryIndex> {
+    const index = new Map<string, EntryMetadata>();
+    for (const key of await listStoredKeys()) {
+      const entry = await storage.read(prefix + key, entrySchema.parse);
+      if (entry) index.set(key, measureEntry(entry));
+    }
     return index;
   }
 
-  async function saveIndex(index: EntryIndex): Promise<void> {
-    indexStore.setState(index, true);
-    await writeEntryIndex(storage, namespace, index);
+  async function getIndex(): Promise<EntryIndex> {
+    loadedIndex ??=
+      (await storage.read(
+        indexKey,
+        (data) => new Map(indexSchema.parse(data)),
+      )) ?? (await rebuildIndex());
+    return loadedIndex;
   }
 
-  function exceedsLimit(index: EntryIndex): boolean {
-    return index.size > maxCount || sumEntryBytes(index) > maxBytes;
+  function saveIndex(index: EntryIndex): Promise<boolean> {
+    loadedIndex = index;
+    return storage.write(indexKey, [...index]);
   }
 
-  async function readEntry<Value>(
-    key: string,
-    parse: (value: unknown) => Value,
-  ): Promise<Entry<Value> | null> {
-    const metadata = indexStore.getState()?.get(key);
-    const entry = await storage.read(prefix + key, (data) => {
-      const { value, fetchedAt, usedAt } = entrySchema.parse(data);
-      return { value: parse(value), fetchedAt, usedAt };
-    });
-    if (!entry && metadata) void enqueue(() => unlistEntry(key, metadata));
-    return entry;
+  function listUnpinned(index: EntryIndex): [string, EntryMetadata][] {
+    return [...index].filter(([key]) => !pinnedKeys.has(key));
   }
 
-  /** Hides an unreadable entry until the next launch, in case the fault passes. */
-  async function unlistEntry(key: string, metadata: unknown): Promise<void> {
+  async function evictEntries(): Promise<void> {
     const index = new Map(await getIndex());
-    const wasRewritten = index.get(key) !== metadata;
-    if (!wasRewritten && index.delete(key)) await saveIndex(index);
+    if (sumBytes(index) <= maxBytes) return;
+    const oldestFirst = listUnpinned(index).sort(
+      ([, first], [, second]) => first.usedAt - second.usedAt,
+    );
+    for (const [key] of oldestFirst) {
+      if (sumBytes(index) <= maxBytes) break;
+      if (await storage.remove(prefix + key)) index.delete(key);
+    }
+    await saveIndex(index);
   }
 
   async function writeEntry(
     key: string,
     entry: Entry<unknown>,
-  ): Promise<WriteResult> {
+  ): Promise<boolean> {
     const metadata = measureEntry(entry);
-    const index = new Map(await getIndex()).set(key, metadata);
-    if (metadata.byteCount > Math.min(MAX_ENTRY_BYTES, maxBytes))
-      return "over-limit";
-    if (onLimit === "refuse" && exceedsLimit(index)) return "over-limit";
+    if (metadata.byteCount > Math.min(MAX_RECORD_BYTES, maxBytes)) return false;
 
+    // With the index first, a kill leaves no entry that is never evicted.
+    const previousIndex = await getIndex();
+    const isStored =
+      (await saveIndex(new Map(previousIndex).set(key, metadata))) &&
+      (await storage.write(prefix + key, entry));
     // Evicting after the write means that a full disk costs no older entry.
-    if (!(await storage.write(prefix + key, entry))) return "failed";
-    for (const evictedKey of sortKeysByUse(index)) {
-      if (!exceedsLimit(index)) break;
-      await storage.remove(prefix + evictedKey);
-      index.delete(evictedKey);
-    }
-    await saveIndex(index);
-    return index.has(key) ? "stored" : "over-limit";
+    await (isStored ? evictEntries() : saveIndex(previousIndex));
+    return isStored;
   }
 
-  async function removeEntry(key: string): Promise<boolean> {
-    const index = new Map(await getIndex());
-    if (!(await storage.remove(prefix + key))) return false;
-    if (index.delete(key)) await saveIndex(index);
-    return true;
-  }
-
-  async function removeAllEntries(): Promise<void> {
-    const storageKeys = await storage.listKeys(prefix);
-    await Promise.all(storageKeys.map(storage.remove));
-    await saveIndex(await readEntryIndex(storage, namespace));
+  async function clearEntries(): Promise<boolean> {
+    const keys = (await listStoredKeys()).filter((key) => !pinnedKeys.has(key));
+    const results = await Promise.all(
+      keys.map((key) => storage.remove(prefix + key)),
+    );
+    await saveIndex(await rebuildIndex());
+    return results.every(Boolean);
   }
 
   return {
-    index: indexStore,
     loadIndex: () => enqueue(getIndex),
-    read: readEntry,
+    read: (key, parse) =>
+      storage.read(prefix + key, (data) => {
+        const { value, fetchedAt, usedAt } = entrySchema.parse(data);
+        return { value: parse(value), fetchedAt, usedAt };
+      }),
     write: (key, entry) => enqueue(() => writeEntry(key, entry)),
-    remove: (key) => enqueue(() => removeEntry(key)),
-    clear: () => enqueue(removeAllEntries),
+    pin(keys) {
+      pinnedKeys = new Set(keys);
+    },
+    countClearableBytes: async () =>
+      sumBytes(listUnpinned(await enqueue(getIndex))),
+    clear: () => enqueue(clearEntries),
   };
 }

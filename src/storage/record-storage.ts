@@ -1,11 +1,17 @@
 import { z } from "zod/v3";
 
+import { MEGABYTE } from "@/lib/byte-size";
 import type { KeyValueStorage, Logger } from "@/platform/dependencies";
 
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 
+// AsyncStorage on Android cannot read a value above about 2 MB.
+export const MAX_RECORD_BYTES = 1.9 * MEGABYTE;
+
+// A record whose shape changes gets a new key and a migration, so the records
+// of every earlier format are read as they are.
 const envelopeSchema = z.object({
-  version: z.literal(FORMAT_VERSION),
+  version: z.number().min(1).max(FORMAT_VERSION),
   data: z.unknown(),
 });
 
@@ -17,6 +23,13 @@ export interface RecordStorage {
   write(key: string, data: unknown): Promise<boolean>;
   /** Returns whether the record is gone. */
   remove(key: string): Promise<boolean>;
+  /**
+   * Replaces the records of an earlier format at sourceKeys with one at key.
+   * They stay until it is stored. Returns whether it was.
+   */
+  migrate(sourceKeys: string[], key: string, data: unknown): Promise<boolean>;
+  /** False only if the record is known to be absent. It may be unreadable. */
+  has(key: string): Promise<boolean>;
   listKeys(prefix: string): Promise<string[]>;
 }
 
@@ -51,6 +64,19 @@ export function createRecordStorage({
     }
   }
 
+  function writeRecord(key: string, data: unknown): Promise<boolean> {
+    return applyChange(key, () =>
+      keyValueStorage.setItem(
+        key,
+        JSON.stringify({ version: FORMAT_VERSION, data }),
+      ),
+    );
+  }
+
+  function removeRecord(key: string): Promise<boolean> {
+    return applyChange(key, () => keyValueStorage.removeItem(key));
+  }
+
   return {
     async read(key, parse) {
       try {
@@ -63,14 +89,18 @@ export function createRecordStorage({
         return null;
       }
     },
-    write: (key, data) =>
-      applyChange(key, () =>
-        keyValueStorage.setItem(
-          key,
-          JSON.stringify({ version: FORMAT_VERSION, data }),
-        ),
+    write: writeRecord,
+    remove: removeRecord,
+    async migrate(sourceKeys, key, data) {
+      if (!(await writeRecord(key, data))) return false;
+      for (const sourceKey of sourceKeys) await removeRecord(sourceKey);
+      return true;
+    },
+    has: (key) =>
+      keyValueStorage.getItem(key).then(
+        (text) => text !== null,
+        () => true,
       ),
-    remove: (key) => applyChange(key, () => keyValueStorage.removeItem(key)),
     async listKeys(prefix) {
       try {
         const keys = await keyValueStorage.getAllKeys();

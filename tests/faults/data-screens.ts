@@ -25,7 +25,7 @@ export const DATA_SCREENS = [
     name: "Article",
     route: ["Article", { articleId: "a-1001" }],
     call: "article",
-    cacheKey: "opened-articles/a-1001",
+    cacheKey: "articles/a-1001",
     open: () => tapLabel(LEAD_TITLE),
     content: /^افتُتح صباح اليوم/,
     isSingleRecord: true,

@@ -58,7 +58,7 @@ it("keeps data saver and notifications on", async () => {
 it("lists the saved and downloaded articles", async () => {
   await launchFromSnapshot();
 
-  await tapLabel("المحفوظات");
+  await tapLabel("على هاتفك");
 
   expect(await screen.findByText(LEAD_TITLE)).toBeOnTheScreen();
   expect(await screen.findByText(/^على هاتفك 3 أخبار/)).toBeOnTheScreen();

@@ -1,32 +1,33 @@
-/** Storage records for count fictional articles in one article store. */
-export function buildStoredArticles(
-  namespace,
-  count,
-  bodyHtml = "<p>نص مخزّن</p>",
-) {
-  const entries = Array.from({ length: count }, (_, index) => ({
-    value: {
-      id: `${namespace}-${index}`,
-      title: `خبر مخزّن ${index}`,
-      section: "society",
-      publishedAt: "2026-12-01T08:00:00.000Z",
-      canonicalUrl: `https://mogran.example/${index}`,
-      bodyHtml,
-    },
-    fetchedAt: Date.parse("2026-12-01T09:00:00Z"),
-    usedAt: index,
-  }));
-
+/** A fictional article. */
+export function buildArticle(id, overrides = {}) {
   return {
-    ...Object.fromEntries(
-      entries.map((entry) => [`${namespace}/${entry.value.id}`, entry]),
-    ),
-    [`index/${namespace}`]: entries.map((entry) => [
-      entry.value.id,
-      {
-        byteCount: Buffer.byteLength(JSON.stringify(entry)),
-        usedAt: entry.usedAt,
-      },
-    ]),
+    id,
+    title: `خبر ${id}`,
+    section: "society",
+    publishedAt: "2026-12-01T08:00:00.000Z",
+    canonicalUrl: `https://mogran.example/${id}`,
+    bodyHtml: "<p>نص مخزّن</p>",
+    ...overrides,
   };
+}
+
+/**
+ * Storage records for count fictional articles, named `${group}-0` and up.
+ * group is "opened-articles", "downloaded-articles" or "saved-articles". The
+ * app builds the indexes on its first launch.
+ */
+export function buildStoredArticles(group, count, bodyHtml = "<p>نص مخزّن</p>") {
+  return Object.fromEntries(
+    Array.from({ length: count }, (_, index) => {
+      const id = `${group}-${index}`;
+      const value = buildArticle(id, { title: `خبر مخزّن ${index}`, bodyHtml });
+      const record = {
+        value,
+        fetchedAt: Date.parse("2026-12-01T09:00:00Z"),
+        byteCount: Buffer.byteLength(JSON.stringify(value)),
+        reasons: { [group.replace("-articles", "")]: index },
+      };
+      return [`articles/${id}`, record];
+    }),
+  );
 }

@@ -3,7 +3,7 @@ import { ActivityIndicator, View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
-import type { NextPageStatus } from "@/hooks/use-paged-list";
+import type { NextPageStatus } from "@/hooks/use-next-pages";
 import { translate } from "@/i18n/translate";
 import { useThemeColors } from "@/theme/theme-provider";
 

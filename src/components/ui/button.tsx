@@ -27,6 +27,7 @@ const getButtonClasses = cva("flex-row items-center justify-center gap-2", {
     },
     size: {
       regular: "rounded-control px-6 py-3",
+      medium: "rounded-control px-3 py-2.5",
       compact: "rounded-full px-4 py-1.5",
     },
   },
@@ -38,7 +39,7 @@ interface ButtonProps {
   accessibleName?: string;
   onPress: () => void;
   variant?: keyof typeof CONTENT_COLORS;
-  size?: "regular" | "compact";
+  size?: "regular" | "medium" | "compact";
   icon?: LucideIcon;
   isBusy?: boolean;
   isDisabled?: boolean;

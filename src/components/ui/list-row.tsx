@@ -22,7 +22,11 @@ interface ListRowProps {
   isDisabled?: boolean;
 }
 
-function SwitchIndicator({ isChecked }: { isChecked: boolean }): ReactElement {
+export function SwitchIndicator({
+  isChecked,
+}: {
+  isChecked: boolean;
+}): ReactElement {
   return (
     <View
       className={cx(

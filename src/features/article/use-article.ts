@@ -1,66 +1,86 @@
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
+import { useStore } from "zustand";
 
-import { isWithdrawalError } from "@/api/news-source";
 import { queryKeys } from "@/api/query-keys";
-import {
-  type Article,
-  ARTICLE_LIST_OPTIONS,
-  type ArticleSummary,
+import type {
+  Article,
+  ArticlePage,
+  ArticleSummary,
 } from "@/api/resources/articles";
 import { type QueryState, useResource } from "@/hooks/use-resource";
 import { useRuntime } from "@/hooks/use-runtime";
-import { readStoredArticle } from "@/stores/stored-articles";
+import { useIsArticleSaved } from "@/hooks/use-saved-articles";
+import type { Fetched } from "@/storage/entry-store";
+import { createOpenedArticleResource } from "@/stores/articles/open-article";
+import { selectNewerCopy } from "@/stores/articles/stored-article";
+import type { Runtime } from "@/stores/runtime/runtime";
 
 interface ArticleState extends QueryState<Article> {
-  /** The article, or what the list knew of it while the body loads. */
+  /** The article, or what a list knew of it while the body is missing. */
   summary: ArticleSummary | undefined;
+  /** When set, data is the reader's saved copy, or undefined. */
   isWithdrawn: boolean;
+  isSaved: boolean;
 }
 
-/** Loads an article, and keeps it among the opened ones unless it is withdrawn. */
+/** A link, a push or the breaking bar passes no summary, but Home may list it. */
+function findSummary(
+  { articles, news, queryClient }: Runtime,
+  articleId: string,
+): ArticleSummary | undefined {
+  return (
+    articles.getRememberedSummary(articleId) ??
+    queryClient
+      .getQueryData<Fetched<ArticlePage>>(
+        queryKeys.resource(news.createArticleListResource({})),
+      )
+      ?.value.items.find(({ id }) => id === articleId)
+  );
+}
+
+/** The newer of the stored text and the server's, which is requested each time. */
 export function useArticle(articleId: string): ArticleState {
-  const { clock, contentStores, news, queryClient } = useRuntime();
-  const state = useResource(news.createArticleResource(articleId), {
-    readCache: () => readStoredArticle(contentStores, articleId),
+  const runtime = useRuntime();
+  const { articles, clock } = runtime;
+  const request = useResource(createOpenedArticleResource(runtime, articleId));
+  const isSaved = useIsArticleSaved(articleId);
+  const isWithdrawn = useStore(articles.withdrawals, (withdrawals) =>
+    withdrawals.has(articleId),
+  );
+
+  useEffect(() => {
+    void articles.loadArticle(articleId);
+    void articles.markOpened(articleId);
+  }, [articleId, articles]);
+
+  function selectCopy(
+    stored = articles.state.getState().loadedArticles.get(articleId),
+  ): Fetched<Article> | null | undefined {
+    const { data: value, fetchedAt } = request;
+    if (isWithdrawn) return isSaved ? stored : null;
+    if (!value || fetchedAt === undefined) return stored;
+    return selectNewerCopy(
+      { value, fetchedAt },
+      stored,
+      clock.getCurrentTime(),
+    );
+  }
+
+  // Storing the response or the time of reading changes no text, so it must not
+  // render the screen again. null: no copy. undefined: storage is being read.
+  const article = useStore(articles.state, ({ loadedArticles }) => {
+    const copy = selectCopy(loadedArticles.get(articleId));
+    return copy && copy.value;
   });
-  const { data: article, fetchedAt } = state;
-  // A later connection failure must not bring a withdrawn article back.
-  const [wasWithdrawn, setWasWithdrawn] = useState(false);
-  const isWithdrawn =
-    isWithdrawalError(state.error, true) ||
-    (wasWithdrawn && state.failure !== null);
-  if (isWithdrawn !== wasWithdrawn) setWasWithdrawn(isWithdrawn);
-
-  useEffect(() => {
-    if (!article || fetchedAt === undefined || isWithdrawn) return;
-    void contentStores.openedArticles.write(articleId, {
-      value: article,
-      fetchedAt,
-      usedAt: clock.getCurrentTime(),
-    });
-  }, [article, articleId, clock, contentStores, fetchedAt, isWithdrawn]);
-
-  useEffect(() => {
-    if (!isWithdrawn) return;
-    void contentStores.openedArticles.remove(articleId);
-    void contentStores.downloadedArticles.remove(articleId);
-    void queryClient.invalidateQueries({
-      queryKey: queryKeys.resourcesByName(ARTICLE_LIST_OPTIONS.name),
-    });
-    return () =>
-      queryClient.removeQueries({
-        queryKey: queryKeys.resource(news.createArticleResource(articleId)),
-        type: "inactive",
-      });
-  }, [articleId, contentStores, isWithdrawn, news, queryClient]);
 
   return {
-    ...state,
-    summary:
-      article ??
-      queryClient.getQueryData<ArticleSummary>(
-        queryKeys.articleSummary(articleId),
-      ),
+    data: article ?? undefined,
+    fetchedAt: selectCopy()?.fetchedAt,
+    failure: article === undefined ? null : request.failure,
+    isFetching: request.isFetching,
+    retry: request.retry,
+    summary: article ?? findSummary(runtime, articleId),
     isWithdrawn,
+    isSaved,
   };
 }

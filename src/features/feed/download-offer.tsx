@@ -9,19 +9,21 @@ import { HOUR_MS } from "@/lib/durations";
 
 const OFFER_INTERVAL_MS = 6 * HOUR_MS;
 
-/** Offers the offline download, unless an earlier launch made a recent one. */
+/** Offers the offline download, unless it is recent or updates by itself. */
 export function DownloadOffer({
   isOffline,
 }: {
   isOffline: boolean;
 }): ReactElement {
-  const { progress, record } = useRuntime().offlineDownload;
+  const { record, run } = useRuntime().offlineDownload;
   const now = useCurrentTime();
-  const hasStarted = useStore(progress, ({ status }) => status !== "idle");
-  const isRecent = useStore(
+  const hasManualRun = useStore(run, (state) => state.hasManualRun);
+  const isCurrent = useStore(
     record,
-    ({ downloadedAt = 0 }) => now - downloadedAt < OFFER_INTERVAL_MS,
+    ({ downloadedAt = 0, isAutomaticUpdateEnabled, isRequested }) =>
+      (isRequested && isAutomaticUpdateEnabled) ||
+      now - downloadedAt < OFFER_INTERVAL_MS,
   );
-  if (!hasStarted && (isRecent || isOffline)) return <EmptyCard />;
+  if (!hasManualRun && (isCurrent || isOffline)) return <EmptyCard />;
   return <DownloadCard />;
 }

@@ -1,9 +1,8 @@
 import { useQuery } from "@tanstack/react-query";
 
-import { useEntryIndex } from "@/hooks/use-entry-index";
 import { useRuntime } from "@/hooks/use-runtime";
-import { sumEntryBytes } from "@/storage/entry-index";
-import type { EntryStore } from "@/storage/entry-store";
+import { sumIndexBytes } from "@/stores/articles/stored-article";
+import type { Runtime } from "@/stores/runtime/runtime";
 
 interface CacheState {
   /** null until it is measured. */
@@ -12,47 +11,50 @@ interface CacheState {
   clearCache(): Promise<boolean>;
 }
 
-async function clearEntryStore(store: EntryStore): Promise<boolean> {
-  await store.clear();
-  return store.index.getState()?.size === 0;
+async function measureCache({
+  articles,
+  dependencies,
+  responses,
+}: Runtime): Promise<number> {
+  const [responseBytes, nativeBytes] = await Promise.all([
+    responses.countClearableBytes(),
+    dependencies.nativeCache.getByteCount().catch(() => 0),
+    articles.loadIndexes("recent"),
+  ]);
+  const { opened, downloaded } = articles.state.getState();
+  const articleBytes = sumIndexBytes(
+    [...(opened?.values() ?? [])].filter(
+      ({ summary }) => !downloaded?.has(summary.id),
+    ),
+  );
+  return responseBytes + nativeBytes + articleBytes;
 }
 
-/** Responses, opened articles and images. The reader's own data is not cache. */
+/** Responses, opened articles and images, but not the download or saved articles. */
 export function useCache(): CacheState {
-  const { contentStores, dependencies, queryClient } = useRuntime();
-  const { responses, openedArticles } = contentStores;
-  const responseIndex = useEntryIndex(responses);
-  const articleIndex = useEntryIndex(openedArticles);
-  const nativeByteCount = useQuery({
-    queryKey: ["native-cache-byte-count"],
-    queryFn: () => dependencies.nativeCache.getByteCount(),
+  const runtime = useRuntime();
+  const { articles, dependencies, queryClient, responses } = runtime;
+  const measurement = useQuery({
+    queryKey: ["cache-byte-count"],
+    queryFn: () => measureCache(runtime),
     gcTime: 0,
   });
 
   async function clearCache(): Promise<boolean> {
     const results = await Promise.all([
-      clearEntryStore(responses),
-      clearEntryStore(openedArticles),
+      responses.clear(),
+      articles.release("opened"),
       dependencies.nativeCache.clear().then(
         () => true,
         () => false,
       ),
     ]);
-    // This follows the disk, from which a reset query restores itself. The
-    // active queries are those on screen, such as the breaking bar's.
+    // A reset query restores itself from storage, so storage is cleared first.
+    // The active queries are those on screen, such as the breaking bar's.
     await queryClient.resetQueries({ predicate: (query) => !query.isActive() });
-    await nativeByteCount.refetch();
+    await measurement.refetch();
     return results.every(Boolean);
   }
 
-  const isMeasured =
-    responseIndex && articleIndex && !nativeByteCount.isPending;
-  return {
-    byteCount: isMeasured
-      ? sumEntryBytes(responseIndex) +
-        sumEntryBytes(articleIndex) +
-        (nativeByteCount.data ?? 0)
-      : null,
-    clearCache,
-  };
+  return { byteCount: measurement.data ?? null, clearCache };
 }

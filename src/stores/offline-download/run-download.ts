@@ -1,90 +1,122 @@
-import { ApiError, getFailureKind } from "@/api/api-error";
+import { getFailureKind } from "@/api/api-error";
 import { queryKeys } from "@/api/query-keys";
 import type { Resource } from "@/api/resource";
+import { bankFormatsResource } from "@/api/resources/bank-formats";
 import { controlLayerResource } from "@/api/resources/control-layer";
+import { matchesResource } from "@/api/resources/matches";
 import { ratesResource } from "@/api/resources/rates";
 import { weatherResource } from "@/api/resources/weather";
 
 import type { Runtime } from "../runtime/runtime";
 import {
   type DownloadContext,
-  downloadArticles,
+  fetchSlowly,
+  runStep,
   StorageFullError,
-} from "./download-articles";
-import type { DownloadOutcome } from "./download-store";
+} from "./download-context";
+import { downloadFollowed, downloadLatest } from "./download-lists";
+import type { DownloadOutcome, DownloadStage } from "./download-store";
 
-function listResources({ news, offers }: Runtime): Resource<unknown>[] {
+const NEWS_COUNT = 60;
+const COLUMN_COUNT = 10;
+
+/** What the screens need besides articles, as far as the sources offer it. */
+function listExtraResources({ news, offers }: Runtime): Resource<unknown>[] {
   return [
-    news.breakingResource,
-    ...(offers.rates ? [ratesResource] : []),
-    ...(offers.weather ? [weatherResource] : []),
-    ...(offers.controlMap ? [controlLayerResource] : []),
-  ];
+    offers.rates && ratesResource,
+    offers.weather && weatherResource,
+    offers.matches && matchesResource,
+    offers.bban && bankFormatsResource,
+    news.writersResource,
+    offers.controlMap && controlLayerResource,
+  ].filter((resource) => resource !== false);
 }
 
-async function downloadResource(
-  { core, signal, onRequestFailed }: DownloadContext,
-  resource: Resource<unknown>,
-): Promise<void> {
-  try {
-    const response = await core.resourceLoader.fetchResource(resource, {
-      signal,
+async function downloadExtras(context: DownloadContext): Promise<void> {
+  const { clock, offlineDownload, queryClient, responses } = context.runtime;
+  const resources = listExtraResources(context.runtime);
+  const responseKeys = resources.map(({ key }) => key);
+  responses.pin(responseKeys);
+  offlineDownload.record.setState({ responseKeys });
+
+  const index = await responses.loadIndex();
+  for (const resource of resources) {
+    const storedAt = index.get(resource.key)?.usedAt ?? -Infinity;
+    if (Math.abs(clock.getCurrentTime() - storedAt) < resource.staleTimeMs)
+      continue;
+    await runStep(context, async () => {
+      const response = await fetchSlowly(context, resource);
+      queryClient.setQueryData(queryKeys.resource(resource), response);
     });
-    core.queryClient.setQueryData(queryKeys.resource(resource), response);
-  } catch (error) {
-    onRequestFailed(error);
   }
 }
 
-/** One bad response costs only its own content. These affect every request. */
-function isFatalError(error: unknown): boolean {
-  return (
-    error instanceof ApiError &&
-    (error.kind === "connection" || error.status === 429)
-  );
+async function downloadNews(context: DownloadContext): Promise<void> {
+  const { clock, offlineDownload } = context.runtime;
+  const { record } = offlineDownload;
+  let isComplete = false;
+  await downloadLatest(context, {}, NEWS_COUNT, (storedCount, totalCount) => {
+    isComplete = storedCount === totalCount;
+    if (!isComplete) record.setState({ progress: { storedCount, totalCount } });
+  });
+  if (isComplete || context.isAtLimit) {
+    const downloadedAt = clock.getCurrentTime();
+    record.setState({ downloadedAt, progress: undefined });
+  }
 }
 
-/** Downloads for offline reading, and reports through offlineDownload.progress. */
-export async function runDownload(runtime: Runtime): Promise<void> {
-  const { progress, record } = runtime.offlineDownload;
-  if (progress.getState().status === "running") return;
+async function downloadAll(
+  context: DownloadContext,
+  onStage: (stage: DownloadStage) => void,
+): Promise<void> {
+  const { articles, follows } = context.runtime;
+  for (const follow of follows.getState().follows) {
+    onStage("following");
+    await runStep(context, () => downloadFollowed(context, follow));
+  }
 
-  const controller = new AbortController();
+  onStage("news");
+  await runStep(context, () => downloadNews(context));
+
+  onStage("extras");
+  await runStep(context, () =>
+    downloadLatest(context, { section: "opinion" }, COLUMN_COUNT),
+  );
+  // Older articles go only once everything that replaces them has arrived.
+  if (context.failureCount === 0)
+    await articles.release("downloaded", context.keptIds);
+  await downloadExtras(context);
+}
+
+/**
+ * Brings the download up to date, and reports through offlineDownload.run.
+ * Aborting controller cancels it.
+ */
+export async function runDownload(
+  runtime: Runtime,
+  controller = new AbortController(),
+): Promise<DownloadOutcome> {
+  const { run } = runtime.offlineDownload;
+  const { signal } = controller;
   const cancel = (): void => controller.abort();
-  let outcome: DownloadOutcome = "completed";
-  let processedCount = 0;
-  progress.setState({ status: "running", processedCount, cancel }, true);
-
+  const reportStage = (stage: DownloadStage): void =>
+    run.setState({ status: "running", stage, cancel });
   const context: DownloadContext = {
-    core: runtime,
-    signal: controller.signal,
-    onArticleProcessed() {
-      if (controller.signal.aborted) return;
-      if (processedCount === 0)
-        record.setState({ downloadedAt: runtime.clock.getCurrentTime() });
-      processedCount += 1;
-      progress.setState({ status: "running", processedCount, cancel }, true);
-    },
-    onRequestFailed(error) {
-      if (isFatalError(error)) throw error;
-      outcome = "server";
-    },
+    runtime,
+    signal,
+    keptIds: new Set(),
+    completedIds: new Set(),
+    failureCount: 0,
+    isAtLimit: false,
   };
 
   try {
-    await downloadArticles(context);
-    await Promise.all(
-      listResources(runtime).map((resource) =>
-        downloadResource(context, resource),
-      ),
-    );
+    await downloadAll(context, reportStage);
+    return context.failureCount === 0 ? "completed" : "server";
   } catch (error) {
-    if (controller.signal.aborted) outcome = "cancelled";
-    else
-      outcome =
-        error instanceof StorageFullError ? "storage" : getFailureKind(error);
+    if (signal.aborted) return "cancelled";
+    return error instanceof StorageFullError
+      ? "storage"
+      : getFailureKind(error);
   }
-  // Ends the requests that ran beside a failed one.
-  cancel();
-  progress.setState({ status: outcome }, true);
 }

@@ -6,8 +6,6 @@ import type { Fetched } from "@/storage/entry-store";
 
 import type { RuntimeCore } from "./runtime-core";
 
-export type CacheReader<Value> = () => Promise<Fetched<Value> | null>;
-
 export function createResourceQuery<Value>(
   { resourceLoader }: RuntimeCore,
   resource: Resource<Value>,
@@ -23,13 +21,11 @@ export function createResourceQuery<Value>(
 export async function restoreResource<Value>(
   { clock, resourceLoader, queryClient }: RuntimeCore,
   resource: Resource<Value>,
-  readCache: CacheReader<Value> = () =>
-    resourceLoader.readCachedResource(resource),
 ): Promise<void> {
   const queryKey = queryKeys.resource(resource);
   if (queryClient.getQueryData(queryKey)) return;
 
-  const cached = await readCache();
+  const cached = await resourceLoader.readCachedResource(resource);
   if (!cached || queryClient.getQueryData(queryKey)) return;
   // React Query measures age on the uncorrected clock. A response dated in the
   // future, after a clock change, must not count as fresh.
@@ -45,8 +41,7 @@ export async function restoreResource<Value>(
 export async function preloadResource<Value>(
   core: RuntimeCore,
   resource: Resource<Value>,
-  readCache?: CacheReader<Value>,
 ): Promise<void> {
-  await restoreResource(core, resource, readCache);
+  await restoreResource(core, resource);
   void core.queryClient.prefetchQuery(createResourceQuery(core, resource));
 }

@@ -13,10 +13,8 @@ import {
   type Sources,
 } from "@/api/sources";
 import type { Dependencies } from "@/platform/dependencies";
-import {
-  type ContentStores,
-  createContentStores,
-} from "@/storage/content-stores";
+import { MEGABYTE } from "@/lib/byte-size";
+import { createEntryStore, type EntryStore } from "@/storage/entry-store";
 import type { RecordStorage } from "@/storage/record-storage";
 
 import { type Clock, loadClock } from "./clock";
@@ -38,7 +36,8 @@ export interface RuntimeCore {
   /** Aborted when the app unmounts or the reader erases all data. */
   signal: AbortSignal;
   storage: RecordStorage;
-  contentStores: ContentStores;
+  /** The first page of each list and every other resource, by resource key. */
+  responses: EntryStore;
   clock: Clock;
   deviceStatus: StoreApi<DeviceStatus>;
   httpClient: HttpClient;
@@ -58,7 +57,11 @@ export async function loadRuntimeCore(
     loadDeviceStatusStore(dependencies.networkMonitor, signal),
   ]);
   const { sources } = dependencies;
-  const contentStores = createContentStores(storage);
+  const responses = createEntryStore({
+    storage,
+    namespace: "responses",
+    maxBytes: 4 * MEGABYTE,
+  });
   const queryClient = createQueryClient(deviceStatus, signal);
   const httpClient = createHttpClient({
     baseUrl: sources.contentApiUrl,
@@ -71,7 +74,7 @@ export async function loadRuntimeCore(
   const resourceLoader = createResourceLoader({
     contentApiUrl: sources.contentApiUrl,
     httpClient,
-    responses: contentStores.responses,
+    responses,
     logger: dependencies.logger,
     getCurrentTime: clock.getCurrentTime,
   });
@@ -84,7 +87,7 @@ export async function loadRuntimeCore(
     dependencies,
     signal,
     storage,
-    contentStores,
+    responses,
     clock,
     deviceStatus,
     httpClient,

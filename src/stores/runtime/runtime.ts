@@ -2,12 +2,14 @@ import type { StoreApi } from "zustand/vanilla";
 
 import { createRecordStorage } from "@/storage/record-storage";
 
+import { type ArticleStore, loadArticleStore } from "../articles/article-store";
 import { type FollowStore, loadFollowStore } from "../follow-store";
 import { createInterfaceStore, type InterfaceState } from "./interface-store";
 import {
   loadOfflineDownload,
   type OfflineDownload,
 } from "../offline-download/download-store";
+import { startAutomaticUpdates } from "../offline-download/start-download";
 import { loadPushStore, type PushStore } from "../push/push-store";
 import {
   loadRecentSearchesStore,
@@ -27,6 +29,7 @@ import { loadVisitStore, trackVisits, type VisitStore } from "../visit-store";
 
 /** All in-memory state of one run of the app. Erasing data replaces it. */
 export interface Runtime extends RuntimeCore {
+  articles: ArticleStore;
   follows: FollowStore;
   interfaceState: StoreApi<InterfaceState>;
   offlineDownload: OfflineDownload;
@@ -46,6 +49,7 @@ export async function loadRuntime(
   const storage = createRecordStorage({ keyValueStorage, logger, signal });
   const [
     core,
+    articles,
     follows,
     offlineDownload,
     push,
@@ -54,6 +58,7 @@ export async function loadRuntime(
     visit,
   ] = await Promise.all([
     loadRuntimeCore(dependencies, storage, signal),
+    loadArticleStore(storage, (): number => runtime.clock.getCurrentTime()),
     loadFollowStore(storage),
     loadOfflineDownload(storage),
     loadPushStore(storage),
@@ -63,8 +68,9 @@ export async function loadRuntime(
   ]);
   trackVisits(visit, core);
 
-  return {
+  const runtime: Runtime = {
     ...core,
+    articles,
     follows,
     interfaceState: createInterfaceStore(),
     offlineDownload,
@@ -74,4 +80,7 @@ export async function loadRuntime(
     verify: createVerifyService(core),
     visit,
   };
+  core.responses.pin(offlineDownload.record.getState().responseKeys);
+  startAutomaticUpdates(runtime);
+  return runtime;
 }

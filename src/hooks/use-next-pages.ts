@@ -1,0 +1,74 @@
+import { useInfiniteQuery } from "@tanstack/react-query";
+import { useEffect } from "react";
+
+import { queryKeys } from "@/api/query-keys";
+import {
+  createNextPageResource,
+  type Page,
+  type Resource,
+} from "@/api/resource";
+import { subscribeToSuccess } from "@/stores/runtime/device-status-store";
+
+import { useIsScreenFocused } from "./use-is-screen-focused";
+import { useRuntime } from "./use-runtime";
+
+export type NextPageStatus = "available" | "loading" | "failed" | "ended";
+
+interface NextPagesState<Item> {
+  nextPages: Page<Item>[] | undefined;
+  nextPageStatus: NextPageStatus;
+  /** Does nothing while the screen is not focused. */
+  loadNextPage: () => void;
+}
+
+/** The pages after page 1, from firstCursor. A new startedAt discards them. */
+export function useNextPages<Item>(
+  resource: Resource<Page<Item>>,
+  firstCursor: string | undefined,
+  startedAt: number | undefined,
+): NextPagesState<Item> {
+  const { deviceStatus, resourceLoader } = useRuntime();
+  const isScreenFocused = useIsScreenFocused();
+  const { data, fetchNextPage, hasNextPage, isError, isFetching } =
+    useInfiniteQuery({
+      queryKey: queryKeys.nextPages(resource, startedAt),
+      async queryFn({ pageParam, signal }) {
+        const nextPage = createNextPageResource(resource, pageParam);
+        return (await resourceLoader.fetchResource(nextPage, { signal })).value;
+      },
+      initialPageParam: firstCursor ?? "",
+      // A server that repeats a cursor has no further page.
+      getNextPageParam: ({ nextCursor }, _pages, _cursor, cursors) =>
+        nextCursor && !cursors.includes(nextCursor) ? nextCursor : undefined,
+      // Only loadNextPage requests these, because a refetch downloads every page.
+      enabled: false,
+      gcTime: 0,
+      structuralSharing: false,
+    });
+
+  function getNextPageStatus(): NextPageStatus {
+    if (isFetching) return "loading";
+    if (isError) return "failed";
+    return (data ? hasNextPage : firstCursor) ? "available" : "ended";
+  }
+  const nextPageStatus = getNextPageStatus();
+
+  // Any successful response shows that the failed page may load now.
+  const shouldRetry = nextPageStatus === "failed" && isScreenFocused;
+  useEffect(() => {
+    if (!shouldRetry) return;
+    return subscribeToSuccess(
+      deviceStatus,
+      () => void fetchNextPage({ cancelRefetch: false }),
+    );
+  }, [deviceStatus, fetchNextPage, shouldRetry]);
+
+  return {
+    nextPages: data?.pages,
+    nextPageStatus,
+    loadNextPage() {
+      if (isScreenFocused && nextPageStatus !== "ended")
+        void fetchNextPage({ cancelRefetch: false });
+    },
+  };
+}

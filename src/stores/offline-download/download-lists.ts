@@ -1,0 +1,115 @@
+import { queryKeys } from "@/api/query-keys";
+import { type ArticleFilter, isArticleChanged } from "@/api/resources/articles";
+import { createWriterColumnsResource } from "@/api/writer-columns";
+
+import { listIndexEntries } from "../articles/article-store";
+import { matchesFilter } from "../articles/merge-list";
+import type { IndexEntry } from "../articles/stored-article";
+import { type Follow, getFollowFilter } from "../follow-store";
+import { downloadBodies, storeBodies } from "./download-bodies";
+import { type DownloadContext, fetchSlowly } from "./download-context";
+
+const FOLLOWED_ARTICLE_COUNT = 10;
+
+interface ListUpdate {
+  filter: ArticleFilter;
+  latestIds: string[];
+  /** The stored articles whose text must be requested again. */
+  outdatedIds: string[];
+  /** Receives how many of latestIds are on the phone with their current text. */
+  onProgress?: (storedCount: number, totalCount: number) => void;
+}
+
+/** The opened and downloaded articles. A saved one is checked when it is opened. */
+async function listCheckedEntries({
+  runtime: { articles },
+}: DownloadContext): Promise<IndexEntry[]> {
+  await articles.loadIndexes("recent");
+  return listIndexEntries({ ...articles.state.getState(), saved: null });
+}
+
+/** Makes latestIds part of the download, and fetches only what the phone lacks. */
+async function applyUpdate(
+  context: DownloadContext,
+  { filter, latestIds, outdatedIds, onProgress }: ListUpdate,
+): Promise<void> {
+  const { completedIds, keptIds, runtime } = context;
+  const { opened, downloaded } = runtime.articles.state.getState();
+  latestIds.forEach((id) => keptIds.add(id));
+
+  for (const id of latestIds) {
+    if (outdatedIds.includes(id)) continue;
+    if (downloaded?.has(id)) completedIds.add(id);
+    else if (opened?.has(id)) {
+      const copy = await runtime.articles.readArticle(id);
+      if (copy) await storeBodies(context, [copy.value], copy.fetchedAt);
+    }
+  }
+
+  const reportProgress = (): void =>
+    onProgress?.(
+      latestIds.filter((id) => completedIds.has(id)).length,
+      latestIds.length,
+    );
+  const articleIds = [...new Set([...latestIds, ...outdatedIds])].filter(
+    (id) => !completedIds.has(id),
+  );
+  reportProgress();
+  await downloadBodies(context, {
+    articleIds,
+    // A page of bodies is worth its size only if the download keeps most of it.
+    list:
+      latestIds.length > FOLLOWED_ARTICLE_COUNT
+        ? { filter, latestIds }
+        : undefined,
+    onProgress: reportProgress,
+  });
+}
+
+/** Brings the latest count articles of filter, and those stored, up to date. */
+export async function downloadLatest(
+  context: DownloadContext,
+  filter: ArticleFilter,
+  count: number,
+  onProgress?: ListUpdate["onProgress"],
+): Promise<void> {
+  const storedArticles = (await listCheckedEntries(context))
+    .map(({ summary }) => summary)
+    .filter((summary) => matchesFilter(summary, filter));
+  const changes = await fetchSlowly(
+    context,
+    context.runtime.news.createChangesResource({
+      filter,
+      count,
+      storedArticles,
+    }),
+  );
+  await applyUpdate(context, { filter, ...changes.value, onProgress });
+}
+
+/** Also stores the list's first page, which a search for a region cannot rebuild. */
+export async function downloadFollowed(
+  context: DownloadContext,
+  follow: Follow,
+): Promise<void> {
+  const { news, queryClient } = context.runtime;
+  const filter = getFollowFilter(follow);
+  const resource =
+    follow.kind === "writer"
+      ? createWriterColumnsResource(news, follow)
+      : news.createArticleListResource(filter);
+  const page = await fetchSlowly(context, resource);
+  queryClient.setQueryData(queryKeys.resource(resource), page);
+
+  const latest = page.value.items.slice(0, FOLLOWED_ARTICLE_COUNT);
+  const outdatedIds = (await listCheckedEntries(context))
+    .map(({ summary }) => summary)
+    .filter((stored) =>
+      latest.some(
+        (item) => item.id === stored.id && isArticleChanged(stored, item),
+      ),
+    )
+    .map(({ id }) => id);
+  const latestIds = latest.map(({ id }) => id);
+  await applyUpdate(context, { filter, latestIds, outdatedIds });
+}
