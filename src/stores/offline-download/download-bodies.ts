@@ -61,12 +61,12 @@ export async function storeBodies(
 /** Resolves to null when the page fails, because single articles may still load. */
 async function downloadPage(
   context: DownloadContext,
-  resource: Resource<BodyPage>,
+  resource: Resource<BodyPage | Article[]>,
   { articleIds, onProgress }: BodyRequest,
 ): Promise<BodyPage | null> {
   const requestedAt = context.runtime.clock.getCurrentTime();
   const page = await fetchSlowly(context, resource).then(
-    ({ value }) => value,
+    ({ value }): BodyPage => (Array.isArray(value) ? { items: value } : value),
     (error) => {
       if (error instanceof ApiError && error.status === 429) throw error;
       return null;
@@ -93,14 +93,7 @@ async function downloadInBulk(
 
   if (news.createArticleBatchResource) {
     for (const ids of splitIntoGroups(articleIds, PAGE_SIZE)) {
-      const resource = news.createArticleBatchResource(ids);
-      const batch: Resource<BodyPage> = {
-        ...resource,
-        storedSchema: undefined,
-        load: async (loadContext) => ({
-          items: await resource.load(loadContext),
-        }),
-      };
+      const batch = news.createArticleBatchResource(ids);
       if (context.isAtLimit || !(await downloadPage(context, batch, request)))
         return;
     }
