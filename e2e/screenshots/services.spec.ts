@@ -1,6 +1,6 @@
 import { expect, type Page } from "@playwright/test";
 
-import { DAY_MS } from "../../src/lib/durations";
+import { DAY_MS, HOUR_MS } from "../../src/lib/durations";
 import { expectText, START_TIME, tap } from "../support/app-test";
 import { defineScreenshots } from "../support/screenshot-test";
 
@@ -9,7 +9,7 @@ const DATA_SCREENS = [
     name: "currency",
     title: "أسعار العملات",
     loadedText: "المبلغ",
-    emptyText: "لم تُنشر الأسعار بعد",
+    emptyText: "لم تُنشر أسعار العملات بعد",
   },
   {
     name: "weather",
@@ -64,7 +64,7 @@ defineScreenshots(
   "services hub without values",
   async ({ page, capture }) => {
     await openHub(page);
-    await expectText(page, "الأسعار ومحوّل العملات");
+    await expectText(page, "الشراء والبيع والتحويل");
     await capture("services-data-saver");
   },
   { settings: { isDataSaverEnabled: true } },
@@ -89,6 +89,29 @@ defineScreenshots("currency", async ({ page, capture }) => {
   await capture("currency-picker");
 });
 
+defineScreenshots("rate changes", async ({ page, api, capture }) => {
+  const { rates } = api.content;
+  const factors = [0.985, 0.987, 1, 1.007, 0.989, 0.991, 1.004, 0.988];
+  api.content.rates = rates.map((rate, index) => ({
+    ...rate,
+    sell: Number((Number(rate.sell) * factors[index]!).toFixed(2)),
+    updatedAt: new Date(START_TIME - DAY_MS).toISOString(),
+  }));
+  await openService(page, "أسعار العملات");
+  await expectText(page, "ريال سعودي");
+
+  api.content.rates = rates;
+  await page.context().setOffline(true);
+  await expectText(page, /غير متصل/);
+  await page.context().setOffline(false);
+  await expectText(page, "1.5%");
+  await fillField(page, "المبلغ", "10");
+  await capture("currency-changes");
+
+  await page.getByText("جنيه مصري").last().scrollIntoViewIfNeeded();
+  await capture("currency-changes-table");
+});
+
 defineScreenshots("stale service data", async ({ page, api, capture }) => {
   const updatedAt = new Date(START_TIME - 2 * DAY_MS).toISOString();
   api.content.rates[0]!.updatedAt = updatedAt;
@@ -107,16 +130,33 @@ defineScreenshots("stale service data", async ({ page, api, capture }) => {
 
 defineScreenshots("prayer times", async ({ page, capture }) => {
   await openService(page, "مواقيت الصلاة");
-  await expectText(page, "الصلاة القادمة");
+  await expectText(page, "الشروق");
   await capture("prayer-times");
 
   await tap(page, "button", "اليوم التالي");
   await expectText(page, "الاثنين 11 يناير 2027");
   await capture("prayer-times-next-day");
 
-  await tap(page, "button", /^الولاية/);
-  await expectText(page, "اختر ولايتك");
-  await capture("prayer-times-state-picker");
+  await tap(page, "button", "العودة إلى اليوم");
+  await tap(page, "button", /^المكان/);
+  await tap(page, "radio", /^القاهرة/);
+  await capture("prayer-times-abroad");
+
+  await tap(page, "button", /^المكان/);
+  await expectText(page, "اختر مدينتك");
+  await capture("prayer-times-picker");
+
+  await tap(page, "button", "عرض الكل: مدن خارج السودان");
+  await expectText(page, "الجيزة");
+  await capture("prayer-times-picker-all");
+
+  await fillField(page, "ابحث عن ولاية أو مدينة", "دارفور");
+  await expectText(page, "نيالا");
+  await capture("prayer-times-picker-search");
+
+  await fillField(page, "ابحث عن ولاية أو مدينة", "طوكيو");
+  await expectText(page, "لا توجد مدينة بهذا الاسم");
+  await capture("prayer-times-picker-no-matches");
 });
 
 defineScreenshots("weather", async ({ page, api, capture }) => {
@@ -126,6 +166,9 @@ defineScreenshots("weather", async ({ page, api, capture }) => {
   await openService(page, "الطقس");
   await expectText(page, "بقية الولايات");
   await capture("weather");
+
+  await tap(page, "button", /^نهر النيل،/);
+  await capture("weather-minima");
 
   await tap(page, "button", /^الولاية/);
   await tap(page, "radio", "البحر الأحمر");
@@ -141,6 +184,19 @@ defineScreenshots("matches", async ({ page, capture }) => {
   await tap(page, "tab", "المنتهية");
   await expectText(page, "أمس");
   await capture("matches-finished");
+});
+
+defineScreenshots("outdated matches", async ({ page, api, capture }) => {
+  const [liveMatch, , , postponedMatch] = api.content.matches;
+  liveMatch!.kickoff = new Date(START_TIME - 5 * HOUR_MS).toISOString();
+  postponedMatch!.kickoff = new Date(START_TIME - 20 * DAY_MS).toISOString();
+  await openService(page, "المباريات");
+  await page.getByText("المواعيد بتوقيت هاتفك").scrollIntoViewIfNeeded();
+  await capture("matches-undated");
+
+  await tap(page, "tab", "المنتهية");
+  await expectText(page, "لم تصل النتيجة");
+  await capture("matches-unreported");
 });
 
 defineScreenshots("date converter", async ({ page, capture }) => {
@@ -177,6 +233,10 @@ defineScreenshots("bban", async ({ page, capture }) => {
   await fillField(page, "رقم الحساب", "5012340012");
   await expectText(page, "رقم الحساب في هذا البنك 9 أرقام");
   await capture("bban-too-long");
+
+  await fillField(page, "رقم الحساب", "000000000");
+  await expectText(page, "لا يكون أصفارًا");
+  await capture("bban-all-zeros");
 });
 
 for (const { name, title, loadedText, emptyText } of DATA_SCREENS) {

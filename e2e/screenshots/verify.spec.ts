@@ -64,6 +64,7 @@ defineScreenshots("verify form", async ({ page, capture }) => {
 
   await tap(page, "tab", "طلب جديد");
   await fillField(page, "نص الخبر", "خبر");
+  await tap(page, "button", "إضافة بيانات التواصل");
   await fillField(page, "رقم الهاتف", "0912");
   await fillField(page, "البريد الإلكتروني", "reader@");
   await tap(page, "button", "إرسال الطلب");
@@ -120,6 +121,63 @@ defineScreenshots("verify confirmation", async ({ page, api, capture }) => {
 });
 
 defineScreenshots(
+  "verify alerts",
+  async ({ page, capture }) => {
+    await page.goto("/");
+    await tap(page, "tab", "خدمات");
+    await expectText(page, "وصلت نتيجة طلبك");
+    await capture("services-verify-alerts");
+
+    await tap(page, "button", /^تحقق من خبر/);
+    await expectText(page, "نتيجة جديدة");
+    await capture("verify-new-verdict");
+
+    await scrollToText(page, /^استئناف/);
+    await tap(page, "button", /^استئناف/);
+    await scrollToText(page, /B6JY/);
+    await capture("verify-long-note");
+  },
+  buildRecords([
+    {
+      status: "verified_false",
+      serverRef: "P3HW-85ZC-6NEA",
+      isVerdictUnseen: true,
+      claimText: "رابط يَعِد بمنحة مالية لكل أسرة تسجّل بياناتها",
+      verdictNote:
+        "الرابط لا يتبع أي جهة رسمية. لا تُدخل بياناتك فيه. https://mogran.example/fact-check/41",
+    },
+    { status: "failed", claimText: "هل تأجلت امتحانات الشهادة إلى شهر مارس؟" },
+    {
+      status: "verified_true",
+      serverRef: "B6JY-29FU-5HQC",
+      claimText: "استئناف رحلات القطار بين عطبرة وبورتسودان",
+      verdictNote:
+        "أكدت هيئة السكة الحديد استئناف الرحلات، واطّلعنا على جدولها. ".repeat(
+          6,
+        ),
+    },
+  ]),
+);
+
+defineScreenshots(
+  "verify long wait",
+  async ({ page, capture }) => {
+    await openVerifyScreen(page);
+    await tap(page, "tab", "طلباتي");
+    await expectText(page, /^الخادم مشغول/);
+    await capture("verify-long-wait");
+  },
+  buildRecords([
+    {
+      status: "queued",
+      claimText: CLAIM_TEXT,
+      failureCount: 1,
+      backoff: { start: 0, end: START_TIME + 2 * HOUR_MS },
+    },
+  ]),
+);
+
+defineScreenshots(
   "verify accepted requests",
   async ({ page, api, capture }) => {
     await openVerifyScreen(page);
@@ -127,6 +185,8 @@ defineScreenshots(
     await expectText(page, "قيد المراجعة");
     await capture("verify-list");
 
+    await scrollToText(page, /^صورة لسيول/);
+    await tap(page, "button", /^صورة لسيول/);
     await scrollToText(page, /T8RM/);
     await capture("verify-list-verdicts");
 

@@ -33,6 +33,7 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
 });
 
 jest.mock("expo-clipboard", () => ({
+  getStringAsync: jest.fn(async () => ""),
   setStringAsync: jest.fn(async () => true),
 }));
 jest.mock("expo-linking", () => ({

@@ -75,6 +75,8 @@ interface FloatingBarItemProps {
   isHighlighted?: boolean;
   isIconFilled?: boolean;
   isDisabled?: boolean;
+  /** When set, a dot marks the item, and a screen reader announces this. */
+  alert?: string;
 }
 
 export function FloatingBarItem({
@@ -85,6 +87,7 @@ export function FloatingBarItem({
   isHighlighted = false,
   isIconFilled,
   isDisabled,
+  alert,
 }: FloatingBarItemProps): ReactElement {
   const color = isHighlighted ? "on-blue" : "subtle";
   return (
@@ -92,6 +95,7 @@ export function FloatingBarItem({
       label={label}
       role={role}
       aria-selected={role === "tab" ? isHighlighted : undefined}
+      aria-valuetext={alert}
       disabled={isDisabled}
       onPress={onPress}
       className={cx(
@@ -110,6 +114,9 @@ export function FloatingBarItem({
       >
         {label}
       </Text>
+      {alert ? (
+        <View className="absolute start-1/2 top-1 ms-1.5 h-3.5 w-3.5 rounded-full border-2 border-surface-raised bg-primary" />
+      ) : null}
     </Touchable>
   );
 }

@@ -7,6 +7,7 @@ import MapIcon from "lucide-react-native/icons/map";
 import Newspaper from "lucide-react-native/icons/newspaper";
 import type { ReactElement } from "react";
 
+import { useVerifyAlerts } from "@/hooks/use-verify-alerts";
 import { translate } from "@/i18n/translate";
 import type { TabRoutes } from "@/lib/routes";
 
@@ -24,6 +25,12 @@ export function FloatingTabBar({
   state,
   navigation,
 }: BottomTabBarProps): ReactElement {
+  const { verdictCount, failureCount } = useVerifyAlerts();
+  const servicesAlert =
+    verdictCount + failureCount > 0
+      ? translate("services.hub.alert")
+      : undefined;
+
   return (
     <FloatingBar role="tablist">
       {state.routes.map((route, index) => {
@@ -36,6 +43,7 @@ export function FloatingTabBar({
             icon={TAB_ICONS[name]}
             label={translate(`tabs.${name}`)}
             isHighlighted={isActive}
+            alert={name === "Services" ? servicesAlert : undefined}
             onPress={() => {
               // useScrollToTop listens for this event on the active tab.
               navigation.emit({
