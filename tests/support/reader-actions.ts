@@ -46,7 +46,7 @@ export function pullToRefresh() {
   return act(async () => scrollView.props.refreshControl.props.onRefresh());
 }
 
-function getListCells(testId) {
+export function getListCells(testId = "paged-list") {
   return screen
     .UNSAFE_getAllByProps({ testID: testId })
     .findLast((node) => node.props.data).props.data;

@@ -17,8 +17,6 @@ import { ArticleMetadata } from "./article-metadata";
 interface ArticleRowProps {
   article: ArticleSummary;
   isOffline?: boolean;
-  /** For a list in which every article has been opened and is on the phone. */
-  isStatusHidden?: boolean;
   /** The region or writer for which the followed feed lists article. */
   follow?: Follow;
 }
@@ -30,13 +28,11 @@ interface ArticleRowProps {
 export const ArticleRow = memo(function ArticleRow({
   article,
   isOffline = false,
-  isStatusHidden = false,
   follow,
 }: ArticleRowProps): ReactElement {
   const isLargeText = useIsLargeText();
   const thumbnail = useImageSource(article.thumbnailUrl ?? article.imageUrl);
-  const articleStatus = useArticleStatus(article.id, isOffline);
-  const status = isStatusHidden ? "unread" : articleStatus;
+  const status = useArticleStatus(article.id, isOffline);
   const isDimmed = status !== "unread";
 
   const picture =

@@ -4,25 +4,39 @@ import { Animated, View } from "react-native";
 import { SECTION_OPTIONS } from "@/components/article/section-chips";
 import { CollapsibleHeader } from "@/components/layout/collapsible-header";
 import { ChipRow } from "@/components/ui/chip-row";
+import { useFollows } from "@/hooks/use-follows";
+import { translate } from "@/i18n/translate";
 import type { ScreenProps } from "@/lib/routes";
 import type { Section } from "@/lib/sections";
 
+import { FollowedFeed } from "./following/followed-feed";
 import { Masthead, useMastheadLayout } from "./masthead";
 import { SectionFeed } from "./section-feed";
 
 /** undefined is "All". */
-type FeedName = Section | undefined;
+type FeedName = Section | "following" | undefined;
+
+const OPTIONS_WITH_FOLLOWING = [
+  ...SECTION_OPTIONS.slice(0, 1),
+  { value: "following" as const, label: translate("following.chip") },
+  ...SECTION_OPTIONS.slice(1),
+];
 
 export function HomeScreen({
   route: { params },
 }: ScreenProps<"Home">): ReactElement {
+  const follows = useFollows();
+  const hasFollows = follows.length > 0;
+
   // Not kept in params, because changing those renders every navigator.
-  const [feed, selectFeed] = useState<FeedName>(params?.section);
+  const [selectedFeed, selectFeed] = useState<FeedName>(params?.section);
   const [appliedParams, setAppliedParams] = useState(params);
   if (params !== appliedParams) {
     setAppliedParams(params);
     selectFeed(params?.section);
   }
+  const feed =
+    selectedFeed === "following" && !hasFollows ? undefined : selectedFeed;
 
   // The calendars and the weather request wait for the first headline.
   const [hasSettled, setHasSettled] = useState(false);
@@ -39,19 +53,25 @@ export function HomeScreen({
   return (
     <View className="flex-1 overflow-hidden bg-background">
       <CollapsibleHeader collapse={headerCollapse}>
-        <Masthead {...mastheadLayout} hasDate={hasSettled} />
+        <Masthead
+          {...mastheadLayout}
+          hasDate={hasSettled || feed === "following"}
+        />
         <ChipRow<FeedName>
-          options={SECTION_OPTIONS}
+          options={hasFollows ? OPTIONS_WITH_FOLLOWING : SECTION_OPTIONS}
           selectedValue={feed}
           onSelect={selectFeed}
         />
       </CollapsibleHeader>
-
-      <SectionFeed
-        section={feed}
-        headerCollapse={headerCollapse}
-        onSettled={handleSettled}
-      />
+      {feed === "following" ? (
+        <FollowedFeed follows={follows} headerCollapse={headerCollapse} />
+      ) : (
+        <SectionFeed
+          section={feed}
+          headerCollapse={headerCollapse}
+          onSettled={handleSettled}
+        />
+      )}
     </View>
   );
 }

@@ -27,6 +27,13 @@ function isWaitingForRetryAfter({ state }: Query): boolean {
   return Date.now() < state.errorUpdatedAt + retryAfterMs;
 }
 
+/** query.isStale() waits for a timer, which does not run while the app is suspended. */
+function isExpired(query: Query): boolean {
+  return query.observers.some(({ options: { staleTime } }) =>
+    query.isStaleByTime(typeof staleTime === "number" ? staleTime : 0),
+  );
+}
+
 /** A client that requests what is on screen again when that may succeed. */
 export function createQueryClient(
   deviceStatus: StoreApi<DeviceStatus>,
@@ -70,7 +77,7 @@ export function createQueryClient(
       void queryClient.cancelQueries(VISIBLE_QUERIES);
     refetchVisibleQueries(
       (query) =>
-        hasReconnected || query.isStale() || query.state.status === "error",
+        hasReconnected || isExpired(query) || query.state.status === "error",
     );
   });
   signal.addEventListener("abort", () => queryClient.clear());

@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { listRequests } from "../../../../tests/support/api-requests";
 import {
   findListedTitles,
+  getListCells,
   getListedIds,
   LEAD_TITLE,
   openArticle,
@@ -331,24 +332,20 @@ describe("rows", () => {
   });
 
   it.each([
-    [1.2, ["pair"]],
-    [1.3, ["row"]],
-  ])(
-    "at text size %d, lays out a past day's first card as a %s",
-    async (textScale, expectedTypes) => {
-      await renderHome({ storedRecords: { settings: { textScale } } });
+    ["pairs a past day's first cards", { textScale: 1.2 }, "pair"],
+    ["pairs no cards from 130%", { textScale: 1.3 }, "row"],
+    ["pairs no cards under data saver", { isDataSaverEnabled: true }, "row"],
+  ])("%s", async (_, settings, expectedType) => {
+    const app = await setUpApp({ storedRecords: { settings } });
+    app.api.content.articles = [];
+    for (let count = 0; count < 3; count++)
+      app.api.publishArticle({ publishedAt: "2027-01-09T10:00:00Z" });
 
-      const { data } = screen
-        .UNSAFE_getAllByProps({ testID: "paged-list" })
-        .find(({ props }) => props.data).props;
+    await app.launchScreen("Home");
+    await screen.findByText("خبر تجريبي رقم 2001");
 
-      expect(
-        data
-          .filter(({ articles }) => articles[0]?.id === "a-1023")
-          .map(({ type }) => type),
-      ).toEqual(expectedTypes);
-    },
-  );
+    expect(getListCells().at(-1).type).toBe(expectedType);
+  });
 
   it("shares the headline and link on a long press", async () => {
     const app = await setUpApp();

@@ -1,0 +1,365 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
+import { listRequests } from "../../../../tests/support/api-requests";
+import {
+  getListedIds,
+  LEAD_TITLE,
+  pullToRefresh,
+  scrollToListEnd,
+  tapLabel,
+  typeText,
+} from "../../../../tests/support/reader-actions";
+import {
+  resumeAt,
+  setUpApp,
+  START_TIME,
+} from "../../../../tests/support/render-app";
+
+const HOUR_MS = 3_600_000;
+const END_OF_LIST = "وصلت إلى نهاية القائمة";
+const KASSALA = { kind: "state", code: "KA", name: "كسلا" };
+const JAZIRAH = { kind: "state", code: "GZ", name: "الجزيرة" };
+const EGYPT = { kind: "country", code: "EG", name: "مصر" };
+const HALA = { kind: "writer", id: "w-1", name: "هالة النور" };
+
+/** Replaces the server's articles with [id, age in hours, fields] rows. */
+function replaceArticles(api, rows) {
+  api.content.articles = [];
+  for (const [id, ageHours, fields] of rows) {
+    const publishedAt = new Date(START_TIME - ageHours * HOUR_MS).toISOString();
+    api.publishArticle({ id, publishedAt, ...fields });
+  }
+}
+
+function buildRows(prefix, count, getAge, fields) {
+  return Array.from({ length: count }, (_, index) => [
+    `${prefix}${index}`,
+    getAge(index),
+    fields,
+  ]);
+}
+
+function buildColumn(writerId, authorName) {
+  return { section: "opinion", writerId, authorName };
+}
+
+async function openFollowedFeed(follows, prepareApi = (_api) => undefined) {
+  const app = await setUpApp({ storedRecords: { follows: { follows } } });
+  prepareApi(app.api);
+  await app.launchScreen("Home");
+  await tapLabel("أتابع");
+  return app;
+}
+
+function waitForIds(expectedIds) {
+  return waitFor(() => expect(getListedIds()).toEqual(expectedIds));
+}
+
+function listFollowedNames() {
+  return screen
+    .getAllByLabelText(/^إلغاء متابعة/)
+    .map((token) =>
+      token.props.accessibilityLabel.replace("إلغاء متابعة ", ""),
+    );
+}
+
+describe("the chip", () => {
+  const listFirstChips = () =>
+    screen
+      .getAllByRole("tab")
+      .slice(0, 2)
+      .map((chip) => chip.props.accessibilityLabel);
+
+  it("is absent until something is followed", async () => {
+    await (await setUpApp()).launchScreen("Home");
+
+    expect(listFirstChips()).toEqual(["الكل", "سياسة"]);
+  });
+
+  it("stands after «الكل»", async () => {
+    await openFollowedFeed([KASSALA]);
+
+    expect(listFirstChips()).toEqual(["الكل", "أتابع"]);
+  });
+});
+
+describe("the merged list", () => {
+  const MIXED_ROWS = [
+    ["kassala", 1, { stateCode: "KA" }],
+    ["column", 2, buildColumn("w-1", "هالة النور")],
+    ["other-column", 3, buildColumn("w-2", "الطيب إدريس")],
+    ["both", 4, { stateCode: "KA", countryCode: "EG" }],
+    ["khartoum", 5, { stateCode: "KH" }],
+    ["egypt", 6, { countryCode: "EG" }],
+  ];
+
+  it.each([
+    ["the content API", false],
+    ["a server that ignores the writer filter", true],
+  ])(
+    "orders the followed lists of %s by date, each article once",
+    async (_, isSpecOnly) => {
+      await openFollowedFeed([EGYPT, HALA, KASSALA], (api) => {
+        api.setSpecOnly(isSpecOnly);
+        replaceArticles(api, MIXED_ROWS);
+      });
+
+      await waitForIds(["kassala", "column", "both", "egypt"]);
+    },
+  );
+
+  describe("with a busy and a quiet region", () => {
+    const BUSY_ROWS = buildRows("k", 30, (index) => index + 1, {
+      stateCode: "KA",
+    });
+    const BUSY_IDS = BUSY_ROWS.map(([id]) => id);
+    const openFeed = () =>
+      openFollowedFeed([JAZIRAH, KASSALA], (api) =>
+        replaceArticles(api, [
+          ...BUSY_ROWS,
+          ["quiet", 25.5, { stateCode: "GZ" }],
+        ]),
+      );
+
+    it("holds back an article until the other list reaches its date", async () => {
+      await openFeed();
+
+      await waitForIds(BUSY_IDS.slice(0, 20));
+    });
+
+    it("places that article by date on the next page", async () => {
+      await openFeed();
+      await waitForIds(BUSY_IDS.slice(0, 20));
+
+      await scrollToListEnd();
+
+      await waitForIds([
+        ...BUSY_IDS.slice(0, 25),
+        "quiet",
+        ...BUSY_IDS.slice(25),
+      ]);
+    });
+
+    it("shows all that the phone holds on an offline launch", async () => {
+      const app = await openFeed();
+      await waitForIds(BUSY_IDS.slice(0, 20));
+      await app.setIsOnline(false);
+
+      await app.launchScreen("Home");
+      await tapLabel("أتابع");
+
+      await waitForIds([...BUSY_IDS.slice(0, 20), "quiet"]);
+    });
+  });
+
+  describe("with a writer whose column is deep in an unfiltered list", () => {
+    const openFeed = () =>
+      openFollowedFeed([HALA], (api) => {
+        api.setSpecOnly(true);
+        replaceArticles(api, [
+          ...buildRows(
+            "c",
+            25,
+            (index) => index + 1,
+            buildColumn("w-2", "الطيب إدريس"),
+          ),
+          ["hala", 99, buildColumn("w-1", "هالة النور")],
+        ]);
+      });
+
+    it("requests no further page by itself", async () => {
+      const { api } = await openFeed();
+
+      await screen.findByLabelText("عرض ما هو أقدم");
+
+      expect(
+        listRequests(api, "/articles").filter(({ query }) => query.cursor),
+      ).toEqual([]);
+    });
+
+    it("finds the column when the reader asks for older ones", async () => {
+      await openFeed();
+
+      await tapLabel("عرض ما هو أقدم");
+
+      await waitForIds(["hala"]);
+    });
+  });
+
+  it("refreshes every list on a pull", async () => {
+    const { api } = await openFollowedFeed([EGYPT, KASSALA], (api) =>
+      replaceArticles(api, [["old", 3, { stateCode: "KA" }]]),
+    );
+    await screen.findByText(END_OF_LIST);
+    replaceArticles(api, [
+      ["egypt", 1, { countryCode: "EG" }],
+      ["kassala", 2, { stateCode: "KA" }],
+    ]);
+
+    await pullToRefresh();
+
+    await waitForIds(["egypt", "kassala"]);
+  });
+
+  it("shows the other lists under a banner when one fails", async () => {
+    const app = await setUpApp({
+      storedRecords: { follows: { follows: [JAZIRAH, KASSALA] } },
+    });
+    await app.launchScreen("Home");
+    await screen.findByText(LEAD_TITLE);
+    app.api.setFault({ type: "status", status: 503, skipCount: 1 }, "articles");
+
+    await tapLabel("أتابع");
+
+    expect(await screen.findByText(/^تعذّر التحديث/)).toBeOnTheScreen();
+    expect(getListedIds()).not.toEqual([]);
+  });
+
+  it("keeps the follows editable when nothing can load", async () => {
+    await openFollowedFeed([KASSALA], (api) =>
+      api.setFault({ type: "status", status: 503 }, "articles"),
+    );
+
+    await screen.findByText("تعذّر التحميل");
+
+    expect(listFollowedNames()).toEqual(["كسلا"]);
+  });
+
+  it("says so when the followed lists are empty", async () => {
+    await openFollowedFeed([KASSALA], (api) => replaceArticles(api, []));
+
+    expect(
+      await screen.findByText("لا أخبار بعد عمّا تتابعه"),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe("editing", () => {
+  it("removes an unfollowed region's articles", async () => {
+    await openFollowedFeed([EGYPT, KASSALA], (api) =>
+      replaceArticles(api, [
+        ["egypt", 1, { countryCode: "EG" }],
+        ["kassala", 2, { stateCode: "KA" }],
+      ]),
+    );
+    await waitForIds(["egypt", "kassala"]);
+
+    await tapLabel("إلغاء متابعة مصر");
+
+    await waitForIds(["kassala"]);
+  });
+
+  it("restores a follow at its index on undo", async () => {
+    await openFollowedFeed([EGYPT, KASSALA]);
+    await screen.findByText(END_OF_LIST);
+    await tapLabel("إلغاء متابعة مصر");
+
+    await tapLabel("تراجع");
+
+    expect(listFollowedNames()).toEqual(["مصر", "كسلا"]);
+  });
+
+  it("returns to «الكل» when the last follow is removed", async () => {
+    await openFollowedFeed([KASSALA]);
+    await screen.findByText(END_OF_LIST);
+
+    await tapLabel("إلغاء متابعة كسلا");
+
+    expect(screen.getByRole("tab", { name: "الكل" })).toBeSelected();
+  });
+
+  it("keeps a country that was found by search for the next launch", async () => {
+    const app = await openFollowedFeed([KASSALA]);
+    await screen.findByText(END_OF_LIST);
+    await tapLabel("إضافة متابعة");
+    await typeText("ابحث عن ولاية أو بلد أو كاتب", "اوغندا");
+
+    await tapLabel("أوغندا");
+    await app.launchScreen("Home");
+    await tapLabel("أتابع");
+
+    expect(listFollowedNames()).toEqual(["كسلا", "أوغندا"]);
+  });
+
+  it("refuses an eleventh follow, and names the limit", async () => {
+    const codes = ["EG", "SA", "AE", "QA", "KE", "UG", "TD", "LY", "ET", "ER"];
+    await openFollowedFeed(
+      codes.map((code) => ({ kind: "country", code, name: code })),
+      (api) => replaceArticles(api, []),
+    );
+    await screen.findByText("لا أخبار بعد عمّا تتابعه");
+    await tapLabel("إضافة متابعة");
+
+    await tapLabel("كسلا");
+
+    expect(screen.getByText(/^يمكنك متابعة 10 /)).toBeOnTheScreen();
+    expect(listFollowedNames()).toEqual(codes);
+  });
+
+  it("drops only the invalid entry of the stored follows", async () => {
+    await openFollowedFeed([{ kind: "planet" }, KASSALA]);
+
+    expect(listFollowedNames()).toEqual(["كسلا"]);
+  });
+});
+
+describe("the bulletin", () => {
+  async function shareBulletin(app) {
+    await tapLabel("مشاركة نشرة اليوم");
+    await waitFor(() => expect(app.shareSheet.shareText).toHaveBeenCalled());
+    return app.shareSheet.shareText.mock.calls[0][0];
+  }
+
+  it("is made offline, with the followed headlines first", async () => {
+    const app = await openFollowedFeed([KASSALA]);
+    await screen.findByText(END_OF_LIST);
+    await app.setIsOnline(false);
+
+    expect(await shareBulletin(app)).toMatch(/\n1\. مستشفى كسلا/);
+  });
+
+  it.each([
+    ["has the breaking item while it is live", 0, true],
+    ["leaves out a breaking item that has expired", 24, false],
+  ])("%s", async (_, elapsedHours, isExpected) => {
+    const app = await setUpApp({
+      storedRecords: { follows: { follows: [KASSALA] } },
+    });
+    await app.launch();
+    await screen.findByText("عاجل");
+    await tapLabel("أتابع");
+    await screen.findByText(END_OF_LIST);
+    await app.setIsOnline(false);
+    await resumeAt(START_TIME + elapsedHours * HOUR_MS);
+
+    expect((await shareBulletin(app)).includes("عاجل (")).toBe(isExpected);
+  });
+
+  it("takes a sentence from the stored article when its list has no excerpt", async () => {
+    const app = await openFollowedFeed([KASSALA], (api) =>
+      api.publishArticle({
+        title: "بلا ملخص",
+        excerpt: undefined,
+        stateCode: "KA",
+        bodyHtml: "<p>الجملة الأولى. الجملة الثانية.</p>",
+      }),
+    );
+    await screen.findByText(END_OF_LIST);
+    await tapLabel(/^بلا ملخص/);
+    await screen.findByText(/قراءة في/);
+    await tapLabel("رجوع");
+
+    expect(await shareBulletin(app)).toContain("1. بلا ملخص\nالجملة الأولى.\n");
+  });
+
+  it("explains that the phone holds no news", async () => {
+    await openFollowedFeed([KASSALA], (api) => replaceArticles(api, []));
+    await screen.findByText("لا أخبار بعد عمّا تتابعه");
+
+    await tapLabel("مشاركة نشرة اليوم");
+
+    expect(
+      await screen.findByText(/^لا توجد أخبار على هاتفك/),
+    ).toBeOnTheScreen();
+  });
+});
