@@ -191,25 +191,27 @@ describe("system permission", () => {
 });
 
 describe("without the content API", () => {
-  async function launchWithoutContentApi(pushRecord) {
-    const app = await setUpApp({
-      storedRecords: { "push-registration": pushRecord },
-    });
+  it("shows no sheet", async () => {
+    // This launch stores the headlines that the next one shows.
+    const app = await renderApp(FIRST_LAUNCH);
+    await screen.findByText(SHEET_TITLE);
     app.sources.contentApiUrl = undefined;
-    app.pushGateway.permission = "granted";
+
     await app.launch();
     await findHeadline();
-    return app;
-  }
-
-  it("shows no sheet", async () => {
-    await launchWithoutContentApi({});
 
     expect(screen.queryByText(SHEET_TITLE)).not.toBeOnTheScreen();
   });
 
   it("requests no token", async () => {
-    const app = await launchWithoutContentApi({ breakingPush: true });
+    const app = await setUpApp({
+      storedRecords: { "push-registration": { breakingPush: true } },
+    });
+    app.sources.contentApiUrl = undefined;
+    app.pushGateway.permission = "granted";
+
+    await app.launch();
+    await tap("button", "الإعدادات");
 
     expect(app.pushGateway.isTokenIssued).toBe(false);
   });
