@@ -25,6 +25,61 @@ defineScreenshots("opinion", async ({ page, capture }) => {
   await capture("opinion-offline");
 });
 
+defineScreenshots("a writer's page", async ({ page, capture }) => {
+  await page.goto("/");
+  await tap(page, "tab", "رأي");
+  await tap(page, "tab", "هالة النور");
+  await tap(page, "button", "صفحة هالة النور");
+  await expectText(page, "أحدث المقالات");
+  await capture("writer");
+
+  await tap(page, "button", "تابِع");
+  await capture("writer-followed");
+});
+
+defineScreenshots(
+  "opinion on a spec-only server",
+  async ({ page, api, capture }) => {
+    api.setSpecOnly(true);
+    for (let index = 0; index < 65; index++)
+      api.publishArticle({ section: "opinion", authorName: "الطيب ادريس" });
+    api.setFault({ type: "status", status: 503 }, "writers");
+    await page.goto("/");
+    await tap(page, "tab", "رأي");
+    await expectText(page, "تعذّر تحميل قائمة الكتّاب");
+    await capture("opinion-writers-failed");
+
+    api.clearFaults();
+    await tap(page, "button", "إعادة المحاولة");
+    await tap(page, "tab", "هالة النور");
+    await expectText(page, "لا توجد مقالات حديثة");
+    await capture("opinion-writer-older");
+
+    await tap(page, "button", "صفحة هالة النور");
+    await expectText(page, "عمود «على الضفاف»");
+    api.setFault({ type: "status", status: 503 }, "articles");
+    await tap(page, "button", "عرض مقالات أقدم");
+    await expectText(page, "تعذّر تحميل المزيد");
+    await capture("writer-older-failed");
+  },
+);
+
+defineScreenshots(
+  "opinion in large text",
+  async ({ page, capture }) => {
+    await page.goto("/");
+    await tap(page, "tab", "رأي");
+    await expectText(page, /على الضفاف/);
+    await capture("opinion-large-text");
+
+    await tap(page, "tab", "هالة النور");
+    await tap(page, "button", "صفحة هالة النور");
+    await expectText(page, "أحدث المقالات");
+    await capture("writer-large-text");
+  },
+  { settings: { textScale: 1.5 } },
+);
+
 defineScreenshots("opinion states", async ({ page, api, capture }) => {
   await page.goto("/");
   await expectText(page, /^افتتاح جسر جديد/);

@@ -9,7 +9,6 @@ import {
   textSchema,
 } from "../field-schemas";
 import { createPageSchema } from "../resource";
-import type { ArticleSummary } from "./articles";
 
 export const writerSchema = z.object({
   id: idSchema,
@@ -25,12 +24,3 @@ export const WRITERS_OPTIONS = {
   storedSchema: createPageSchema(writerSchema),
   staleTimeMs: 6 * HOUR_MS,
 };
-
-export function isColumnByWriter(
-  column: ArticleSummary,
-  writer: Writer,
-): boolean {
-  return column.writerId
-    ? column.writerId === writer.id
-    : column.authorName === writer.name;
-}

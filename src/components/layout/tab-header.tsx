@@ -1,11 +1,11 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { Text } from "@/components/ui/text";
 
 import { HeaderActions } from "./header-actions";
 
-export function TabHeader({
+export const TabHeader = memo(function TabHeader({
   title,
   subtitle,
 }: {
@@ -25,4 +25,4 @@ export function TabHeader({
       <HeaderActions />
     </View>
   );
-}
+});

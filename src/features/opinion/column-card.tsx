@@ -1,73 +1,100 @@
-import Quote from "lucide-react-native/icons/quote";
 import { memo, type ReactElement } from "react";
-import { View } from "react-native";
+import { type TextStyle, View } from "react-native";
 
 import type { ArticleSummary } from "@/api/resources/articles";
 import type { Writer } from "@/api/resources/writers";
 import { ArticleLink } from "@/components/article/article-link";
 import { ArticleStatusMark } from "@/components/article/article-status-mark";
 import { Avatar } from "@/components/ui/avatar";
-import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { useArticleStatus } from "@/hooks/use-article-status";
 import { useElapsedTime } from "@/hooks/use-current-time";
 import { translate } from "@/i18n/translate";
 
+// A glyph costs one native view where an SVG icon costs four.
+const QUOTATION_MARK_STYLE: TextStyle = {
+  position: "absolute",
+  top: 0,
+  end: 16,
+  fontSize: 56,
+  lineHeight: 96,
+};
+
 interface ColumnCardProps {
   column: ArticleSummary;
-  /** undefined for a guest, and until the writers have loaded. */
-  writer: Writer | undefined;
   isOffline: boolean;
+  /** undefined for a guest, and until the writers have loaded. */
+  writer?: Writer;
+  /** For the writer's own page. */
+  isBylineHidden?: boolean;
 }
 
 export const ColumnCard = memo(function ColumnCard({
   column,
-  writer,
   isOffline,
+  writer,
+  isBylineHidden = false,
 }: ColumnCardProps): ReactElement {
   const status = useArticleStatus(column.id, isOffline);
   const elapsedTime = useElapsedTime(column.publishedAt);
   const name =
     writer?.name ?? column.authorName ?? translate("article.newsroom");
 
+  const caption = (
+    <Text variant="caption" color="muted" className="shrink">
+      {writer?.columnTitle
+        ? `${writer.columnTitle} · ${elapsedTime}`
+        : elapsedTime}
+    </Text>
+  );
+  const metadata =
+    status === "unread" ? (
+      caption
+    ) : (
+      <View className="flex-row flex-wrap items-center gap-x-2.5">
+        {caption}
+        <ArticleStatusMark status={status} />
+      </View>
+    );
+
   return (
     <ArticleLink
       article={column}
       status={status}
-      className="gap-2 rounded-card bg-surface px-4 py-3.5"
+      className="gap-0.5 rounded-card bg-surface px-4 py-3.5"
     >
-      <View className="flex-row items-center gap-3">
-        <Avatar name={name} imageUrl={writer?.avatarUrl} />
-        <View className="flex-1">
-          <Text variant="bodyBold">{name}</Text>
-          <View className="flex-row flex-wrap items-center gap-x-2.5">
-            <Text variant="caption" color="muted" className="shrink">
-              {writer?.columnTitle
-                ? `${writer.columnTitle} · ${elapsedTime}`
-                : elapsedTime}
-            </Text>
-            <ArticleStatusMark status={status} />
+      {!isBylineHidden && (
+        <>
+          <Text
+            aria-hidden
+            variant="articleTitle"
+            color="border"
+            allowFontScaling={false}
+            style={QUOTATION_MARK_STYLE}
+          >
+            ”
+          </Text>
+          <View className="flex-row items-center gap-3 pb-1.5 pe-8">
+            <Avatar name={name} imageUrl={writer?.avatarUrl} />
+            <View className="flex-1">
+              <Text variant="bodyBold">{name}</Text>
+              {metadata}
+            </View>
           </View>
-        </View>
-        <Icon icon={Quote} color="border" size={24} />
-      </View>
+        </>
+      )}
       <Text
         variant="rowTitle"
         color={status === "unread" ? "foreground" : "muted"}
-        numberOfLines={4}
       >
         {column.title}
       </Text>
       {column.excerpt ? (
-        <Text
-          variant="excerpt"
-          color="muted"
-          numberOfLines={2}
-          className="-mt-1.5"
-        >
+        <Text variant="excerpt" color="muted" numberOfLines={2}>
           {column.excerpt}
         </Text>
       ) : null}
+      {isBylineHidden && metadata}
     </ArticleLink>
   );
 });

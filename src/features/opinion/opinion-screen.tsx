@@ -1,73 +1,87 @@
 import Feather from "lucide-react-native/icons/feather";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useCallback, useMemo, useState } from "react";
 import { View } from "react-native";
 
-import { isColumnByWriter } from "@/api/resources/writers";
+import type { ArticleSummary } from "@/api/resources/articles";
 import { MessageView } from "@/components/layout/message-view";
 import { PagedList } from "@/components/layout/paged-list";
 import { Screen } from "@/components/layout/screen";
 import { TabHeader } from "@/components/layout/tab-header";
-import { Card } from "@/components/ui/card";
+import { Button } from "@/components/ui/button";
 import { ChipRow } from "@/components/ui/chip-row";
-import { Skeleton } from "@/components/ui/skeleton";
-import { useResource } from "@/hooks/use-resource";
+import { Text } from "@/components/ui/text";
+import { useArticleList } from "@/hooks/use-article-list";
+import { type QueryState, useResource } from "@/hooks/use-resource";
 import { useRuntime } from "@/hooks/use-runtime";
 import { translate } from "@/i18n/translate";
+import { findWriter } from "@/lib/writer-identity";
 
 import { ColumnCard } from "./column-card";
-import { useColumns } from "./use-columns";
+import { ColumnsSkeleton } from "./columns-skeleton";
+import { FilteredColumns } from "./filtered-columns";
 
-function ColumnsSkeleton(): ReactElement[] {
-  return Array.from({ length: 4 }, (_, index) => (
-    <Card key={index} className="gap-4 p-4">
-      <View className="flex-row items-center gap-3">
-        <Skeleton className="h-11 w-11 rounded-full" />
-        <View className="flex-1 gap-2.5">
-          <Skeleton className="h-3.5 w-1/3 rounded-full" />
-          <Skeleton className="h-3 w-1/2 rounded-full" />
-        </View>
-      </View>
-      <Skeleton className="h-4 w-5/6 rounded-full" />
-      <Skeleton className="h-3 rounded-full" />
-    </Card>
-  ));
+const SKELETON = <ColumnsSkeleton />;
+
+function WritersFailure({
+  state,
+}: {
+  state: QueryState<unknown>;
+}): ReactElement {
+  return (
+    <View className="flex-row items-center gap-3 px-4 pb-2">
+      <Text aria-live="polite" color="muted" className="flex-1">
+        {translate("opinion.writersFailed")}
+      </Text>
+      <Button
+        variant="tonal"
+        size="compact"
+        label={translate("common.retry")}
+        isBusy={state.isFetching}
+        onPress={state.retry}
+      />
+    </View>
+  );
 }
 
 export function OpinionScreen(): ReactElement {
   const writerPage = useResource(useRuntime().news.writersResource);
-  const writers = writerPage.data?.items ?? [];
+  const columns = useArticleList({ section: "opinion" });
   const [writerId, setWriterId] = useState<string>();
-  const selectedWriter = writers.find(({ id }) => id === writerId);
-  const columns = useColumns(selectedWriter);
+  const writers = writerPage.data?.items;
+  const selectedWriter = writers?.find(({ id }) => id === writerId);
+  // When the columns failed too, their message and Retry stand for both.
+  const isWritersFailureShown =
+    !writers && writerPage.failure && !columns.failure;
 
-  function retryWriters(): void {
-    if (writerPage.failure) writerPage.retry();
-  }
+  // Memoised, so that the chips do not render again as the columns load.
+  const chips = useMemo(
+    () => (
+      <ChipRow
+        options={[
+          { value: undefined, label: translate("opinion.allWriters") },
+          ...(writers ?? []).map(({ id, name }) => ({
+            value: id,
+            label: name,
+          })),
+        ]}
+        selectedValue={selectedWriter?.id}
+        onSelect={setWriterId}
+      />
+    ),
+    [selectedWriter, writers],
+  );
 
-  function retry(): void {
-    retryWriters();
-    columns.retry();
-  }
-
-  function refresh(): Promise<void> {
-    retryWriters();
-    return columns.refresh();
-  }
-
-  const emptyMessage = selectedWriter
-    ? {
-        message: translate("opinion.writerEmptyMessage", {
-          name: selectedWriter.name,
-        }),
-        action: {
-          label: translate("opinion.showAllWriters"),
-          onPress: () => setWriterId(undefined),
-        },
-      }
-    : {
-        message: translate("opinion.emptyMessage"),
-        action: { label: translate("feed.refresh"), onPress: retry },
-      };
+  const isOffline = columns.failure === "connection";
+  const renderCard = useCallback(
+    (column: ArticleSummary) => (
+      <ColumnCard
+        column={column}
+        writer={findWriter(column, writers)}
+        isOffline={isOffline}
+      />
+    ),
+    [isOffline, writers],
+  );
 
   return (
     <Screen>
@@ -75,33 +89,31 @@ export function OpinionScreen(): ReactElement {
         title={translate("tabs.Opinion")}
         subtitle={translate("opinion.subtitle")}
       />
-      <ChipRow
-        options={[
-          { value: undefined, label: translate("opinion.allWriters") },
-          ...writers.map(({ id, name }) => ({ value: id, label: name })),
-        ]}
-        selectedValue={selectedWriter?.id}
-        onSelect={setWriterId}
-      />
-      <PagedList
-        state={{ ...columns, retry, refresh }}
-        renderCard={(column) => (
-          <ColumnCard
-            column={column}
-            writer={writers.find((writer) => isColumnByWriter(column, writer))}
-            isOffline={columns.failure === "connection"}
-          />
-        )}
-        skeleton={<ColumnsSkeleton />}
-        emptyView={
-          <MessageView
-            icon={Feather}
-            accent="violet"
-            title={translate("opinion.emptyTitle")}
-            {...emptyMessage}
-          />
-        }
-      />
+      {isWritersFailureShown ? <WritersFailure state={writerPage} /> : chips}
+      {selectedWriter ? (
+        <FilteredColumns
+          writer={selectedWriter}
+          onRemoveFilter={() => setWriterId(undefined)}
+        />
+      ) : (
+        <PagedList
+          state={columns}
+          renderCard={renderCard}
+          skeleton={SKELETON}
+          emptyView={
+            <MessageView
+              icon={Feather}
+              accent="violet"
+              title={translate("opinion.emptyTitle")}
+              message={translate("opinion.emptyMessage")}
+              action={{
+                label: translate("feed.refresh"),
+                onPress: columns.retry,
+              }}
+            />
+          }
+        />
+      )}
     </Screen>
   );
 }

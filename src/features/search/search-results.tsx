@@ -1,25 +1,31 @@
 import {
   type ReactElement,
+  useCallback,
   useEffect,
   useEffectEvent,
   useMemo,
   useState,
 } from "react";
 
+import type { SearchResult } from "@/api/resources/search";
 import { SectionChips } from "@/components/article/section-chips";
 import { FormScrollView } from "@/components/layout/form-scroll-view";
 import { PagedList } from "@/components/layout/paged-list";
 import { usePagedList } from "@/hooks/use-paged-list";
 import { useRuntime } from "@/hooks/use-runtime";
+import { useWithdrawals } from "@/hooks/use-stored-articles";
 import { translate } from "@/i18n/translate";
 import type { Section } from "@/lib/sections";
+import { isStillWithdrawn } from "@/stores/articles/merge-list";
 
 import { NoResults } from "./no-results";
+import type { SearchIndex } from "./search-index";
 import { SearchResultRow } from "./search-result-row";
 import { StoredResults } from "./stored-results";
 
 interface SearchResultsProps {
   query: string;
+  searchIndex: SearchIndex;
   /** Each increment requests the results, however fresh they are. */
   submitCount: number;
   onSelectWord: (word: string) => void;
@@ -31,6 +37,7 @@ interface SearchResultsProps {
  */
 export function SearchResults({
   query,
+  searchIndex,
   submitCount,
   onSelectWord,
 }: SearchResultsProps): ReactElement {
@@ -43,6 +50,27 @@ export function SearchResults({
     if (submitCount > 0) refreshResults();
   }, [submitCount]);
 
+  const { data, fetchedAt = 0 } = results;
+  const withdrawals = useWithdrawals();
+  const publishedResults = useMemo(
+    () =>
+      data?.filter(({ id }) => !isStillWithdrawn(withdrawals, id, fetchedAt)),
+    [data, fetchedAt, withdrawals],
+  );
+
+  const isOffline = results.failure === "connection";
+  const renderCard = useCallback(
+    (result: SearchResult) => (
+      <SearchResultRow
+        article={result}
+        snippet={result.snippet}
+        query={query}
+        isOffline={isOffline}
+      />
+    ),
+    [isOffline, query],
+  );
+
   const filterProps = {
     filter,
     onRemoveSection: () => setSection(undefined),
@@ -52,19 +80,12 @@ export function SearchResults({
   return (
     <>
       <SectionChips section={section} onSelect={setSection} />
-      {results.data === undefined ? (
-        <StoredResults {...filterProps} archive={results} />
+      {data === undefined ? (
+        <StoredResults {...filterProps} index={searchIndex} archive={results} />
       ) : (
         <PagedList
-          state={results}
-          renderCard={(result) => (
-            <SearchResultRow
-              article={result}
-              snippet={result.snippet}
-              query={query}
-              isOffline={results.failure === "connection"}
-            />
-          )}
+          state={{ ...results, data: publishedResults }}
+          renderCard={renderCard}
           skeleton={null}
           emptyView={
             <FormScrollView keyboardClearance={0}>

@@ -10,6 +10,7 @@ import { translate } from "@/i18n/translate";
 import type { ScreenProps } from "@/lib/routes";
 
 import { MAX_QUERY_LENGTH, parseQuery } from "./parse-query";
+import { createSearchIndex } from "./search-index";
 import { SearchResults } from "./search-results";
 import { SearchStartView } from "./search-start-view";
 import { useRecordSearch } from "./use-record-search";
@@ -19,6 +20,8 @@ export function SearchScreen({ route }: ScreenProps<"Search">): ReactElement {
   const routeQuery = route.params?.query ?? "";
   const input = useSearchInput(routeQuery);
   const [submitCount, setSubmitCount] = useState(0);
+  // Created here, so that it outlives each query.
+  const [searchIndex] = useState(createSearchIndex);
   const recordSearch = useRecordSearch();
 
   // Tapping the same tag again returns to this screen with new params.
@@ -71,6 +74,7 @@ export function SearchScreen({ route }: ScreenProps<"Search">): ReactElement {
       ) : (
         <SearchResults
           query={input.query}
+          searchIndex={searchIndex}
           submitCount={submitCount}
           onSelectWord={input.applyText}
         />

@@ -2,6 +2,7 @@ import RotateCw from "lucide-react-native/icons/rotate-cw";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import { memo, type ReactElement, useEffect, useMemo, useState } from "react";
 import { ActivityIndicator, View } from "react-native";
+import { useStore } from "zustand";
 
 import { CardList } from "@/components/layout/card-list";
 import { LoadingView } from "@/components/layout/loading-view";
@@ -10,19 +11,34 @@ import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Skeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
+import { useIsScreenFocused } from "@/hooks/use-is-screen-focused";
 import type { QueryState } from "@/hooks/use-resource";
+import { useRuntime } from "@/hooks/use-runtime";
 import { translate } from "@/i18n/translate";
 import { useThemeColors } from "@/theme/theme-provider";
 
 import { ArchiveFailureNotice } from "./archive-failure-notice";
 import { extractSnippet } from "./match-words";
 import { NoResults, type SearchFilterProps } from "./no-results";
-import { findDocuments, type SearchDocument } from "./search-documents";
+import {
+  findDocuments,
+  type SearchDocument,
+  type SearchIndex,
+  updateSearchIndex,
+} from "./search-index";
 import { SearchResultRow } from "./search-result-row";
-import { useSearchDocuments } from "./use-search-documents";
 
 // A response within this time saves reading the stored articles.
 const STORED_SEARCH_DELAY_MS = 300;
+
+function useIsDelayOver(delayMs: number): boolean {
+  const [isOver, setIsOver] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsOver(true), delayMs);
+    return () => clearTimeout(timer);
+  }, [delayMs]);
+  return isOver;
+}
 
 function ResultsSkeleton(): ReactElement {
   return (
@@ -81,27 +97,29 @@ function ResultsHeading({
 }
 
 interface StoredResultsProps extends SearchFilterProps {
+  index: SearchIndex;
   /** The archive's request, which is pending or has failed. */
   archive: Pick<QueryState<unknown>, "failure" | "isFetching" | "retry">;
 }
 
 /** The matches among the articles and headlines that are on the phone. */
 export function StoredResults({
+  index,
   archive: { failure, isFetching, retry },
   ...filterProps
 }: StoredResultsProps): ReactElement {
   const { filter } = filterProps;
-  const [isDelayOver, setIsDelayOver] = useState(false);
+  const isEnabled = useIsDelayOver(STORED_SEARCH_DELAY_MS) || failure !== null;
+  const shouldUpdate = useIsScreenFocused() && isEnabled;
+  const runtime = useRuntime();
   useEffect(() => {
-    const timer = setTimeout(
-      () => setIsDelayOver(true),
-      STORED_SEARCH_DELAY_MS,
-    );
-    return () => clearTimeout(timer);
-  }, []);
+    if (!shouldUpdate) return;
+    const controller = new AbortController();
+    void updateSearchIndex(index, runtime, controller.signal);
+    return () => controller.abort();
+  }, [index, runtime, shouldUpdate]);
 
-  const isEnabled = isDelayOver || failure !== null;
-  const { documents, isUpdating } = useSearchDocuments(isEnabled);
+  const { documents, isUpdating } = useStore(index);
   const matches = useMemo(
     () => (isEnabled ? findDocuments(documents, filter) : []),
     [documents, filter, isEnabled],

@@ -31,6 +31,12 @@ function VideosSkeleton(): ReactElement {
   );
 }
 
+const SKELETON = <VideosSkeleton />;
+
+function getCardType(_: Video, index: number): string {
+  return index === 0 ? "featured" : "row";
+}
+
 export function VideoListScreen(): ReactElement {
   const videos = usePagedList(videosResource);
   const isOffline = videos.failure === "connection";
@@ -38,6 +44,15 @@ export function VideoListScreen(): ReactElement {
   const openVideo = useCallback(
     (video: Video) => navigation.navigate("VideoPlayer", video),
     [navigation],
+  );
+  const renderCard = useCallback(
+    (video: Video, index: number) => {
+      const VideoCard = index === 0 ? FeaturedVideoCard : VideoRow;
+      return (
+        <VideoCard video={video} isOffline={isOffline} onOpen={openVideo} />
+      );
+    },
+    [isOffline, openVideo],
   );
 
   return (
@@ -48,14 +63,9 @@ export function VideoListScreen(): ReactElement {
       />
       <PagedList
         state={videos}
-        renderCard={(video, index) => {
-          const VideoCard = index === 0 ? FeaturedVideoCard : VideoRow;
-          return (
-            <VideoCard video={video} isOffline={isOffline} onOpen={openVideo} />
-          );
-        }}
-        getCardType={(_, index) => (index === 0 ? "featured" : "row")}
-        skeleton={<VideosSkeleton />}
+        renderCard={renderCard}
+        getCardType={getCardType}
+        skeleton={SKELETON}
         emptyView={
           <MessageView
             icon={CirclePlay}

@@ -4,5 +4,22 @@ export const opinionStrings = {
   emptyTitle: "لا توجد مقالات بعد",
   emptyMessage: "ستظهر مقالات الكتّاب هنا فور نشرها.",
   writerEmptyMessage: "لا توجد مقالات منشورة بقلم {{name}} حتى الآن.",
+  writersFailed: "تعذّر تحميل قائمة الكتّاب",
+  noRecentTitle: "لا توجد مقالات حديثة",
+  noRecentMessage:
+    "لم نجد مقالًا بقلم {{name}} بين أحدث المقالات. قد تجده في ما نُشر قبلها.",
+  showOlder: "عرض مقالات أقدم",
+  openWriterPage: "صفحة {{name}}",
+  writerTitle: "كتّاب الرأي",
+  columnName: "عمود «{{title}}»",
+  latestColumns: "أحدث المقالات",
+  latestColumn: "آخر مقال {{time}}",
+  columnCount: {
+    one: "مقال واحد",
+    two: "مقالان",
+    few: "{{count}} مقالات",
+    many: "{{count}} مقالًا",
+    other: "{{count}} مقال",
+  },
   showAllWriters: "عرض كل المقالات",
 };
