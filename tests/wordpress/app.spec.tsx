@@ -1,0 +1,291 @@
+import { screen, waitFor, within } from "@testing-library/react-native";
+
+import { createArticles } from "../../dev/fixtures/create-articles";
+import { openMap, tapRegion } from "../support/map-actions";
+import {
+  findListedTitles,
+  getListedIds,
+  LEAD_TITLE,
+  openArticle,
+  pullToRefresh,
+  scrollToListEnd,
+  tap,
+  typeText,
+} from "../support/reader-actions";
+import { advanceTime, setUpApp } from "../support/render-app";
+import { setUpSite, sumBytes } from "./set-up-site";
+
+const site = setUpSite({ isSeeded: true });
+const FIXTURES = createArticles(0, 0);
+
+async function setUpWordPressApp({ hasContentApi = false, ...options } = {}) {
+  // WordPress dates its posts by the real clock.
+  jest.setSystemTime(jest.getRealSystemTime());
+  const app = await setUpApp(options);
+  app.sources.news = site.createNews();
+  if (!hasContentApi) app.sources.contentApiUrl = undefined;
+  return app;
+}
+
+async function renderWordPressApp(options?) {
+  const app = await setUpWordPressApp(options);
+  await app.launch();
+  await findListedTitles();
+  return app;
+}
+
+function findFixture(title) {
+  return FIXTURES.find((fixture) => fixture.title === title);
+}
+
+async function download() {
+  await tap("button", "تنزيل");
+  await screen.findByText(/على هاتفك/);
+}
+
+describe("acceptance", () => {
+  it('1: lists the latest articles under "All"', async () => {
+    await renderWordPressApp();
+
+    expect((await findListedTitles())[0]).toMatch(LEAD_TITLE);
+    expect(screen.getByRole("tab", { name: "الكل" })).toBeSelected();
+  });
+
+  it("2: opens a post tagged «عاجل» from the breaking bar", async () => {
+    await site.publishPost({ title: "إغلاق الجسر", tags: ["عاجل"] });
+    await renderWordPressApp();
+
+    await tap("link", "عاجل: إغلاق الجسر");
+
+    expect(
+      await screen.findByRole("heading", { name: "إغلاق الجسر" }),
+    ).toBeOnTheScreen();
+  });
+
+  it("4: lists only sports articles when sports is selected", async () => {
+    await renderWordPressApp();
+
+    await tap("tab", "رياضة");
+
+    const titles = await findListedTitles();
+    expect(new Set(titles.map((title) => findFixture(title).section))).toEqual(
+      new Set(["sports"]),
+    );
+  });
+
+  it("5: opens a state's articles from the map", async () => {
+    await renderWordPressApp();
+    await openMap();
+
+    await tapRegion("GZ");
+
+    await screen.findByRole("heading", { name: "أخبار الجزيرة" });
+    const titles = await findListedTitles();
+    expect(
+      new Set(titles.map((title) => findFixture(title).stateCode)),
+    ).toEqual(new Set(["GZ"]));
+  });
+
+  it("5: shows the empty message for a country with no articles", async () => {
+    await renderWordPressApp();
+    await openMap();
+    await tap("tab", "العالم");
+
+    await tapRegion("DZ");
+
+    expect(
+      await screen.findByText("لا توجد أخبار لهذه المنطقة بعد"),
+    ).toBeOnTheScreen();
+  });
+
+  it("9: finds «الإقتصاد» when the reader types it without the hamza", async () => {
+    await renderWordPressApp();
+    await tap("button", "بحث");
+
+    await typeText("ابحث في الأخبار", "الاقتصاد");
+
+    expect(await findListedTitles()).toContain(
+      "السمسم ينعش الإقتصاد في القضارف مع ذروة موسم الحصاد",
+    );
+  });
+
+  it("11: opens a read article offline after a restart, with the banner", async () => {
+    await site.publishPost({ title: "خبر مقروء", content: "نص الخبر المقروء" });
+    const app = await renderWordPressApp();
+    await openArticle(/^خبر مقروء/);
+
+    await app.setIsOnline(false);
+    await app.launch();
+    await openArticle(/^خبر مقروء/);
+
+    expect(await screen.findByText("نص الخبر المقروء")).toBeOnTheScreen();
+    expect(await screen.findByText(/^غير متصل – آخر تحديث/)).toBeOnTheScreen();
+  });
+});
+
+it("shows no breaking bar for a post older than 6 hours", async () => {
+  await renderWordPressApp();
+  await screen.findByTestId("breaking-bar");
+
+  // The seeded breaking post is 4 hours old.
+  site.proxy.beforeResponse = () => new Promise(() => undefined);
+  await advanceTime(2 * 3_600_000 + 60_000);
+
+  expect(screen.queryByTestId("breaking-bar")).not.toBeOnTheScreen();
+});
+
+it("says that a region's articles mention it when the site has no term for it", async () => {
+  await site.publishPost({ title: "بعثة إلى المكسيك" });
+  const app = await setUpWordPressApp();
+
+  await app.launchScreen("RegionArticles", { kind: "country", code: "MX" });
+
+  expect(await findListedTitles()).toEqual(["بعثة إلى المكسيك"]);
+  expect(screen.getByText(/تذكر|ذُكر|ذكر/)).toBeOnTheScreen();
+});
+
+it("continues the list where it ended while posts are published", async () => {
+  await renderWordPressApp();
+  await pullToRefresh();
+  const firstPageIds = getListedIds();
+  const newIds = await site.publishPosts([{ title: "أ" }, { title: "ب" }]);
+
+  await scrollToListEnd();
+
+  await waitFor(() =>
+    expect(getListedIds()).toHaveLength(firstPageIds.length + 20),
+  );
+  expect(getListedIds().filter((id) => newIds.includes(id))).toEqual([]);
+});
+
+it("keeps a correction that the reader saw, for reading offline", async () => {
+  const id = await site.publishPost({
+    title: "حصيلة",
+    content: "النص الأول",
+    minutesAgo: 1,
+  });
+  const app = await renderWordPressApp();
+  await openArticle(/^حصيلة/);
+  await site.updatePost(id, { post_content: "النص المصحح" });
+  await advanceTime(60_000);
+  await app.launchScreen("Article", { articleId: id });
+  await screen.findByText("النص المصحح");
+
+  await app.setIsOnline(false);
+  await app.launchScreen("Article", { articleId: id });
+
+  expect(await screen.findByText("النص المصحح")).toBeOnTheScreen();
+});
+
+it("says that a post was withdrawn, and takes it off the list", async () => {
+  const id = await site.publishPost({ title: "خبر مسحوب" });
+  await renderWordPressApp();
+  await site.updatePost(id, { post_status: "draft" });
+
+  await tap("link", /^خبر مسحوب/);
+  await screen.findByText(/لم يعد|سحب/);
+  await tap("button", "رجوع");
+
+  await waitFor(() => expect(getListedIds()).not.toContain(id));
+});
+
+it("keeps a read article when the site blocks its API", async () => {
+  const id = await site.publishPost({ title: "خبر باق", content: "نص باق" });
+  const app = await renderWordPressApp();
+  await openArticle(/^خبر باق/);
+  await site.setPlugins(["block-api"]);
+  await advanceTime(60_000);
+
+  await app.launchScreen("Article", { articleId: id });
+
+  await screen.findByText(/تعذّر التحديث/);
+  expect(screen.getByText("نص باق")).toBeOnTheScreen();
+});
+
+describe("budgets", () => {
+  /** 500 words each, which no neighbour repeats within gzip's window. */
+  function buildLongPosts(count) {
+    const words = FIXTURES.flatMap(({ bodyHtml }) =>
+      bodyHtml.match(/[\u0621-\u0652]+/g),
+    ).filter(Boolean);
+    return FIXTURES.slice(0, count).map(({ title, tags }, index) => ({
+      title,
+      tags,
+      minutesAgo: 1 + index / 10,
+      content: Array.from(
+        { length: 500 },
+        (_, offset) => words[(index * 500 + offset) % words.length],
+      ).join(" "),
+    }));
+  }
+
+  it("shows the first headline after one round trip and 8 KB", async () => {
+    const app = await setUpWordPressApp();
+    let firstRequests;
+    site.proxy.beforeResponse = async (request) => {
+      // Only what was sent before any response arrived is ever answered.
+      firstRequests ??= [...site.proxy.requests];
+      if (!firstRequests.includes(request)) await new Promise(() => undefined);
+    };
+
+    await app.launch();
+
+    await screen.findByText(LEAD_TITLE);
+    expect(
+      sumBytes(firstRequests.filter(({ byteCount }) => byteCount)),
+    ).toBeLessThanOrEqual(8000);
+  });
+
+  it("downloads 60 articles of 500 words in 200 KB", async () => {
+    await site.publishPosts(buildLongPosts(60));
+    await renderWordPressApp();
+    site.proxy.requests = [];
+
+    await download();
+
+    expect(sumBytes(site.proxy.requests)).toBeLessThanOrEqual(200_000);
+  });
+});
+
+describe("with WordPress alone", () => {
+  const ABSENT_FEATURES =
+    /فيديو|العملات|الدولار|الطقس|المباريات|BBAN|تحقّ?ق من خبر|السيطرة|إشعارات|°/;
+
+  it.each(["Home", "Map", "Services", "Settings", "About", "SavedArticles"])(
+    "%s offers nothing that needs the content API",
+    async (name) => {
+      const app = await setUpWordPressApp();
+
+      await app.launchScreen(name);
+
+      expect(screen.queryAllByText(ABSENT_FEATURES)).toEqual([]);
+      expect(screen.queryAllByLabelText(ABSENT_FEATURES)).toEqual([]);
+    },
+  );
+
+  it("sends requests to the site's REST API only", async () => {
+    const app = await renderWordPressApp({
+      storedRecords: { "push-registration": { breakingPush: true } },
+    });
+
+    await download();
+    for (const tab of ["رأي", "الخريطة", "خدمات"]) await tap("tab", tab);
+    await tap("button", "الإعدادات");
+
+    expect(app.api.requests).toEqual([]);
+    expect(new Set(site.proxy.requests.map(({ route }) => route))).toEqual(
+      new Set(["/wp/v2/posts", "/wp/v2/categories", "/wp/v2/tags"]),
+    );
+  });
+});
+
+it("takes the news from WordPress and the rest from the content API", async () => {
+  const app = await renderWordPressApp({ hasContentApi: true });
+
+  await tap("tab", "فيديو");
+  await findListedTitles();
+
+  const paths = app.api.requests.map(({ path }) => path);
+  expect(paths).toContain("/videos");
+  expect(paths.filter((path) => /articles|breaking/.test(path))).toEqual([]);
+});
