@@ -37,9 +37,10 @@ export interface NewsSource {
   createArticleListResource(filter: ArticleFilter): Resource<ArticlePage>;
   /**
    * The same list, with the same cursors, as whole articles. An item lacks
-   * bodyHtml when the server cannot send it in a list. Never stored.
+   * bodyHtml when the server cannot send it in a list. Never stored. Absent when
+   * createArticleBatchResource is present.
    */
-  createFullArticleListResource(
+  createFullArticleListResource?(
     filter: ArticleFilter,
   ): Resource<Page<Article | ArticleSummary>>;
   /** Never stored. isWithdrawalError tells its failures apart. */

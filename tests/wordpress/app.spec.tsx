@@ -1,4 +1,4 @@
-import { screen, waitFor, within } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { createArticles } from "../../dev/fixtures/create-articles";
 import { openMap, tapRegion } from "../support/map-actions";
@@ -40,7 +40,7 @@ function findFixture(title) {
 
 async function download() {
   await tap("button", "تنزيل");
-  await screen.findByText(/على هاتفك/);
+  await screen.findByText("جاهز للقراءة دون إنترنت");
 }
 
 describe("acceptance", () => {
@@ -183,7 +183,7 @@ it("says that a post was withdrawn, and takes it off the list", async () => {
   await site.updatePost(id, { post_status: "draft" });
 
   await tap("link", /^خبر مسحوب/);
-  await screen.findByText(/لم يعد|سحب/);
+  await screen.findByText("لم يعد هذا الخبر متاحًا");
   await tap("button", "رجوع");
 
   await waitFor(() => expect(getListedIds()).not.toContain(id));
@@ -245,6 +245,20 @@ describe("budgets", () => {
 
     expect(sumBytes(site.proxy.requests)).toBeLessThanOrEqual(200_000);
   });
+
+  it("checks the downloaded articles for changes in 2 KB", async () => {
+    await site.publishPosts(buildLongPosts(60));
+    await renderWordPressApp();
+    await download();
+    await tap("button", "على هاتفك");
+    site.proxy.requests = [];
+
+    await tap("button", "تحديث الآن");
+
+    await screen.findByRole("button", { name: "تحديث الآن" });
+    expect(site.proxy.requests).not.toEqual([]);
+    expect(sumBytes(site.proxy.requests)).toBeLessThanOrEqual(2000);
+  });
 });
 
 describe("with WordPress alone", () => {
@@ -258,8 +272,12 @@ describe("with WordPress alone", () => {
 
       await app.launchScreen(name);
 
-      expect(screen.queryAllByText(ABSENT_FEATURES)).toEqual([]);
-      expect(screen.queryAllByLabelText(ABSENT_FEATURES)).toEqual([]);
+      const texts = screen.queryAllByText(ABSENT_FEATURES);
+      const controls = screen.queryAllByLabelText(ABSENT_FEATURES);
+      expect([
+        ...texts.map(({ props }) => String(props.children)),
+        ...controls.map(({ props }) => props.accessibilityLabel),
+      ]).toEqual([]);
     },
   );
 

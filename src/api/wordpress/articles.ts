@@ -1,18 +1,13 @@
 import { normalizeArabic } from "@/lib/normalize-arabic";
 
 import { ApiError } from "../api-error";
-import {
-  type ArticleChanges,
-  type ChangeQuery,
-  MissingArticleError,
-} from "../news-source";
+import { MissingArticleError } from "../news-source";
 import type { LoadContext, Page } from "../resource";
-import {
-  type Article,
-  type ArticleFilter,
-  type ArticlePage,
-  type ArticleSummary,
-  isArticleChanged,
+import type {
+  Article,
+  ArticleFilter,
+  ArticlePage,
+  ArticleSummary,
 } from "../resources/articles";
 import type { SearchFilter } from "../resources/search";
 import {
@@ -22,18 +17,16 @@ import {
   fullPostSchema,
   type Post,
   postSchema,
-  postStubSchema,
   type Terms,
 } from "./decode-post";
 import { buildPostFilter, selectSection } from "./post-filter";
 import {
-  fetchLatestPosts,
+  fetchPostPage,
   fetchMatchingPosts,
   fetchPostsById,
   isPostId,
   type PostView,
 } from "./posts";
-import { MAX_PAGE_SIZE } from "./rest-api";
 import { joinStems, parseSearchWords } from "./search-words";
 import type { Site } from "./site";
 import { createCommonTagsResource } from "./tags";
@@ -60,11 +53,6 @@ const ARTICLE_VIEW: PostView<FullPost> = {
   schema: fullPostSchema,
   fields: `${EXCERPT_VIEW.fields},content.rendered`,
   embeds: ["wp:featuredmedia", "author", "wp:term"],
-};
-
-const VERSION_VIEW = {
-  schema: postStubSchema,
-  fields: "modified_gmt",
 };
 
 /** Call it after the posts arrive, so that the tags do not compete with them. */
@@ -96,28 +84,23 @@ async function skipEmptyPages<Result extends Page<unknown>>(
   return page;
 }
 
-async function loadFilteredPage<
-  Item extends Post,
-  Value extends ArticleSummary,
->(
+async function loadSummaryPage(
   context: LoadContext,
   site: Site,
   filter: ArticleFilter,
   cursor: string | undefined,
-  selectView: (needsExcerpt: boolean) => PostView<Item>,
-  decodePost: (post: Item, terms: Terms) => Value,
-): Promise<Page<Value> & ArticlePage> {
+): Promise<ArticlePage> {
   const postFilter = await buildPostFilter(context, site, filter);
   if (!postFilter) return { items: [] };
   const { params, labels, accepts, isRegionSearch } = postFilter;
   const isOpinion = filter.section === "opinion";
 
-  const view = selectView(isOpinion || accepts !== undefined);
+  const view = isOpinion || accepts ? EXCERPT_VIEW : HEADLINE_VIEW;
   const query = { params, pageSize: PAGE_SIZE, cursor };
-  const page = await fetchLatestPosts(context, site, view, query);
+  const page = await fetchPostPage(context, site, view, query);
   const terms = await loadTerms(context, site, page.items);
   const items = page.items
-    .map((post) => decodePost(post, terms))
+    .map((post) => decodeSummary(post, terms))
     .filter(({ section }) => isOpinion || section !== "opinion")
     .filter((summary) => accepts?.(summary) ?? true)
     .map((summary) => ({ ...summary, ...labels }));
@@ -130,39 +113,8 @@ export function loadSummaries(
   filter: ArticleFilter,
   firstCursor?: string,
 ): Promise<ArticlePage> {
-  const selectView = (needsExcerpt: boolean): PostView<Post> =>
-    needsExcerpt ? EXCERPT_VIEW : HEADLINE_VIEW;
   return skipEmptyPages(
-    (cursor) =>
-      loadFilteredPage(
-        context,
-        site,
-        filter,
-        cursor,
-        selectView,
-        decodeSummary,
-      ),
-    firstCursor,
-  );
-}
-
-export function loadFullArticles(
-  context: LoadContext,
-  site: Site,
-  filter: ArticleFilter,
-  firstCursor?: string,
-): Promise<Page<Article>> {
-  const selectView = (): PostView<FullPost> => ARTICLE_VIEW;
-  return skipEmptyPages(
-    (cursor) =>
-      loadFilteredPage(
-        context,
-        site,
-        filter,
-        cursor,
-        selectView,
-        decodeArticle,
-      ),
+    (cursor) => loadSummaryPage(context, site, filter, cursor),
     firstCursor,
   );
 }
@@ -195,44 +147,6 @@ export async function loadArticle(
   if (!article) throw new MissingArticleError(false);
   if (article.id !== articleId) throw new Error("the site ignores `include`");
   return article;
-}
-
-export async function loadChanges(
-  context: LoadContext,
-  site: Site,
-  { filter, count, storedArticles }: ChangeQuery,
-): Promise<ArticleChanges> {
-  // Without the categories, the filter would not leave opinion out.
-  await site.loadCategories(context);
-  const postFilter = await buildPostFilter(context, site, filter);
-  const { items: latestPosts } = postFilter
-    ? await fetchLatestPosts(context, site, VERSION_VIEW, {
-        params: postFilter.params,
-        // The margin replaces posts that need a password.
-        pageSize: Math.min(count + 5, MAX_PAGE_SIZE),
-      })
-    : { items: [] };
-
-  const storedPosts = storedArticles.filter(({ id }) => isPostId(id));
-  const listedIds = new Set(latestPosts.map(({ id }) => id));
-  const olderPosts = await fetchPostsById(
-    context,
-    site,
-    VERSION_VIEW,
-    storedPosts.map(({ id }) => id).filter((id) => !listedIds.has(id)),
-  );
-  const postsById = new Map(
-    [...latestPosts, ...olderPosts].map((post) => [post.id, post]),
-  );
-
-  const outdatedArticles = storedPosts.filter((stored) => {
-    const post = postsById.get(stored.id);
-    return !post || isArticleChanged(stored, { updatedAt: post.modified_gmt });
-  });
-  return {
-    latestIds: [...listedIds].slice(0, count),
-    outdatedIds: outdatedArticles.map(({ id }) => id),
-  };
 }
 
 export async function loadSearchResults(

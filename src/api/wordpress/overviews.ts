@@ -11,7 +11,7 @@ import {
   postStubSchema,
 } from "./decode-post";
 import { excludeOpinion, selectSection, selectTerms } from "./post-filter";
-import { fetchLatestPosts } from "./posts";
+import { fetchLatestPosts, fetchPostPage } from "./posts";
 import { MAX_PAGE_SIZE } from "./rest-api";
 import type { Site } from "./site";
 import { createTagSearchResource, fetchTagsById, type Tag } from "./tags";
@@ -45,14 +45,16 @@ export async function loadBreakingItems(
     tagIds = listBreakingIds(await tagSearch.load(context));
   if (categoryIds.length === 0 && tagIds.length === 0) return { items: [] };
 
-  const { items } = await fetchLatestPosts(context, site, HEADLINE_VIEW, {
-    params: selectTerms(categoryIds, tagIds),
-    pageSize: BREAKING_POST_COUNT,
+  const posts = await fetchLatestPosts(context, site, HEADLINE_VIEW, {
+    params: {
+      ...selectTerms(categoryIds, tagIds),
+      per_page: BREAKING_POST_COUNT,
+    },
     // The clock trusts only the Date of a response that no cache replayed.
     isUncacheable: true,
   });
   return {
-    items: items.map(({ id, title, date_gmt }) =>
+    items: posts.map(({ id, title, date_gmt }) =>
       breakingItemSchema.parse({ articleId: id, title, createdAt: date_gmt }),
     ),
   };
@@ -65,11 +67,11 @@ export async function loadWriters(
 ): Promise<Page<Writer>> {
   const params = selectSection(await site.loadCategories(context), "opinion");
   if (!params) return { items: [] };
-  const { items: columns } = await fetchLatestPosts(
+  const columns = await fetchLatestPosts(
     context,
     site,
     { ...HEADLINE_VIEW, embeds: ["author"] },
-    { params, pageSize: WRITER_SAMPLE_SIZE },
+    { params: { ...params, per_page: WRITER_SAMPLE_SIZE } },
   );
 
   const writers = new Map<string, Writer>();
@@ -94,7 +96,7 @@ async function fetchWeekOfPosts(
 
   for (let count = 0; count < MAX_COUNTED_PAGE_COUNT; count++) {
     const query = { params, pageSize: MAX_PAGE_SIZE, cursor };
-    const page = await fetchLatestPosts(context, site, view, query);
+    const page = await fetchPostPage(context, site, view, query);
     posts.push(...page.items);
     cursor = page.nextCursor;
     if (!cursor) break;

@@ -10,7 +10,7 @@ import {
   type Schema,
 } from "../resource";
 import { isPublicPost, POST_STUB_FIELDS, type PostStub } from "./decode-post";
-import { fetchRecords, fetchRecordsById } from "./rest-api";
+import { fetchRecords, fetchRecordsById, type RestRequest } from "./rest-api";
 import type { Site } from "./site";
 
 type Embed = "author" | "wp:featuredmedia" | "wp:term";
@@ -26,7 +26,6 @@ interface PostQuery {
   params: QueryParams;
   pageSize: number;
   cursor?: string;
-  isUncacheable?: boolean;
 }
 
 /** date is in the site's time zone, like the `before` parameter. */
@@ -74,12 +73,27 @@ function buildDateCursor(records: unknown[], cursor = ""): string {
   return `${before} ${ids.join()}`;
 }
 
-/** One page of public posts, newest first. It may be short before the end. */
+/** The public posts among the latest params.per_page, newest first. */
 export async function fetchLatestPosts<Item extends PostStub>(
   context: LoadContext,
   site: Site,
   view: PostView<Item>,
-  { params, pageSize, cursor, isUncacheable }: PostQuery,
+  request: Omit<RestRequest, "route">,
+): Promise<Item[]> {
+  const records = await fetchRecords(context, site.url, {
+    ...request,
+    route: "posts",
+    params: { ...buildViewParams(view), ...request.params },
+  });
+  return parsePublicPosts(context, view, records);
+}
+
+/** One page of public posts, newest first. It may be short before the end. */
+export async function fetchPostPage<Item extends PostStub>(
+  context: LoadContext,
+  site: Site,
+  view: PostView<Item>,
+  { params, pageSize, cursor }: PostQuery,
 ): Promise<Page<Item>> {
   const [before, exclude] = cursor?.split(" ") ?? [];
   const records = await fetchRecords(context, site.url, {
@@ -91,7 +105,6 @@ export async function fetchLatestPosts<Item extends PostStub>(
       before,
       exclude,
     },
-    isUncacheable,
   });
   return {
     items: parsePublicPosts(context, view, records),

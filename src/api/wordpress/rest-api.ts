@@ -5,7 +5,7 @@ import { buildUrl, type LoadContext, type QueryParams } from "../resource";
 /** WordPress refuses a larger per_page. */
 export const MAX_PAGE_SIZE = 100;
 
-interface RestRequest {
+export interface RestRequest {
   route: "posts" | "categories" | "tags";
   params: QueryParams;
   /** Keeps the request out of the phone's HTTP cache and any CDN. */

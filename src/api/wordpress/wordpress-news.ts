@@ -13,12 +13,11 @@ import { WRITERS_OPTIONS } from "../resources/writers";
 import {
   loadArticle,
   loadArticlesById,
-  loadChanges,
-  loadFullArticles,
   loadSearchResults,
   loadSummaries,
 } from "./articles";
 import type { CategoryMapping } from "./categories";
+import { loadChanges } from "./changes";
 import { loadBreakingItems, loadRegionCounts, loadWriters } from "./overviews";
 import { createSite } from "./site";
 
@@ -34,23 +33,22 @@ export function createWordPressNews(
     return buildUrl(path, { ...params, site: site.url });
   }
 
-  function buildListKey(path: string, filter: ArticleFilter): string {
+  function buildListKey(filter: ArticleFilter): string {
     const { section, stateCode, countryCode, writerId } = filter;
-    return buildKey(path, { section, stateCode, countryCode, writerId });
+    return buildKey(ARTICLE_LIST_OPTIONS.name, {
+      section,
+      stateCode,
+      countryCode,
+      writerId,
+    });
   }
 
   return {
     baseUrl: site.url,
     createArticleListResource: (filter) => ({
       ...ARTICLE_LIST_OPTIONS,
-      key: buildListKey("/articles", filter),
+      key: buildListKey(filter),
       load: (context, cursor) => loadSummaries(context, site, filter, cursor),
-    }),
-    createFullArticleListResource: (filter) => ({
-      ...ARTICLE_OPTIONS,
-      key: buildListKey("/full-articles", filter),
-      load: (context, cursor) =>
-        loadFullArticles(context, site, filter, cursor),
     }),
     createArticleResource: (articleId) => ({
       ...ARTICLE_OPTIONS,

@@ -97,7 +97,7 @@ async function downloadInBulk(
       if (context.isAtLimit || !(await downloadPage(context, batch, request)))
         return;
     }
-  } else if (list) {
+  } else if (list && news.createFullArticleListResource) {
     const firstPage = news.createFullArticleListResource(list.filter);
     let cursor: string | undefined = "";
     for (const ids of splitIntoGroups(list.latestIds, PAGE_SIZE)) {
