@@ -76,7 +76,7 @@ test("returns to where an article was left after it is opened again", async ({
 });
 
 test.describe("with reduced motion", () => {
-  test.use({ reducedMotion: "reduce" });
+  test.use({ contextOptions: { reducedMotion: "reduce" } });
 
   test.beforeEach(async ({ page }) => {
     await page.goto("/");

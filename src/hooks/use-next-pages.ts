@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 
@@ -28,6 +29,7 @@ export function useNextPages<Item>(
   startedAt: number | undefined,
 ): NextPagesState<Item> {
   const { deviceStatus, resourceLoader } = useRuntime();
+  const navigation = useNavigation();
   const isScreenFocused = useIsScreenFocused();
   const { data, fetchNextPage, hasNextPage, isError, isFetching } =
     useInfiniteQuery({
@@ -67,7 +69,8 @@ export function useNextPages<Item>(
     nextPages: data?.pages,
     nextPageStatus,
     loadNextPage() {
-      if (isScreenFocused && nextPageStatus !== "ended")
+      // isScreenFocused is deferred, so it is still true just after a navigation.
+      if (navigation.isFocused() && nextPageStatus !== "ended")
         void fetchNextPage({ cancelRefetch: false });
     },
   };
