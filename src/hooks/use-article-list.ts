@@ -73,10 +73,12 @@ function useStoredEntries(
     hasStalled || (!list.data && opened !== null && entries === NO_ENTRIES);
   useLoadArticleIndexes(needsSaved ? "all" : "recent");
 
-  // Rows that stood in for the server stay until the list is replaced, so that
+  // Stored rows that extended the list stay until the list is replaced, so that
   // a reconnection does not take away the row that the reader has reached.
   const [retained, setRetained] = useState({ revision: "", entries });
-  if (hasStalled && retained.entries !== entries)
+  const shouldRetain =
+    hasStalled || (state !== null && list.data !== undefined);
+  if (shouldRetain && retained.entries !== entries)
     setRetained({ revision: list.revision, entries });
 
   if (state) return entries === NO_ENTRIES && !saved ? undefined : entries;

@@ -92,7 +92,7 @@ export const DATA_SCREENS = [
     cacheKey: "responses//rates",
     open: () => openService(/^أسعار العملات/),
     content: "ريال سعودي",
-    emptyTitle: "لم تُنشر الأسعار بعد",
+    emptyTitle: "لم تُنشر أسعار العملات بعد",
   },
   {
     name: "Weather",

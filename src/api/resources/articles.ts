@@ -83,7 +83,14 @@ export function isArticleChanged(
   stored: ArticleSummary,
   latest: Partial<ArticleSummary>,
 ): boolean {
-  return (["updatedAt", "title", "excerpt"] as const).some(
+  // A CDN can go on listing the text from before a correction.
+  if (
+    stored.updatedAt &&
+    latest.updatedAt &&
+    stored.updatedAt !== latest.updatedAt
+  )
+    return latest.updatedAt > stored.updatedAt;
+  return (["title", "excerpt"] as const).some(
     (field) =>
       stored[field] !== undefined &&
       latest[field] !== undefined &&

@@ -8,7 +8,7 @@ import { OfflineBanner } from "@/components/layout/offline-banner";
 import { Screen } from "@/components/layout/screen";
 import { ScreenHeader } from "@/components/layout/screen-header";
 import { Notice } from "@/components/ui/notice";
-import { useIsArticleSaved } from "@/hooks/use-saved-articles";
+import { Text } from "@/components/ui/text";
 import { translate } from "@/i18n/translate";
 import type { ScreenProps } from "@/lib/routes";
 
@@ -39,14 +39,18 @@ function WithdrawnArticle(): ReactElement {
 export function ArticleScreen({ route }: ScreenProps<"Article">): ReactElement {
   const { articleId } = route.params;
   const state = useArticle(articleId);
-  const isSaved = useIsArticleSaved(articleId);
   const { data: article, summary, failure, isWithdrawn } = state;
 
-  if (isWithdrawn && !(isSaved && article)) return <WithdrawnArticle />;
+  if (isWithdrawn && !article) return <WithdrawnArticle />;
   if (!summary) {
     return (
       <Screen>
         <ScreenHeader />
+        {state.breakingTitle ? (
+          <Text role="heading" variant="featuredTitle" className="px-5">
+            {state.breakingTitle}
+          </Text>
+        ) : null}
         <PendingBody failure={failure} onRetry={state.retry} />
       </Screen>
     );

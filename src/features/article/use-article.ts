@@ -2,11 +2,13 @@ import { useEffect } from "react";
 import { useStore } from "zustand";
 
 import { queryKeys } from "@/api/query-keys";
+import type { Page } from "@/api/resource";
 import type {
   Article,
   ArticlePage,
   ArticleSummary,
 } from "@/api/resources/articles";
+import type { BreakingItem } from "@/api/resources/breaking";
 import { type QueryState, useResource } from "@/hooks/use-resource";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useIsArticleSaved } from "@/hooks/use-saved-articles";
@@ -18,9 +20,10 @@ import type { Runtime } from "@/stores/runtime/runtime";
 interface ArticleState extends QueryState<Article> {
   /** The article, or what a list knew of it while the body is missing. */
   summary: ArticleSummary | undefined;
+  /** All that the phone may know of an article without a summary. */
+  breakingTitle: string | undefined;
   /** When set, data is the reader's saved copy, or undefined. */
   isWithdrawn: boolean;
-  isSaved: boolean;
 }
 
 /** A link, a push or the breaking bar passes no summary, but Home may list it. */
@@ -36,6 +39,17 @@ function findSummary(
       )
       ?.value.items.find(({ id }) => id === articleId)
   );
+}
+
+function findBreakingTitle(
+  { news, queryClient }: Runtime,
+  articleId: string,
+): string | undefined {
+  return queryClient
+    .getQueryData<Fetched<Page<BreakingItem>>>(
+      queryKeys.resource(news.breakingResource),
+    )
+    ?.value.items.find((item) => item.articleId === articleId)?.title;
 }
 
 /** The newer of the stored text and the server's, which is requested each time. */
@@ -57,7 +71,7 @@ export function useArticle(articleId: string): ArticleState {
     stored = articles.state.getState().loadedArticles.get(articleId),
   ): Fetched<Article> | null | undefined {
     const { data: value, fetchedAt } = request;
-    if (isWithdrawn) return isSaved ? stored : null;
+    if (isWithdrawn) return stored && (isSaved ? stored : null);
     if (!value || fetchedAt === undefined) return stored;
     return selectNewerCopy(
       { value, fetchedAt },
@@ -80,7 +94,7 @@ export function useArticle(articleId: string): ArticleState {
     isFetching: request.isFetching,
     retry: request.retry,
     summary: article ?? findSummary(runtime, articleId),
-    isWithdrawn,
-    isSaved,
+    breakingTitle: article ? undefined : findBreakingTitle(runtime, articleId),
+    isWithdrawn: isWithdrawn && article !== undefined,
   };
 }

@@ -1,4 +1,5 @@
 import { cx } from "class-variance-authority";
+import Share2 from "lucide-react-native/icons/share-2";
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
@@ -11,6 +12,7 @@ import { SwitchIndicator } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useRuntime } from "@/hooks/use-runtime";
+import { useShareBulletin } from "@/hooks/use-share-bulletin";
 import { translate } from "@/i18n/translate";
 import { useIsLargeText } from "@/theme/theme-provider";
 
@@ -46,6 +48,7 @@ function AutomaticUpdateSwitch(): ReactElement | null {
 export const StatusCard = memo(function StatusCard(): ReactElement {
   const { action, icon, kind, message, progress, title } = useDownloadStatus();
   const isLargeText = useIsLargeText();
+  const shareBulletin = useShareBulletin();
   const isActionPrimary = kind === "absent" || kind === "incomplete";
 
   return (
@@ -73,6 +76,14 @@ export const StatusCard = memo(function StatusCard(): ReactElement {
       <View className="gap-3 px-4 py-3">
         <AutomaticUpdateSwitch />
         <View className={cx("gap-2", !isLargeText && "flex-row flex-wrap")}>
+          <Button
+            icon={Share2}
+            label={translate("bulletin.share")}
+            onPress={shareBulletin}
+            variant={isActionPrimary ? "tonal" : "primary"}
+            size="medium"
+            className="grow"
+          />
           <Button
             {...action}
             variant={isActionPrimary ? "primary" : "tonal"}

@@ -1,10 +1,13 @@
 import { queryKeys } from "@/api/query-keys";
-import { type ArticleFilter, isArticleChanged } from "@/api/resources/articles";
+import {
+  type ArticleFilter,
+  type ArticleSummary,
+  isArticleChanged,
+} from "@/api/resources/articles";
 import { createWriterColumnsResource } from "@/api/writer-columns";
 
 import { listIndexEntries } from "../articles/article-store";
 import { matchesFilter } from "../articles/merge-list";
-import type { IndexEntry } from "../articles/stored-article";
 import { type Follow, getFollowFilter } from "../follow-store";
 import { downloadBodies, storeBodies } from "./download-bodies";
 import { type DownloadContext, fetchSlowly } from "./download-context";
@@ -21,11 +24,17 @@ interface ListUpdate {
 }
 
 /** The opened and downloaded articles. A saved one is checked when it is opened. */
-async function listCheckedEntries({
+async function listCheckedArticles({
   runtime: { articles },
-}: DownloadContext): Promise<IndexEntry[]> {
+}: DownloadContext): Promise<ArticleSummary[]> {
   await articles.loadIndexes("recent");
-  return listIndexEntries({ ...articles.state.getState(), saved: null });
+  return listIndexEntries({ ...articles.state.getState(), saved: null }).map(
+    ({ summary, fetchedAt }) => ({
+      ...summary,
+      // A server may send updatedAt only once an article has been edited.
+      updatedAt: summary.updatedAt ?? new Date(fetchedAt).toISOString(),
+    }),
+  );
 }
 
 /** Makes latestIds part of the download, and fetches only what the phone lacks. */
@@ -73,9 +82,9 @@ export async function downloadLatest(
   count: number,
   onProgress?: ListUpdate["onProgress"],
 ): Promise<void> {
-  const storedArticles = (await listCheckedEntries(context))
-    .map(({ summary }) => summary)
-    .filter((summary) => matchesFilter(summary, filter));
+  const storedArticles = (await listCheckedArticles(context)).filter(
+    (summary) => matchesFilter(summary, filter),
+  );
   const changes = await fetchSlowly(
     context,
     context.runtime.news.createChangesResource({
@@ -102,8 +111,7 @@ export async function downloadFollowed(
   queryClient.setQueryData(queryKeys.resource(resource), page);
 
   const latest = page.value.items.slice(0, FOLLOWED_ARTICLE_COUNT);
-  const outdatedIds = (await listCheckedEntries(context))
-    .map(({ summary }) => summary)
+  const outdatedIds = (await listCheckedArticles(context))
     .filter((stored) =>
       latest.some(
         (item) => item.id === stored.id && isArticleChanged(stored, item),

@@ -64,13 +64,20 @@ it("resets the settings in memory", async () => {
   expect(screen.getByRole("radio", { name: "حسب الجهاز" })).toBeChecked();
 });
 
-it("clears the native cache and the delivered notifications", async () => {
+it("clears the native cache", async () => {
+  const app = await openSettings();
+
+  await eraseData();
+
+  expect(app.nativeCache.clear).toHaveBeenCalledTimes(1);
+});
+
+it("dismisses the delivered notifications", async () => {
   const app = await renderAppWithPush();
   await act(async () => app.pushGateway.deliverPayload(PAYLOAD));
 
   await eraseData();
 
-  expect(app.nativeCache.clear).toHaveBeenCalledTimes(1);
   expect(listNotificationTitles(app)).toEqual([]);
 });
 
@@ -106,20 +113,34 @@ describe("the push token", () => {
     await eraseData();
 
     expect(app.storage.dump()).toBe(
-      'push-registration\n{"version":1,"data":{"sentTokens":["fake-device-token"]}}',
+      'push-registration\n{"version":2,"data":{"sentTokens":["fake-device-token"]}}',
     );
   });
 
-  it("is removed everywhere on reconnection", async () => {
-    const app = await renderAppWithPush();
-    await app.setIsOnline(false);
-    await eraseData();
+  describe("on the reconnection after an offline erase", () => {
+    async function eraseOfflineAndReconnect() {
+      const app = await renderAppWithPush();
+      await app.setIsOnline(false);
+      await eraseData();
+      await app.setIsOnline(true);
+      return app;
+    }
 
-    await app.setIsOnline(true);
+    it("leaves the server", async () => {
+      await expectServerTokens(await eraseOfflineAndReconnect(), []);
+    });
 
-    await waitFor(() => expect(app.storage.dump()).not.toContain("fake-dev"));
-    expect(app.api.pushTokens.size).toBe(0);
-    expect(app.pushGateway.isTokenIssued).toBe(false);
+    it("leaves storage", async () => {
+      const { storage } = await eraseOfflineAndReconnect();
+
+      await waitFor(() => expect(storage.dump()).not.toContain("fake-dev"));
+    });
+
+    it("is revoked on the phone", async () => {
+      const { pushGateway } = await eraseOfflineAndReconnect();
+
+      await waitFor(() => expect(pushGateway.isTokenIssued).toBe(false));
+    });
   });
 
   it("is unregistered after a kill during the erase", async () => {

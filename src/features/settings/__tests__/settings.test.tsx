@@ -13,6 +13,7 @@ import {
   renderScreen,
   setUpApp,
 } from "../../../../tests/support/render-app";
+import { buildStoredArticles } from "../../../../tests/support/stored-articles";
 
 jest.mock("expo-constants", () => ({
   __esModule: true,
@@ -127,11 +128,10 @@ describe("clear cache", () => {
   });
 
   it("keeps the reader's own data", async () => {
-    const entry = { value: {}, fetchedAt: 0, usedAt: 0 };
     const storedRecords = {
       settings: { theme: "dark" },
-      "saved-articles/a-9": entry,
-      "downloaded-articles/a-8": entry,
+      ...buildStoredArticles("saved-articles", 1),
+      ...buildStoredArticles("downloaded-articles", 1),
     };
 
     const app = await readArticleAndClearCache({ storedRecords });
