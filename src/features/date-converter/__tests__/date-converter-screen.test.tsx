@@ -1,17 +1,13 @@
 import { screen } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 
-import {
-  openService,
-  selectOption,
-} from "../../../../tests/support/open-service";
+import { selectOption } from "../../../../tests/support/open-service";
 import { tap, typeText } from "../../../../tests/support/reader-actions";
-import { renderApp } from "../../../../tests/support/render-app";
+import { renderScreen } from "../../../../tests/support/render-app";
 
 describe("date converter without a network", () => {
   beforeEach(async () => {
-    await renderApp({ isOnline: false });
-    await openService("تحويل التاريخ");
+    await renderScreen("DateConverter", { isOnline: false });
   });
 
   it("converts a Hijri date as it is typed", async () => {

@@ -1,10 +1,15 @@
 import { screen } from "@testing-library/react-native";
 
-import { MINUTE_MS } from "@/lib/durations";
+import { DAY_MS, MINUTE_MS } from "@/lib/durations";
 
-import { openService } from "../../../../tests/support/open-service";
 import { tap } from "../../../../tests/support/reader-actions";
-import { advanceTime, renderApp } from "../../../../tests/support/render-app";
+import {
+  advanceTime,
+  renderScreen,
+  resumeAt,
+  setUpApp,
+  START_TIME,
+} from "../../../../tests/support/render-app";
 
 const DATA_SAVER_OPTIONS = {
   storedRecords: { settings: { isDataSaverEnabled: true } },
@@ -12,8 +17,7 @@ const DATA_SAVER_OPTIONS = {
 
 describe("matches", () => {
   async function openMatches(options) {
-    const app = await renderApp(options);
-    await openService("المباريات");
+    const app = await renderScreen("Matches", options);
     await screen.findByText("مباشر");
     return app;
   }
@@ -74,6 +78,49 @@ describe("matches", () => {
     expect(
       await screen.findByLabelText(/^الهلال 2، الأهلي مدني 0/),
     ).toBeOnTheScreen();
+  });
+
+  it("notices a kickoff while it is open", async () => {
+    const { api, launchScreen } = await setUpApp();
+    const match = {
+      ...api.content.matches[1],
+      kickoff: new Date(START_TIME + 2 * MINUTE_MS).toISOString(),
+    };
+    api.content.matches = [match];
+    await launchScreen("Matches");
+    await screen.findByText("لم تبدأ");
+    match.status = "live";
+
+    await advanceTime(3 * MINUTE_MS);
+
+    expect(await screen.findByText("جارية")).toBeOnTheScreen();
+  });
+
+  describe("three days after the last response", () => {
+    beforeEach(async () => {
+      const app = await openMatches();
+      await app.setIsOnline(false);
+      await resumeAt(START_TIME + 3 * DAY_MS);
+    });
+
+    it("shows no match as live", () => {
+      expect(screen.queryByText("جارية")).not.toBeOnTheScreen();
+    });
+
+    it("lists the formerly live match as finished, without its interim score", async () => {
+      await tap("tab", "المنتهية");
+
+      expect(
+        screen.getByLabelText(/^الهلال ضد الأهلي مدني، لم تصل النتيجة/),
+      ).toBeOnTheScreen();
+    });
+
+    it("lists a match postponed from a past day after the upcoming ones", () => {
+      expect(listHeadings().slice(1)).toEqual([
+        "غدًا",
+        "مؤجلة بانتظار موعد جديد",
+      ]);
+    });
   });
 
   it("shows the age of a live score that data saver does not poll", async () => {

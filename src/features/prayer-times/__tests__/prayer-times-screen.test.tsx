@@ -2,11 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { DAY_MS, MINUTE_MS } from "@/lib/durations";
 
-import {
-  openService,
-  selectOption,
-} from "../../../../tests/support/open-service";
-import { tap } from "../../../../tests/support/reader-actions";
+import { tap, typeText } from "../../../../tests/support/reader-actions";
 import {
   advanceTime,
   resumeAt,
@@ -15,25 +11,33 @@ import {
 } from "../../../../tests/support/render-app";
 
 describe("prayer times without a network", () => {
-  async function openPrayerTimes(time = START_TIME) {
-    const app = await setUpApp({ isOnline: false });
+  async function openPrayerTimes(time = START_TIME, settings = {}) {
+    const app = await setUpApp({
+      isOnline: false,
+      storedRecords: { settings },
+    });
     jest.setSystemTime(time);
-    await app.launch();
-    await openService("مواقيت الصلاة");
+    await app.launchScreen("PrayerTimes");
+    await screen.findByText(/^وفق/);
+    return app;
+  }
+
+  async function pickLocation(query, name) {
+    await tap("button", /^المكان:/);
+    await typeText("ابحث عن ولاية أو مدينة", query);
+    await tap("radio", name);
   }
 
   it("counts down to the next prayer", async () => {
     await openPrayerTimes();
 
-    expect(
-      screen.getByText("بعد ساعة و3 دقائق · بتوقيت السودان"),
-    ).toBeOnTheScreen();
+    expect(screen.getByText("بعد ساعة و3 دقائق")).toBeOnTheScreen();
   });
 
   it("shows tomorrow's fajr after isha", async () => {
     await openPrayerTimes(Date.parse("2027-01-10T21:00:00+02:00"));
 
-    expect(screen.getByText("الصلاة القادمة غدًا")).toBeOnTheScreen();
+    expect(screen.getByText(/^غدًا، بعد 7 ساعات/)).toBeOnTheScreen();
     expect(screen.getByText("الفجر 4:57 ص")).toBeOnTheScreen();
   });
 
@@ -65,8 +69,59 @@ describe("prayer times without a network", () => {
   it("calculates for the picked state", async () => {
     await openPrayerTimes(Date.parse("2026-01-01T12:00:00+02:00"));
 
-    await selectOption("الولاية", "البحر الأحمر");
+    await pickLocation("البحر الاحمر", "البحر الأحمر، ولاية");
 
     expect(await screen.findByLabelText("المغرب 5:04 م")).toBeOnTheScreen();
+  });
+
+  it("starts at the reader's state", async () => {
+    await openPrayerTimes(START_TIME, { stateCode: "KA" });
+
+    expect(screen.getByLabelText("المكان: كسلا")).toBeOnTheScreen();
+  });
+
+  it("shows sunrise under fajr", async () => {
+    await openPrayerTimes();
+
+    expect(
+      screen.getByLabelText(/^الفجر 4:5\d ص، الشروق 6:1\d ص$/),
+    ).toBeOnTheScreen();
+  });
+
+  it("names a city's own time and method", async () => {
+    await openPrayerTimes();
+
+    await pickLocation("السعوديه", "الرياض، السعودية");
+
+    expect(screen.getByText(/^الآن 3:0\d م بتوقيت الرياض$/)).toBeOnTheScreen();
+    expect(screen.getByText("وفق تقويم أم القرى")).toBeOnTheScreen();
+  });
+
+  it("finds a town typed without its space, and keeps it after a restart", async () => {
+    const app = await openPrayerTimes();
+    await pickLocation("امدرمان", "أم درمان، مدينة في الخرطوم");
+
+    await app.launchScreen("PrayerTimes");
+
+    expect(await screen.findByLabelText("المكان: أم درمان")).toBeOnTheScreen();
+  });
+
+  it("lists every city abroad on request", async () => {
+    await openPrayerTimes();
+    await tap("button", /^المكان:/);
+
+    await tap("button", "عرض الكل: مدن خارج السودان");
+
+    expect(screen.getByLabelText("جوبا، جنوب السودان")).toBeOnTheScreen();
+  });
+
+  it("marks an isha that begins after midnight", async () => {
+    await openPrayerTimes(Date.parse("2027-06-21T12:00:00+02:00"), {
+      prayerLocationId: "city:amsterdam",
+    });
+
+    expect(
+      screen.getByLabelText(/^العشاء 12:\d\d ص، بعد منتصف الليل$/),
+    ).toBeOnTheScreen();
   });
 });

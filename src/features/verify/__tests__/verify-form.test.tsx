@@ -1,19 +1,23 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { setStringAsync } from "expo-clipboard";
+import { getStringAsync, setStringAsync } from "expo-clipboard";
 import { AccessibilityInfo } from "react-native";
 
 import { tap, typeText } from "../../../../tests/support/reader-actions";
-import { advanceTime, renderApp } from "../../../../tests/support/render-app";
 import {
-  openVerifyScreen,
-  submitClaim,
-} from "../../../../tests/support/verify-actions";
+  advanceTime,
+  renderScreen,
+} from "../../../../tests/support/render-app";
+import { submitClaim } from "../../../../tests/support/verify-actions";
 
 const CLAIM_TEXT = "هل تأجلت امتحانات الشهادة؟";
 
-async function openForm(options) {
-  const app = await renderApp(options);
-  await openVerifyScreen();
+function openForm(options) {
+  return renderScreen("Verify", options);
+}
+
+async function openContactFields() {
+  const app = await openForm();
+  await tap("button", "إضافة بيانات التواصل");
   return app;
 }
 
@@ -48,15 +52,15 @@ it.each([
   ["البريد الإلكتروني", "reader@", /البريد الإلكتروني غير صحيح/],
   ["المصدر", "م".repeat(2001), /أطول من 2000/],
 ])("refuses an invalid %s", async (label, text, expectedError) => {
-  const app = await openForm();
+  const app = await openContactFields();
   await typeText(label, text);
   await submitClaim(CLAIM_TEXT);
   expect(await screen.findByRole("alert")).toHaveTextContent(expectedError);
-  expect(app.storage.dump()).not.toContain("verify-unsent");
+  expect(app.api.verifyRequests).toEqual([]);
 });
 
 it("sends the entered fields, normalised, and no empty one", async () => {
-  const app = await openForm();
+  const app = await openContactFields();
   await typeText("الاسم", "  ");
   await typeText("رقم الهاتف", "\u202A+٢٤٩ ٩١ ٢٣٤-٥٦٧٨\u202C");
   await submitClaim(` ${CLAIM_TEXT}\n`);
@@ -77,7 +81,7 @@ it("copies the reference code", async () => {
 });
 
 it("removes contact details from storage once the server accepts them", async () => {
-  const app = await openForm();
+  const app = await openContactFields();
   await typeText("الاسم", "اسم للاختبار");
   await typeText("رقم الهاتف", "0912345678");
   await typeText("البريد الإلكتروني", "reader@example.com");
@@ -103,9 +107,7 @@ it("logs a failed send without anything that was typed", async () => {
 it("restores the draft after a restart", async () => {
   const app = await openForm();
   await typeText("نص الخبر", CLAIM_TEXT);
-  await tap("button", "رجوع");
-  await app.launch();
-  await openVerifyScreen();
+  await app.launchScreen("Verify");
   expect(await screen.findByDisplayValue(CLAIM_TEXT)).toBeOnTheScreen();
 });
 
@@ -132,7 +134,11 @@ it.each(["lost-response", "captive-portal", "truncated-json", "all-malformed"])(
     const app = await openForm();
     app.api.setFault({ type, requestCount: 1 }, "verify-submit");
     await submitClaim(CLAIM_TEXT);
-    await waitFor(() => expect(app.storage.dump()).toContain('"backoff"'));
+    await waitFor(async () =>
+      expect((await app.logger.readLines()).join()).toContain(
+        "verify_send_failed",
+      ),
+    );
     await advanceTime(5000);
     await screen.findByText("تم الإرسال");
     expect(app.api.verifyRequests).toHaveLength(1);
@@ -145,7 +151,7 @@ it("sends a queued request at launch, without opening the screen", async () => {
   await screen.findByText("في انتظار الاتصال");
   screen.unmount();
   await app.setIsOnline(true);
-  await app.launch();
+  await app.launchScreen("Services");
   await waitFor(() => expect(app.api.verifyRequests).toHaveLength(1));
 });
 
@@ -164,4 +170,52 @@ it("sends the edited text of a rejected request in its place", async () => {
     { body: { claimText: "نص الخبر بعد التعديل" } },
   ]);
   expect(app.storage.dump()).not.toContain(CLAIM_TEXT);
+});
+
+it("sends joined emoji as typed", async () => {
+  const app = await openForm();
+  const claimText = "منحة لكل أسرة 👨\u200D👩\u200D👧 ❤️\u200D🔥";
+  await submitClaim(`\u200D${claimText}\u200F`);
+  await screen.findByText("تم الإرسال");
+  expect(app.api.verifyRequests[0].body).toEqual({ claimText });
+});
+
+it("pastes after the text that is already typed", async () => {
+  await openForm();
+  await typeText("نص الخبر", "وصلني هذا:");
+  getStringAsync.mockResolvedValueOnce(CLAIM_TEXT);
+  await tap("button", "لصق النص المنسوخ");
+  expect(screen.getByLabelText("نص الخبر").props.value).toBe(
+    `وصلني هذا:\n${CLAIM_TEXT}`,
+  );
+});
+
+it("says so when there is nothing to paste", async () => {
+  await openForm();
+  await tap("button", "لصق النص المنسوخ");
+  expect(await screen.findByText(/^لا يوجد نص منسوخ/)).toBeOnTheScreen();
+});
+
+it("starts with the contact fields collapsed", async () => {
+  await openForm();
+  await screen.findByText("بيانات التواصل اختيارية");
+  expect(screen.queryByLabelText("رقم الهاتف")).not.toBeOnTheScreen();
+});
+
+it("shows the contact details of a restored draft, which would be sent", async () => {
+  const draft = { fields: { contactPhone: "0912345678" } };
+  await openForm({ storedRecords: { "verify-draft": draft } });
+  expect(await screen.findByDisplayValue("0912345678")).toBeOnTheScreen();
+});
+
+it("names the wait that the server asked for, and sends on Retry", async () => {
+  const app = await openForm();
+  app.api.setFault(
+    { type: "status", status: 503, retryAfterSeconds: 7200, requestCount: 1 },
+    "verify-submit",
+  );
+  await submitClaim(CLAIM_TEXT);
+  await screen.findByText(/وسنحاول إرساله بعد ساعتين\.$/);
+  await tap("button", "إعادة المحاولة");
+  expect(await screen.findByText("تم الإرسال")).toBeOnTheScreen();
 });

@@ -2,13 +2,9 @@ import { screen, within } from "@testing-library/react-native";
 
 import { DAY_MS } from "@/lib/durations";
 
-import {
-  openService,
-  selectOption,
-} from "../../../../tests/support/open-service";
 import { tap } from "../../../../tests/support/reader-actions";
 import {
-  renderApp,
+  renderScreen,
   resumeAt,
   setUpApp,
   START_TIME,
@@ -19,30 +15,44 @@ describe("weather", () => {
     return within(await screen.findByTestId("reader-weather"));
   }
 
-  it("shows first the state picked for prayer times", async () => {
-    await renderApp();
-    await openService("مواقيت الصلاة");
-    await selectOption("الولاية", "البحر الأحمر");
-    await tap("button", "رجوع");
+  it("shows the reader's state first, wherever prayer times are for", async () => {
+    const settings = { stateCode: "RS", prayerLocationId: "city:cairo" };
+    await renderScreen("Weather", { storedRecords: { settings } });
 
-    await openService("الطقس");
+    const card = await findReaderWeather();
 
-    expect(
-      (await findReaderWeather()).getByRole("button", {
-        name: "الولاية: البحر الأحمر",
-      }),
-    ).toBeOnTheScreen();
+    expect(card.getByLabelText("الولاية: البحر الأحمر")).toBeOnTheScreen();
+  });
+
+  it("shows a state's maxima, and adds its minima on a tap", async () => {
+    await renderScreen("Weather");
+    const row = await screen.findByLabelText(/^نهر النيل،/);
+    expect(row).toHaveTextContent(/30°.+29°.+28°.$/);
+
+    await tap("button", /^نهر النيل،/);
+
+    expect(row).toHaveTextContent(/28°.*16°.+16°.+16°.$/);
+  });
+
+  it("keeps each day in its column when a state lacks one", async () => {
+    const { api, launchScreen } = await setUpApp();
+    api.content.weather[2].forecast.shift();
+
+    await launchScreen("Weather");
+
+    expect(await screen.findByLabelText(/^نهر النيل،/)).toHaveTextContent(
+      /–.29°.+28°.$/,
+    );
   });
 
   it("omits the past days of a cached forecast", async () => {
-    const app = await renderApp();
-    await openService("الطقس");
+    const app = await renderScreen("Weather");
     const card = await findReaderWeather();
     await app.setIsOnline(false);
 
     await resumeAt(START_TIME + 2 * DAY_MS);
 
-    await card.findByText("حُدّث قبل يومين");
+    await screen.findByText("حُدّث قبل يومين");
     const dayNames = card
       .getAllByLabelText(/العظمى/)
       .map((day) => day.props["aria-label"].split("،")[0]);
@@ -50,11 +60,10 @@ describe("weather", () => {
   });
 
   it("shows an unknown condition as given", async () => {
-    const { api, launch } = await setUpApp();
+    const { api, launchScreen } = await setUpApp();
     api.content.weather[0].condition = "ضباب";
-    await launch();
 
-    await openService("الطقس");
+    await launchScreen("Weather");
 
     expect((await findReaderWeather()).getByText("ضباب")).toBeOnTheScreen();
   });

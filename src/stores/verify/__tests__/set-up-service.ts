@@ -24,6 +24,14 @@ function createServer() {
     outcome: "accept",
     bodiesByKey: new Map(),
     postCount: 0,
+    review: { status: "in_review" },
+    reviewCount: 0,
+    async fetchResource() {
+      server.reviewCount += 1;
+      if (!server.review)
+        throw new ApiError("server", "fault", { status: 503 });
+      return { value: server.review, fetchedAt: Date.now() };
+    },
     async handleRequest({ body, headers }, signals) {
       const { outcome } = server;
       server.postCount += 1;
@@ -54,12 +62,16 @@ export async function setUpService({ isOnline = true } = {}) {
   const server = createServer();
   const logger = { logError: jest.fn() };
   const deviceStatus = createStore(() => ({ isOnline, isForeground: true }));
+  const isLinkUp = () =>
+    phone.isMonitorWrong || deviceStatus.getState().isOnline;
   let controller = new AbortController();
 
   const phone = {
     keyValueStorage,
     server,
     verify: undefined,
+    /** Requests get through even while deviceStatus says offline. */
+    isMonitorWrong: false,
     /** Kills the running service and starts another on the same storage. */
     async launch() {
       controller.abort();
@@ -68,10 +80,7 @@ export async function setUpService({ isOnline = true } = {}) {
       const httpClient = {
         async sendRequest(request) {
           const signals = [signal, request.signal];
-          if (
-            !deviceStatus.getState().isOnline ||
-            signals.some(({ aborted }) => aborted)
-          ) {
+          if (!isLinkUp() || signals.some(({ aborted }) => aborted)) {
             throw new ApiError("connection", "request was not sent");
           }
           return server.handleRequest(request, signals);
@@ -81,6 +90,13 @@ export async function setUpService({ isOnline = true } = {}) {
         signal,
         deviceStatus,
         httpClient,
+        resourceLoader: {
+          async fetchResource() {
+            if (!isLinkUp()) throw new ApiError("connection", "no route");
+            return server.fetchResource();
+          },
+        },
+        offers: { verify: true },
         dependencies: { logger },
         clock: { getCurrentTime: () => Date.now() },
         storage: createRecordStorage({ keyValueStorage, logger, signal }),
