@@ -75,13 +75,14 @@ export const DATA_SCREENS = [
   },
   {
     name: "Search",
-    route: ["Search", { query: "البجراوية" }],
+    // A column, so that Home's cached headlines cannot supply the match.
+    route: ["Search", { query: "المغتربين" }],
     call: "search",
     async open() {
       await tapLabel("بحث");
-      await typeText("ابحث في الأخبار", "البجراوية");
+      await typeText("ابحث في الأخبار", "المغتربين");
     },
-    content: /^بعثة أثرية/,
+    content: /^تحويلات المغتربين/,
     emptyTitle: "لا توجد نتائج",
     connectionTitle: "البحث في الأرشيف يحتاج إلى اتصال",
   },

@@ -50,8 +50,8 @@ function WriterProfile({
         <WatermarkIcon
           icon={Feather}
           color="on-violet"
-          size={150}
-          className="-bottom-6 -end-6"
+          size={88}
+          className="end-3 top-3"
         />
         <View className="mb-2 rounded-full bg-surface p-1">
           <Avatar name={name} imageUrl={avatarUrl} size="large" />

@@ -34,15 +34,9 @@ function createDocument(
   summary: ArticleSummary,
   article?: Article,
 ): SearchDocument {
-  const { title, excerpt, authorName } = summary;
+  const { title, excerpt } = summary;
   const bodyText = article ? extractPlainText(article.bodyHtml) : "";
-  const texts = [
-    title,
-    excerpt,
-    authorName,
-    ...(article?.tags ?? []),
-    bodyText,
-  ];
+  const texts = [title, excerpt, ...(article?.tags ?? []), bodyText];
   return {
     summary,
     bodyText,
