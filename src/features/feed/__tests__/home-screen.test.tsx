@@ -104,10 +104,11 @@ describe("paging", () => {
 
   it("keeps the loaded rows when the next page fails, and retries it", async () => {
     const { api } = await renderHome();
-    api.setFault({ type: "status", status: 500, requestCount: 1 }, "articles");
+    api.setFault({ type: "status", status: 500 }, "articles");
     await scrollToListEnd();
     await screen.findByText("تعذّر تحميل المزيد");
     expect(getListedIds()).toHaveLength(20);
+    api.clearFaults();
 
     await tap("button", "إعادة المحاولة");
 
