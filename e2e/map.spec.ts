@@ -56,7 +56,7 @@ test("opens a small state that is tapped after zooming and panning", async ({
 
   await tapLabel(page, "GZ");
 
-  await expectText(page, "أخبار الجزيرة");
+  await expectText(page, "أخبار ولاية الجزيرة");
 });
 
 test("keeps the pinched state under the fingers", async ({ page }) => {
@@ -73,7 +73,7 @@ test("does not treat a pan as a tap", async ({ page }) => {
   await dragMap(page, { x: 30, y: 0 });
   await tapLabel(page, "KA");
 
-  await expectText(page, "أخبار كسلا");
+  await expectText(page, "أخبار ولاية كسلا");
   await tap(page, "button", "رجوع");
   await expect(
     page.getByRole("heading", { name: "خريطة الأخبار" }),

@@ -113,7 +113,7 @@ test.describe("with data saver", () => {
     await tap(page, "button", "رجوع");
     await tap(page, "tab", "الخريطة");
     await tap(page, "button", /^الخرطوم/);
-    await expectText(page, "أخبار الخرطوم");
+    await expectText(page, "أخبار ولاية الخرطوم");
     await tap(page, "button", "رجوع");
     await tap(page, "tab", "رأي");
     await tap(page, "link", /^ماذا نقول لأطفال/);

@@ -22,6 +22,13 @@
       textarea {
         outline: none;
       }
+      /* As on a phone, a vertical drag scrolls the page while the whole map shows. */
+      [data-testid="map-canvas"]:has(
+          [aria-label="تصغير الخريطة"][aria-disabled="true"]
+        )
+        [role="img"] {
+        touch-action: pan-y !important;
+      }
     </style>
   </head>
   <body>

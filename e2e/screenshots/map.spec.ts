@@ -5,6 +5,7 @@ import {
   dragMap,
   findCenter,
   getLabel,
+  getMap,
   openMap,
   pinchOpen,
   tapLabel,
@@ -17,7 +18,7 @@ defineScreenshots("Sudan map", async ({ page, capture }) => {
   await capture("map-sudan");
 
   await tapLabel(page, "KH");
-  await expectText(page, "أخبار الخرطوم");
+  await expectText(page, "أخبار ولاية الخرطوم");
   await expect(page.getByLabel("جارٍ التحميل")).toBeHidden();
   await capture("map-state-articles");
 
@@ -32,6 +33,11 @@ defineScreenshots("Sudan map", async ({ page, capture }) => {
     .last()
     .evaluate((row) => row.scrollIntoView());
   await capture("map-state-list");
+
+  await tap(page, "button", "كل الولايات");
+  await page.getByLabel("ابحث عن ولاية أو مدينة").fill("ام");
+  await expectText(page, /^أم درمان/);
+  await capture("map-state-search");
 });
 
 defineScreenshots("world map", async ({ page, capture }) => {
@@ -48,11 +54,11 @@ defineScreenshots("world map", async ({ page, capture }) => {
   await capture("map-world-zoomed");
 
   await tap(page, "button", "كل الدول");
-  await expectText(page, "آيسلندا");
+  await expect(page.getByLabel("ابحث عن دولة")).toBeVisible();
   await capture("map-country-list");
 
   await page.getByLabel("ابحث عن دولة").fill("كندا");
-  await tap(page, "radio", "كندا");
+  await tap(page, "button", /^كندا/);
   await expectText(page, "لا توجد أخبار لهذه المنطقة بعد");
   await capture("map-country-empty");
 });
@@ -66,12 +72,28 @@ defineScreenshots("map without counts", async ({ page, api, capture }) => {
 defineScreenshots("control map", async ({ page, capture }) => {
   await openMap(page);
   await tap(page, "button", "خريطة السيطرة");
-  await expectText(page, "الطرف أ");
+  await findCenter(getLabel(page, "khartoum"));
   await capture("control-map");
 
   await tap(page, "button", "تكبير الخريطة");
-  await findCenter(getLabel(page, "KH"));
+  await findCenter(getLabel(page, "khartoum"));
   await capture("control-map-zoomed");
+
+  const { x, y } = await findCenter(getLabel(page, "khartoum"));
+  const center = await findCenter(getMap(page));
+  await dragMap(page, { x: center.x - x, y: center.y - y - 20 });
+  await tap(page, "button", "تكبير الخريطة");
+  await tapLabel(page, "khartoum");
+  await expectText(page, "ضمن مناطق الطرف ب");
+  await capture("control-map-town");
+
+  await tap(page, "tab", "قائمة");
+  await expectText(page, "كل الولاية");
+  await capture("control-map-list");
+
+  await tap(page, "button", /^لا تعتمد على هذه الخريطة/);
+  await expectText(page, "عن هذه الخريطة");
+  await capture("control-map-disclaimer");
 });
 
 defineScreenshots("control map states", async ({ page, api, capture }) => {
@@ -96,5 +118,11 @@ defineScreenshots("control map states", async ({ page, api, capture }) => {
   api.clearFaults();
   await tap(page, "button", "تحديث");
   await expectText(page, /لم تُحدَّث هذه الخريطة/);
+  await findCenter(getLabel(page, "khartoum"));
   await capture("control-map-stale");
+
+  api.setFault({ type: "one-malformed" }, "control-layer");
+  await tap(page, "button", "تحديث");
+  await expectText(page, /^تعذّر التحديث/);
+  await capture("control-map-refresh-failed");
 });

@@ -16,7 +16,7 @@ export async function openMap(page: Page): Promise<void> {
 }
 
 export function getMap(page: Page): Locator {
-  return page.getByRole("img", { name: /^خريطة/ }).last();
+  return page.getByTestId("map-canvas").last();
 }
 
 export function getLabel(page: Page, code: string): Locator {

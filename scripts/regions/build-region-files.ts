@@ -1,54 +1,24 @@
 import type { Ring } from "../../src/regions/geometry";
-import type { EncodedShape } from "../../src/regions/region-shape";
 import { COUNTRY_NAMES, sortCountryCodes } from "./country-names";
 import stateRecords from "./data/sudan-states.json";
 import { towns } from "./data/sudan-towns.json";
-import { encodeRings } from "./encode-rings";
-import { COUNTRY_LABELS, STATE_LABELS } from "./fixed-labels";
+import { encodeLabel, encodeLines, encodeRings, encodeShape } from "./encode";
+import { listLineObstacles } from "./labels/collision";
+import { createControlLabels } from "./labels/control-labels";
+import { loadLabelFactory } from "./labels/create-label";
+import { createCountryLabels, createStateLabels } from "./labels/region-labels";
 import {
-  type LabelRequest,
-  type LabelZoomRange,
-  positionLabels,
-} from "./position-labels";
-import { readCountryBoundaries, readStateBoundaries } from "./read-boundaries";
+  findLargestRing,
+  readCountryBoundaries,
+  readStateBoundaries,
+} from "./read-boundaries";
+import { readRivers } from "./read-rivers";
 
 const CAPITAL_STATE_CODE = "KH";
-const SURROUNDING_COUNTRY_CODES = "EG LY TD CF SS SD ET ER SA YE CD".split(" ");
 
-interface Detail extends LabelZoomRange {
-  stepsPerUnit: number;
-}
-
-const STATE_DETAIL: Detail = {
-  stepsPerUnit: 250,
-  minFitZoom: 15,
-  maxFitZoom: 60,
-};
-const COUNTRY_DETAIL: Detail = {
-  stepsPerUnit: 60,
-  minFitZoom: 3,
-  maxFitZoom: 30,
-};
-
-function encodeShapes(
-  regions: (LabelRequest & { code: string })[],
-  { stepsPerUnit, ...zoomRange }: Detail,
-): EncodedShape[] {
-  const labels = positionLabels(regions, zoomRange);
-  const shapes = regions.map(({ code, rings }, index): EncodedShape => {
-    const { x, y, minZoom, layout } = labels[index]!;
-    return [
-      code,
-      encodeRings(rings, stepsPerUnit),
-      Number(x.toFixed(2)),
-      Number(y.toFixed(2)),
-      Math.ceil(minZoom * 10) / 10,
-      layout,
-    ];
-  });
-  // The Vatican is smaller than one step.
-  return shapes.filter(([, path]) => path !== "");
-}
+// One step is one or two screen points at each map's highest zoom.
+const SUDAN_STEPS_PER_UNIT = 250;
+const WORLD_STEPS_PER_UNIT = 30;
 
 function getRings(ringsByCode: Map<string, Ring[]>, code: string): Ring[] {
   const rings = ringsByCode.get(code);
@@ -57,9 +27,12 @@ function getRings(ringsByCode: Map<string, Ring[]>, code: string): Ring[] {
 }
 
 /** The content of each file in src/regions/generated, by file name. */
-export function buildRegionFiles(): Record<string, unknown> {
-  const { ringsByCode: stateRings, outline } = readStateBoundaries();
-  const countryRings = readCountryBoundaries();
+export async function buildRegionFiles(): Promise<Record<string, unknown>> {
+  const sudan = readStateBoundaries();
+  const world = readCountryBoundaries();
+  const { rivers, foreignRivers, lakes } = readRivers(sudan.outline);
+  const riverObstacles = listLineObstacles(rivers);
+  const createLabel = await loadLabelFactory();
 
   // The first state is the default for prayer times and weather.
   const states = [
@@ -77,20 +50,16 @@ export function buildRegionFiles(): Record<string, unknown> {
   const stateRegions = states.map((state) => ({
     code: state.code,
     name: state.nameAr,
-    rings: getRings(stateRings, state.code),
-    fixedLabel: STATE_LABELS[state.code],
+    rings: getRings(sudan.ringsByCode, state.code),
   }));
-  const countryRegions = sortCountryCodes([...countryRings.keys()]).map(
-    (code) => ({
+  const countryRegions = sortCountryCodes([...world.ringsByCode.keys()])
+    .map((code) => ({
       code,
       name: COUNTRY_NAMES[code]!,
-      rings: code === "SD" ? outline : getRings(countryRings, code),
-      fixedLabel: COUNTRY_LABELS[code],
-    }),
-  );
-  const surroundings = SURROUNDING_COUNTRY_CODES.flatMap((code) =>
-    getRings(countryRings, code),
-  );
+      rings: code === "SD" ? sudan.outline : getRings(world.ringsByCode, code),
+    }))
+    // The Vatican is smaller than one step.
+    .filter(({ rings }) => encodeRings(rings, WORLD_STEPS_PER_UNIT) !== "");
 
   return {
     "states.json": states,
@@ -103,14 +72,38 @@ export function buildRegionFiles(): Record<string, unknown> {
     ]),
     "country-names.json": COUNTRY_NAMES,
     "sudan-paths.json": {
-      stepsPerUnit: STATE_DETAIL.stepsPerUnit,
-      states: encodeShapes(stateRegions, STATE_DETAIL),
-      outline: encodeRings(outline, STATE_DETAIL.stepsPerUnit),
-      surroundings: encodeRings(surroundings, STATE_DETAIL.stepsPerUnit),
+      stepsPerUnit: SUDAN_STEPS_PER_UNIT,
+      states: stateRegions.map(({ code, rings }) =>
+        encodeShape(code, rings, SUDAN_STEPS_PER_UNIT),
+      ),
+      outline: encodeShape("SD", sudan.outline, SUDAN_STEPS_PER_UNIT),
+      paths: {
+        stateBorders: encodeLines(sudan.borders, SUDAN_STEPS_PER_UNIT),
+        land: encodeRings(world.surroundingLand, SUDAN_STEPS_PER_UNIT),
+        foreignBorders: encodeLines(
+          world.surroundingBorders,
+          SUDAN_STEPS_PER_UNIT,
+        ),
+        rivers: encodeLines(rivers, SUDAN_STEPS_PER_UNIT),
+        foreignRivers: encodeLines(foreignRivers, SUDAN_STEPS_PER_UNIT),
+        lakes: encodeRings(lakes, SUDAN_STEPS_PER_UNIT),
+      },
+      labels: createStateLabels(stateRegions, riverObstacles, createLabel).map(
+        encodeLabel,
+      ),
     },
+    "control-labels.json": createControlLabels(
+      stateRegions,
+      findLargestRing(sudan.outline),
+      riverObstacles,
+      createLabel,
+    ).map(encodeLabel),
     "world-paths.json": {
-      stepsPerUnit: COUNTRY_DETAIL.stepsPerUnit,
-      countries: encodeShapes(countryRegions, COUNTRY_DETAIL),
+      stepsPerUnit: WORLD_STEPS_PER_UNIT,
+      countries: countryRegions.map(({ code, rings }) =>
+        encodeShape(code, rings, WORLD_STEPS_PER_UNIT),
+      ),
+      labels: createCountryLabels(countryRegions, createLabel).map(encodeLabel),
     },
   };
 }

@@ -6,8 +6,12 @@ import { buildRegionFiles } from "./build-region-files";
 const outputDirectory =
   process.argv[2] ?? path.join(__dirname, "../../src/regions/generated");
 
-for (const [fileName, content] of Object.entries(buildRegionFiles())) {
-  const json = JSON.stringify(content);
-  writeFileSync(path.join(outputDirectory, fileName), json);
-  console.log(`${fileName}: ${Buffer.byteLength(json)} bytes`);
+async function writeRegionFiles(): Promise<void> {
+  for (const [fileName, content] of Object.entries(await buildRegionFiles())) {
+    const json = JSON.stringify(content);
+    writeFileSync(path.join(outputDirectory, fileName), json);
+    console.log(`${fileName}: ${Buffer.byteLength(json)} bytes`);
+  }
 }
+
+void writeRegionFiles();

@@ -36,12 +36,6 @@ export function sumSignedAreas(rings: Ring[]): number {
   return rings.reduce((sum, ring) => sum + ring.signedArea, 0);
 }
 
-export function findLargestRing(rings: Ring[]): Ring {
-  return rings.reduce((largest, ring) =>
-    Math.abs(ring.signedArea) > Math.abs(largest.signedArea) ? ring : largest,
-  );
-}
-
 export function createBoundsAround({ x, y }: Point, radius: number): Bounds {
   return {
     left: x - radius,
@@ -80,15 +74,17 @@ function visitEdges(
   }
 }
 
-/** Ray casting with the even-odd rule, so a hole contains no point. */
+/** Ray casting with the nonzero rule, by which SVG fills the same rings. */
 export function containsPoint(rings: Ring[], point: Point): boolean {
-  let isInside = false;
+  let windingNumber = 0;
   visitEdges(rings, point, 0, (start, end) => {
     if (start.y > point.y === end.y > point.y) return;
     const fraction = (point.y - start.y) / (end.y - start.y);
-    if (point.x < start.x + fraction * (end.x - start.x)) isInside = !isInside;
+    if (point.x < start.x + fraction * (end.x - start.x)) {
+      windingNumber += end.y > start.y ? 1 : -1;
+    }
   });
-  return isInside;
+  return windingNumber !== 0;
 }
 
 /** The distance from point to the nearest edge, capped at maxDistance. */

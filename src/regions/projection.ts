@@ -10,6 +10,8 @@ export interface Coordinates {
 }
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
+/** Along the equator. */
+const KILOMETERS_PER_DEGREE = 111.32;
 
 /** The Miller cylindrical projection. One map unit is a degree of longitude. */
 export function projectLatitude(lat: number): number {
@@ -19,4 +21,10 @@ export function projectLatitude(lat: number): number {
 
 export function projectCoordinates({ lat, lng }: Coordinates): Point {
   return { x: lng, y: projectLatitude(lat) };
+}
+
+/** The ground length of one map unit along the parallel at y. */
+export function getKilometersPerUnit(y: number): number {
+  const angle = Math.atan(Math.exp((-y * RADIANS_PER_DEGREE) / 1.25));
+  return KILOMETERS_PER_DEGREE * Math.cos((angle - Math.PI / 4) / 0.4);
 }

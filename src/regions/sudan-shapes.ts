@@ -1,12 +1,17 @@
 import sudanPaths from "./generated/sudan-paths.json";
-import { decodeShapes } from "./region-shape";
-import { decodeRings } from "./ring-encoding";
+import { decodeLabels } from "./map-label";
+import { decodeShape, type GridPath } from "./region-shape";
 
-const { states, outline, surroundings, stepsPerUnit } = sudanPaths;
+const { stepsPerUnit } = sudanPaths;
 
-export const STATE_SHAPES = decodeShapes("state", states, stepsPerUnit);
+export const STATE_SHAPES = sudanPaths.states.map((state) =>
+  decodeShape(state, stepsPerUnit),
+);
+export const STATE_LABELS = decodeLabels(sudanPaths.labels);
 
-export const SUDAN_OUTLINE = decodeRings(outline, stepsPerUnit);
+export const SUDAN_SHAPE = decodeShape(sudanPaths.outline, stepsPerUnit);
 
-/** The land around Sudan, which the state map draws for orientation. */
-export const SURROUNDING_RINGS = decodeRings(surroundings, stepsPerUnit);
+/** What the maps of Sudan draw for orientation. */
+export function getSudanPath(name: keyof typeof sudanPaths.paths): GridPath {
+  return { pathData: sudanPaths.paths[name], stepsPerUnit };
+}

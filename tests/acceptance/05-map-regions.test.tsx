@@ -10,7 +10,7 @@ it("opens a state's articles when the state is tapped on the map", async () => {
 
   await tapRegion("GZ");
 
-  await screen.findByRole("heading", { name: "أخبار الجزيرة" });
+  await screen.findByRole("heading", { name: "أخبار ولاية الجزيرة" });
   await screen.findByTestId("paged-list");
   const stateCodes = getListedIds().map(
     (id) => api.content.articles.find((article) => article.id === id).stateCode,

@@ -17,7 +17,7 @@ beforeEach(async () => {
 });
 
 it.each([
-  ["map paths", /regions\/.*-(paths|shapes)/],
+  ["map data", /regions\/.*(-paths|-shapes|-labels|towns)/],
   ["video", /expo-video/],
   ["the HTML renderer", /@native-html|htmlparser2/],
   ["adhan", /node_modules\/adhan/],

@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { StyleSheet } from "react-native";
 import { State } from "react-native-gesture-handler";
 import {
@@ -25,6 +25,13 @@ export function getLabelPosition(code) {
     label.props.style,
   ).transform;
   return { x: width / 2 + translateX, y: height / 2 + translateY };
+}
+
+/** Jest has no layout, so this gives the control map a phone's size. */
+export async function layOutControlMap() {
+  fireEvent(await screen.findByTestId("control-map"), "layout", {
+    nativeEvent: { layout: { width: 390, height: 560 } },
+  });
 }
 
 export function tapMapAt(position) {

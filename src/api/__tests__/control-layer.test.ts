@@ -162,6 +162,11 @@ describe("controlLayerResource", () => {
       /polygonPath/,
     ],
     [
+      "latitude and longitude swapped",
+      { zones: [{ partyId: "a", polygonPath: "M12 30L12 33L15 33L15 30Z" }] },
+      /^zones\.0\.polygonPath lies outside Sudan/,
+    ],
+    [
       "50,001 points",
       { zones: [buildZone(25_000), buildZone(25_001)] },
       /50000 points/,

@@ -1,6 +1,7 @@
 import { z } from "zod/v3";
 
 import { MINUTE_MS } from "@/lib/durations";
+import { overlapsSudan } from "@/regions/sudan-extent";
 
 import { decodeRecord } from "../content-api/decode-response";
 import { createEndpointResource } from "../content-api/endpoint";
@@ -46,8 +47,13 @@ function parseControlLayer(body: unknown): ControlLayer {
     if (!partyIds.has(partyId)) {
       throw new Error(`zones.${index}.partyId is not in parties`);
     }
-    for (const ring of parseControlPath(polygonPath, remainingPointCount)) {
-      remainingPointCount -= ring.length / 2;
+    const rings = parseControlPath(polygonPath, remainingPointCount);
+    for (const ring of rings) remainingPointCount -= ring.length / 2;
+    if (!rings.some(overlapsSudan)) {
+      const [lng, lat] = rings[0]!;
+      throw new Error(
+        `zones.${index}.polygonPath lies outside Sudan: it starts at longitude ${lng}, latitude ${lat}, and each point must be longitude then latitude`,
+      );
     }
   });
   return layer;

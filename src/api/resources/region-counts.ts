@@ -17,5 +17,5 @@ export type RegionCount = z.infer<typeof regionCountSchema>;
 export const REGION_COUNTS_OPTIONS = {
   name: "/region-counts",
   storedSchema: createPageSchema(regionCountSchema).nullable(),
-  staleTimeMs: 15 * MINUTE_MS,
+  staleTimeMs: 2 * MINUTE_MS,
 };

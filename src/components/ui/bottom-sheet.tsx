@@ -24,6 +24,8 @@ interface BottomSheetProps {
   header?: ReactNode;
   /** Takes the full height, whatever the height of children. */
   isExpanded?: boolean;
+  /** False when children is a virtualised list, which scrolls by itself. */
+  isScrollable?: boolean;
   children: ReactNode;
 }
 
@@ -33,6 +35,7 @@ export function BottomSheet({
   onClose,
   header,
   isExpanded = false,
+  isScrollable = true,
   children,
 }: BottomSheetProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -79,14 +82,18 @@ export function BottomSheet({
               />
             </View>
             {header ? <View className="px-4 pb-2.5">{header}</View> : null}
-            <ScrollView keyboardShouldPersistTaps="handled">
-              <View
-                className="gap-2.5 px-4"
-                style={{ paddingBottom: insets.bottom + 16 }}
-              >
-                {children}
-              </View>
-            </ScrollView>
+            {isScrollable ? (
+              <ScrollView keyboardShouldPersistTaps="handled">
+                <View
+                  className="gap-2.5 px-4"
+                  style={{ paddingBottom: insets.bottom + 16 }}
+                >
+                  {children}
+                </View>
+              </ScrollView>
+            ) : (
+              children
+            )}
           </View>
         </KeyboardAvoidingView>
       </ThemeProvider>

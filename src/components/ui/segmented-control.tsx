@@ -1,7 +1,9 @@
 import { cx } from "class-variance-authority";
+import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { Icon } from "./icon";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
@@ -9,23 +11,33 @@ interface SegmentedControlProps<Value> {
   options: {
     value: Value;
     label: string;
+    icon?: LucideIcon;
     /** Follows the label in regular weight. */
     count?: number;
     /** Follows the label in a filled circle, unless it is 0. */
     badgeCount?: number;
   }[];
   selectedValue: Value;
+  /** As narrow as its labels, for a header. */
+  isCompact?: boolean;
   onSelect: (value: Value) => void;
 }
 
 export function SegmentedControl<Value extends string>({
   options,
   selectedValue,
+  isCompact = false,
   onSelect,
 }: SegmentedControlProps<Value>): ReactElement {
   return (
-    <View role="tablist" className="flex-row rounded-full bg-surface-muted">
-      {options.map(({ value, label, count, badgeCount }) => {
+    <View
+      role="tablist"
+      className={cx(
+        "flex-row rounded-full bg-surface-muted",
+        isCompact && "px-0.5",
+      )}
+    >
+      {options.map(({ value, label, icon, count, badgeCount }) => {
         const isSelected = value === selectedValue;
         const color = isSelected ? "on-primary" : "subtle";
         return (
@@ -36,16 +48,18 @@ export function SegmentedControl<Value extends string>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onSelect(value)}
-            className="flex-1 p-1"
+            className={isCompact ? "px-0.5 py-1" : "flex-1 p-1"}
           >
             <View
               className={cx(
-                "grow flex-row flex-wrap content-center items-center justify-center gap-x-1.5 rounded-full px-1 py-1.5",
+                "grow flex-row flex-wrap content-center items-center justify-center gap-x-1.5 rounded-full py-1.5",
+                isCompact ? "px-2" : "px-1",
                 isSelected ? "bg-primary" : "bg-surface-muted",
               )}
             >
+              {icon && <Icon icon={icon} color={color} size={16} />}
               <Text
-                variant="chipBold"
+                variant={isCompact ? "tabBold" : "chipBold"}
                 color={color}
                 align="center"
                 className="shrink"

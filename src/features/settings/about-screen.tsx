@@ -46,7 +46,8 @@ const SENT_DATA = [
 
 const CREDITS = [
   { name: "states", source: "Natural Earth (public domain)" },
-  { name: "towns", source: "GeoNames (CC BY 4.0)" },
+  { name: "rivers", source: "Natural Earth (public domain)" },
+  { name: "towns", source: "GeoNames (CC BY 4.0), Who's On First" },
   { name: "countries", source: "Visionscarto World Atlas (BSD-3-Clause)" },
   { name: "prayerTimes", source: "Adhan (MIT)" },
   { name: "fonts", source: "Noto Naskh Arabic, Noto Sans Arabic (OFL 1.1)" },
@@ -103,6 +104,18 @@ function PublisherLinks(): ReactElement | null {
         />
       )}
     </RowGroup>
+  );
+}
+
+function TownLicenseRow(): ReactElement {
+  const openUrl = useOpenUrl();
+  return (
+    <ListRow
+      icon={FileText}
+      accent="slate"
+      title={translate("settings.about.townLicense")}
+      onPress={() => openUrl("https://whosonfirst.org/docs/licenses/")}
+    />
   );
 }
 
@@ -181,6 +194,7 @@ export function AboutScreen(): ReactElement {
               </Text>
             </View>
           ))}
+          <TownLicenseRow />
         </RowGroup>
         <Text variant="caption" color="muted" className="px-1">
           {translate("settings.about.boundaries")}

@@ -69,12 +69,14 @@ export const settingsStrings = {
     creditsTitle: "المصادر والتراخيص",
     credits: {
       states: "حدود الولايات (معدَّلة)",
+      rivers: "الأنهار والبحيرات",
       towns: "مواقع المدن",
       countries: "خريطة العالم",
       prayerTimes: "حساب مواقيت الصلاة",
       fonts: "الخطوط",
       icons: "الأيقونات",
     },
+    townLicense: "ترخيص بيانات المدن",
     boundaries: "الحدود تقريبية، ولا تعبّر عن موقف من المناطق المتنازع عليها.",
   },
 };

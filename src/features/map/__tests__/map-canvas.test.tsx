@@ -1,5 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 import { Profiler } from "react";
+import { Dimensions } from "react-native";
 import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { renderStrictly } from "../../../../tests/support/render-strictly";
@@ -8,23 +9,27 @@ import {
   IN_MAP,
   tapMapAt,
 } from "../../../../tests/support/map-actions";
-import { SUDAN_AREA } from "../canvas/map-area";
-import { MapCanvas } from "../canvas/map-canvas";
+import { NewsMapCard } from "../news/news-map-card";
+import { loadRegionMap } from "../news/region-map";
 
 const FRAME_COUNT = 60;
 const PINCH_FRAME = { scaleChange: 1.02 };
 const PAN_FRAME = { changeX: -1, changeY: -0.5 };
 
-function renderCanvas() {
+beforeEach(() =>
+  Dimensions.set({
+    window: { width: 390, height: 844, scale: 2, fontScale: 1 },
+  }),
+);
+
+function renderCanvas(kind = "state") {
   const onRender = jest.fn();
   const onSelect = jest.fn();
   renderStrictly(
     <Profiler id="map" onRender={onRender}>
-      <MapCanvas
-        area={SUDAN_AREA}
-        label="خريطة"
-        renderDrawing={() => null}
-        selectedCode={undefined}
+      <NewsMapCard
+        kind={kind}
+        regionMap={loadRegionMap(kind)}
         onSelect={onSelect}
       />
     </Profiler>,
@@ -64,12 +69,12 @@ it.each([
 it("redraws the map at its new position when a pan ends", async () => {
   renderCanvas();
   await pinchOpen();
-  const { x, y } = getLabelPosition("KH");
+  const { x, y } = getLabelPosition("KN");
 
   await sendFrames("map-pan", PAN_FRAME);
   await endGesture("map-pan");
 
-  expect(getLabelPosition("KH")).toEqual({ x: x - 60, y: y - 30 });
+  expect(getLabelPosition("KN")).toEqual({ x: x - 60, y: y - 30 });
 });
 
 it("keeps the Svg at the viewport's size when zoomed", async () => {
@@ -84,7 +89,7 @@ it("keeps the Svg at the viewport's size when zoomed", async () => {
 
   await pinchOpen();
 
-  expect(getSize()).toEqual([718, 677]);
+  expect(getSize()).toEqual([358, 358]);
 });
 
 it("selects the state under a tap after a pinch and a pan", async () => {
@@ -93,7 +98,38 @@ it("selects the state under a tap after a pinch and a pan", async () => {
   await sendFrames("map-pan", PAN_FRAME);
   await endGesture("map-pan");
 
-  await tapMapAt(getLabelPosition("GZ"));
+  await tapMapAt(getLabelPosition("KN"));
 
-  expect(onSelect.mock.calls).toEqual([["GZ"]]);
+  expect(onSelect.mock.calls).toEqual([["KN"]]);
+});
+
+it.each([
+  ["leaves a vertical drag to the page while all of Sudan shows", "state", 6],
+  ["pans on a vertical drag in the world's first view", "country", undefined],
+])("%s", (_, kind, expectedOffset) => {
+  renderCanvas(kind);
+
+  expect(getByGestureTestId("map-pan").config.activeOffsetXEnd).toBe(
+    expectedOffset,
+  );
+});
+
+it.each([
+  [390, 844],
+  [360, 640],
+])(
+  "names all 18 states in the first view of a %d by %d window",
+  (width, height) => {
+    Dimensions.set({ window: { width, height, scale: 2, fontScale: 1 } });
+
+    renderCanvas();
+
+    expect(screen.getAllByTestId(/^map-label-/, IN_MAP)).toHaveLength(18);
+  },
+);
+
+it("draws the rivers on the map of Sudan", () => {
+  renderCanvas();
+
+  expect(screen.getByTestId("map-rivers", IN_MAP).props.d).toMatch(/^M\d/);
 });

@@ -57,7 +57,7 @@ function clampValue(value: number, min: number, max: number): number {
 }
 
 /** How far the camera may move from the map's centre, in map units. */
-export function getPanRange(zoom: number, limits: CameraLimits): Point {
+function getPanRange(zoom: number, limits: CameraLimits): Point {
   "worklet";
   const { bounds, viewport } = limits;
   const visibleWidth = (viewport.width - 2 * PADDING) / zoom;
@@ -89,6 +89,17 @@ export function convertScreenToMap(
   return {
     x: camera.x + (screenPoint.x - viewport.width / 2) / camera.zoom,
     y: camera.y + (screenPoint.y - viewport.height / 2) / camera.zoom,
+  };
+}
+
+/** The inverse of convertScreenToMap. */
+export function convertMapToScreen(
+  { x, y }: Point,
+  { camera, viewport }: MapFrame,
+): Point {
+  return {
+    x: viewport.width / 2 + (x - camera.x) * camera.zoom,
+    y: viewport.height / 2 + (y - camera.y) * camera.zoom,
   };
 }
 

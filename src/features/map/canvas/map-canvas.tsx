@@ -1,19 +1,14 @@
 import {
   type ReactElement,
   type ReactNode,
-  useCallback,
   useDeferredValue,
   useMemo,
 } from "react";
 import { StyleSheet, View } from "react-native";
-import {
-  GestureDetector,
-  GestureHandlerRootView,
-} from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import Svg from "react-native-svg";
 
-import { findTappedShape } from "@/regions/hit-test";
+import { isLabelShown, type MapLabel } from "@/regions/map-label";
 import type { Point } from "@/regions/projection";
 import type { ColorToken } from "@/theme/colors";
 import { useThemeColors } from "@/theme/theme-provider";
@@ -21,37 +16,36 @@ import { useThemeColors } from "@/theme/theme-provider";
 import {
   type Camera,
   getCameraTransform,
-  getPanRange,
-  isSameCamera,
+  getVisibleBounds,
   type MapFrame,
   type Viewport,
   zoomCamera,
 } from "./camera";
-import type { MapArea } from "./map-area";
-import { MapLabels } from "./map-labels";
-import { RingPath } from "./ring-path";
-import { useMapCamera } from "./use-map-camera";
-import { useMapGesture } from "./use-map-gesture";
-import { useMapViewport } from "./use-map-viewport";
+import { GestureSurface } from "./gesture-surface";
+import { type LabelColors, MapLabels } from "./map-labels";
+import { MapMarks } from "./map-marks";
+import { type MapArea, type MapCamera, useMapCamera } from "./use-map-camera";
 import { ZoomControls } from "./zoom-controls";
 
 const BACKDROP_ZOOM_FACTOR = 1 / 3;
 
-interface MapCanvasProps {
-  area: MapArea;
-  /** The Arabic description that a screen reader announces. */
-  label: string;
+interface DrawingProps {
+  /** The colour under the drawing. */
+  background: ColorToken;
   /** Returns the Svg's children. It is called for the map and for its backdrop. */
   renderDrawing: (frame: MapFrame) => ReactNode;
-  getLabelColor?: (code: string) => ColorToken;
-  selectedCode: string | undefined;
-  onSelect: (code: string) => void;
 }
 
-interface DrawingLayerProps {
-  camera: Camera;
-  initialCamera: Camera;
-  children: ReactNode;
+interface MapCanvasProps extends DrawingProps {
+  area: MapArea;
+  viewport: Viewport;
+  /** The Arabic description that a screen reader announces. */
+  description: string;
+  labels: MapLabel[];
+  getLabelColors: (label: MapLabel) => LabelColors;
+  onTap: (mapPoint: Point, zoom: number) => void;
+  /** Returns views that stay in position above the map. */
+  renderOverlay?: (camera: Camera) => ReactNode;
 }
 
 /**
@@ -61,124 +55,146 @@ interface DrawingLayerProps {
 function DrawingLayer({
   camera,
   initialCamera,
+  background,
   children,
-}: DrawingLayerProps): ReactElement {
+}: {
+  camera: Camera;
+  initialCamera: Camera;
+  background: ColorToken;
+  children: ReactNode;
+}): ReactElement {
+  const backgroundColor = useThemeColors()[background];
+  const transform = getCameraTransform(camera, initialCamera);
   return (
-    <View
-      className="absolute inset-0 bg-surface"
-      style={{ transform: getCameraTransform(camera, initialCamera) }}
-    >
+    <View style={[styles.layer, { backgroundColor, transform }]}>
       {children}
     </View>
+  );
+}
+
+/** A wider drawing, made after the sharp one, that fills what a gesture uncovers. */
+function Backdrop({
+  mapCamera: { camera, initialCamera, limits },
+  background,
+  renderDrawing,
+}: DrawingProps & { mapCamera: MapCamera }): ReactElement | null {
+  const deferredCamera = useDeferredValue<Camera | null>(camera, null);
+  const frame = useMemo(
+    () =>
+      deferredCamera && {
+        camera: zoomCamera(
+          deferredCamera,
+          BACKDROP_ZOOM_FACTOR,
+          deferredCamera,
+          limits,
+        ),
+        viewport: limits.viewport,
+      },
+    [deferredCamera, limits],
+  );
+
+  return (
+    frame && (
+      <DrawingLayer
+        camera={frame.camera}
+        initialCamera={initialCamera}
+        background={background}
+      >
+        <Svg {...frame.viewport}>{renderDrawing(frame)}</Svg>
+      </DrawingLayer>
+    )
+  );
+}
+
+function listVisibleLabels(labels: MapLabel[], frame: MapFrame): MapLabel[] {
+  const { left, top, right, bottom } = getVisibleBounds(frame, 0);
+  return labels.filter(
+    (label) =>
+      isLabelShown(label, frame.camera.zoom) &&
+      label.x > left &&
+      label.x < right &&
+      label.y > top &&
+      label.y < bottom,
   );
 }
 
 function SizedMapCanvas({
   area,
   viewport,
-  label,
+  description,
+  labels,
+  background,
   renderDrawing,
-  getLabelColor,
-  selectedCode,
-  onSelect,
-}: MapCanvasProps & { viewport: Viewport }): ReactElement {
-  const colors = useThemeColors();
+  getLabelColors,
+  onTap,
+  renderOverlay,
+}: MapCanvasProps): ReactElement {
   const mapCamera = useMapCamera(area, viewport);
   const { camera, initialCamera, liveCamera, limits } = mapCamera;
   const frame = useMemo(() => ({ camera, viewport }), [camera, viewport]);
-
-  // A wider drawing, made after the sharp one, fills what a gesture uncovers.
-  const deferredCamera = useDeferredValue<Camera | null>(camera, null);
-  const backdropFrame = useMemo(() => {
-    if (!deferredCamera || deferredCamera.zoom <= limits.minZoom) return null;
-    return {
-      camera: zoomCamera(
-        deferredCamera,
-        BACKDROP_ZOOM_FACTOR,
-        deferredCamera,
-        limits,
-      ),
-      viewport,
-    };
-  }, [deferredCamera, limits, viewport]);
-
-  const onTap = useCallback(
-    (mapPoint: Point, zoom: number) => {
-      const shape = findTappedShape(area.shapes, mapPoint, zoom);
-      if (shape) onSelect(shape.code);
-    },
-    [area, onSelect],
+  const visibleLabels = useMemo(
+    () => listVisibleLabels(labels, frame),
+    [labels, frame],
   );
-  const isPageScrollAllowed =
-    isSameCamera(camera, initialCamera) ||
-    getPanRange(camera.zoom, limits).y * camera.zoom < 1;
-  const gesture = useMapGesture({ ...mapCamera, isPageScrollAllowed, onTap });
   const animatedStyle = useAnimatedStyle(() => ({
     transform: getCameraTransform(initialCamera, liveCamera.get()),
   }));
-  const selectedShape = area.shapes.find(({ code }) => code === selectedCode);
+  const isWholeAreaShown = camera.zoom <= limits.minZoom;
 
   return (
-    <View style={{ touchAction: isPageScrollAllowed ? "pan-y" : "none" }}>
-      <GestureHandlerRootView style={viewport}>
-        <GestureDetector gesture={gesture} touchAction="auto">
-          <View
-            accessible
-            role="img"
-            aria-label={label}
-            collapsable={false}
-            style={{ ...viewport, direction: "ltr", overflow: "hidden" }}
-          >
-            <Animated.View aria-hidden style={[styles.layers, animatedStyle]}>
-              {backdropFrame && (
-                <DrawingLayer
-                  camera={backdropFrame.camera}
-                  initialCamera={initialCamera}
-                >
-                  <Svg {...viewport}>{renderDrawing(backdropFrame)}</Svg>
-                </DrawingLayer>
-              )}
-              <DrawingLayer camera={camera} initialCamera={initialCamera}>
-                <Svg {...viewport} testID="map-drawing">
-                  {renderDrawing(frame)}
-                  {selectedShape && (
-                    <RingPath
-                      testID={`map-highlight-${selectedShape.code}`}
-                      rings={selectedShape.rings}
-                      frame={frame}
-                      stroke={colors.foreground}
-                      strokeWidth={2.5}
-                    />
-                  )}
-                </Svg>
-                <MapLabels
-                  shapes={area.shapes}
-                  frame={frame}
-                  getLabelColor={getLabelColor}
-                />
-              </DrawingLayer>
-            </Animated.View>
-          </View>
-        </GestureDetector>
-      </GestureHandlerRootView>
+    <View testID="map-canvas" style={[viewport, styles.canvas]}>
+      <Animated.View aria-hidden style={[styles.layers, animatedStyle]}>
+        {!isWholeAreaShown && (
+          <Backdrop
+            mapCamera={mapCamera}
+            background={background}
+            renderDrawing={renderDrawing}
+          />
+        )}
+        <DrawingLayer
+          camera={camera}
+          initialCamera={initialCamera}
+          background={background}
+        >
+          <Svg {...viewport} testID="map-drawing">
+            {renderDrawing(frame)}
+            <MapMarks labels={visibleLabels} frame={frame} />
+          </Svg>
+          <MapLabels
+            labels={visibleLabels}
+            camera={camera}
+            getLabelColors={getLabelColors}
+          />
+        </DrawingLayer>
+      </Animated.View>
+      <GestureSurface
+        label={description}
+        limits={limits}
+        liveCamera={liveCamera}
+        commitCamera={mapCamera.commitCamera}
+        isPageScrollAllowed={isWholeAreaShown}
+        onTap={onTap}
+      />
+      {renderOverlay?.(camera)}
       <ZoomControls mapCamera={mapCamera} edge={area.controlsEdge} />
     </View>
   );
 }
 
-/** A map as wide as a card, with pinch, pan, tap and zoom buttons. */
+/** A map with pinch, pan, tap and zoom buttons. A new viewport size resets its camera. */
 export function MapCanvas(props: MapCanvasProps): ReactElement {
-  const viewport = useMapViewport();
-  return (
-    <SizedMapCanvas
-      // The camera starts again when the window changes size.
-      key={`${viewport.width}x${viewport.height}`}
-      viewport={viewport}
-      {...props}
-    />
-  );
+  const { width, height } = props.viewport;
+  return <SizedMapCanvas key={`${width}x${height}`} {...props} />;
 }
 
 const styles = StyleSheet.create({
+  canvas: { overflow: "hidden" },
   layers: { flex: 1, pointerEvents: "none" },
+  layer: {
+    position: "absolute",
+    width: "100%",
+    height: "100%",
+    alignItems: "center",
+    justifyContent: "center",
+  },
 });

@@ -1,120 +1,104 @@
-import type { ReactElement } from "react";
-import { View } from "react-native";
+import { memo, type ReactElement } from "react";
+import type { TextStyle } from "react-native";
 
 import { Text } from "@/components/ui/text";
-import { createBoundsAround, hasIntersection } from "@/regions/geometry";
 import {
-  CALLOUT_HEIGHT,
-  CALLOUT_PADDING,
-  isCallout,
-  LABEL_FONT_SIZE,
   LABEL_LINE_HEIGHT,
-  LABEL_OFFSETS,
-  splitLabelLines,
-} from "@/regions/region-label";
-import type { RegionShape } from "@/regions/region-shape";
+  LABEL_STYLES,
+  type LabelStyle,
+  type MapLabel,
+} from "@/regions/map-label";
 import type { ColorToken } from "@/theme/colors";
+import { useThemeColors } from "@/theme/theme-provider";
+import { FONT_FAMILIES } from "@/theme/typography";
 
-import { type Camera, getVisibleBounds, type MapFrame } from "./camera";
+import type { Camera } from "./camera";
 
 /** Spare width, without which Android drops the last word of an Arabic label. */
-const LINE_WIDTH = 160;
-/** The font's own line is taller than LABEL_LINE_HEIGHT, and Android clips to it. */
-const TEXT_STYLE = { fontSize: LABEL_FONT_SIZE, lineHeight: CALLOUT_HEIGHT };
+const SPARE_WIDTH = 40;
+/** Glyphs reach beyond LABEL_LINE_HEIGHT, and Android clips them to the view. */
+const VERTICAL_PADDING = 3;
 
-interface MapLabelProps {
-  shape: RegionShape;
-  camera: Camera;
+const PILL_STYLES: LabelStyle[] = ["callout", "selectedTown"];
+
+export interface LabelColors {
   color: ColorToken;
+  /** A pill's colour, or else the colour under the text, which its halo takes. */
+  fill: ColorToken;
 }
 
-function MapLabel({ shape, camera, color }: MapLabelProps): ReactElement {
-  const { x, y, layout } = shape.label;
-  const lines = splitLabelLines(shape.nameAr, layout);
-  const hasPill = isCallout(layout);
+const MapText = memo(function MapText({
+  label,
+  camera,
+  color,
+  fill,
+}: { label: MapLabel; camera: Camera } & LabelColors): ReactElement {
+  const fillColor = useThemeColors()[fill];
+  const { font, size } = LABEL_STYLES[label.style];
+  const x = (label.x - camera.x) * camera.zoom + label.offsetX;
+  const y = (label.y - camera.y) * camera.zoom + label.offsetY;
 
-  function getTransform(
-    offsetY: number,
-  ): [{ translateX: number }, { translateY: number }] {
-    return [
-      { translateX: Math.round((x - camera.x) * camera.zoom) },
-      { translateY: Math.round((y - camera.y) * camera.zoom + offsetY) },
-    ];
-  }
+  const style: TextStyle = {
+    position: "absolute",
+    fontFamily: FONT_FAMILIES[font],
+    fontSize: size,
+    lineHeight: LABEL_LINE_HEIGHT,
+    paddingVertical: VERTICAL_PADDING,
+    transform: [
+      { translateX: Math.round(x) },
+      { translateY: Math.round(y) },
+      ...(label.angle ? [{ rotate: `${label.angle}deg` }] : []),
+    ],
+    ...(PILL_STYLES.includes(label.style)
+      ? {
+          width: label.width,
+          backgroundColor: fillColor,
+          borderRadius: label.height / 2,
+          overflow: "hidden",
+        }
+      : {
+          width: label.width + SPARE_WIDTH,
+          textShadowColor: fillColor,
+          textShadowRadius: 3,
+        }),
+  };
 
   return (
-    <>
-      {hasPill && (
-        <View
-          className="absolute h-2.5 w-2.5 rounded-full border-2 border-surface bg-foreground"
-          style={{ transform: getTransform(0) }}
-        />
-      )}
-      {lines.map((line, index) => (
-        <Text
-          key={index}
-          testID={`map-label-${shape.code}`}
-          variant="captionBold"
-          color={hasPill ? "surface" : color}
-          align="center"
-          // A larger label would cover its neighbours. The list below scales.
-          allowFontScaling={false}
-          className={
-            hasPill
-              ? "absolute overflow-hidden rounded-full bg-foreground"
-              : "absolute"
-          }
-          style={{
-            ...TEXT_STYLE,
-            ...(hasPill
-              ? { paddingHorizontal: CALLOUT_PADDING }
-              : { width: LINE_WIDTH }),
-            transform: getTransform(
-              LABEL_OFFSETS[layout] +
-                (index - (lines.length - 1) / 2) * LABEL_LINE_HEIGHT,
-            ),
-          }}
-        >
-          {line}
-        </Text>
-      ))}
-    </>
+    <Text
+      testID={`map-label-${label.targetId}`}
+      color={color}
+      align="center"
+      // A larger label would cover its neighbours. The maps' lists scale.
+      allowFontScaling={false}
+      style={style}
+    >
+      {label.text}
+    </Text>
   );
-}
+});
 
 interface MapLabelsProps {
-  shapes: RegionShape[];
-  frame: MapFrame;
-  getLabelColor?: (code: string) => ColorToken;
+  labels: MapLabel[];
+  camera: Camera;
+  getLabelColors: (label: MapLabel) => LabelColors;
 }
 
 /**
  * Native text, because react-native-svg does not join Arabic letters on
- * Android. Each label starts at the centre and moves by a transform, which a
- * right-to-left layout does not mirror.
+ * Android. Each label starts at its parent's centre and moves by a transform,
+ * which a right-to-left layout does not mirror.
  */
-export function MapLabels({
-  shapes,
-  frame,
-  getLabelColor,
-}: MapLabelsProps): ReactElement {
-  const visibleBounds = getVisibleBounds(frame, 0);
-  const labelledShapes = shapes.filter(
-    ({ label }) =>
-      frame.camera.zoom >= label.minZoom &&
-      hasIntersection(createBoundsAround(label, 0), visibleBounds),
-  );
-
-  return (
-    <View className="absolute inset-0 items-center justify-center">
-      {labelledShapes.map((shape) => (
-        <MapLabel
-          key={shape.code}
-          shape={shape}
-          camera={frame.camera}
-          color={getLabelColor?.(shape.code) ?? "foreground"}
-        />
-      ))}
-    </View>
-  );
-}
+export const MapLabels = memo(function MapLabels({
+  labels,
+  camera,
+  getLabelColors,
+}: MapLabelsProps): ReactElement[] {
+  return labels.map((label) => (
+    <MapText
+      key={label.targetId || label.text}
+      label={label}
+      camera={camera}
+      {...getLabelColors(label)}
+    />
+  ));
+});

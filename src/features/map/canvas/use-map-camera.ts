@@ -6,6 +6,8 @@ import {
   withTiming,
 } from "react-native-reanimated";
 
+import type { Bounds } from "@/regions/geometry";
+
 import {
   type Camera,
   type CameraLimits,
@@ -13,9 +15,17 @@ import {
   isSameCamera,
   type Viewport,
 } from "./camera";
-import type { MapArea } from "./map-area";
 
 const TRANSITION = { duration: 200, easing: Easing.out(Easing.ease) };
+
+export interface MapArea {
+  /** The camera cannot leave these bounds. */
+  bounds: Bounds;
+  initialBounds: Bounds;
+  maxZoom: number;
+  /** The edge where the zoom buttons hide no region of the initial view. */
+  controlsEdge: "top" | "bottom";
+}
 
 export interface MapCamera {
   limits: CameraLimits;
@@ -49,17 +59,18 @@ export function useMapCamera(area: MapArea, viewport: Viewport): MapCamera {
     [],
   );
 
-  function animateCamera(target: Camera): void {
-    setCamera(target);
-    liveCamera.set(withTiming({ ...target }, TRANSITION));
-  }
-
-  return {
-    limits,
-    initialCamera,
-    liveCamera,
-    camera,
-    commitCamera,
-    animateCamera,
-  };
+  return useMemo(
+    () => ({
+      limits,
+      initialCamera,
+      liveCamera,
+      camera,
+      commitCamera,
+      animateCamera(target) {
+        setCamera(target);
+        liveCamera.set(withTiming({ ...target }, TRANSITION));
+      },
+    }),
+    [limits, initialCamera, liveCamera, camera, commitCamera],
+  );
 }

@@ -2,15 +2,14 @@ import { cx } from "class-variance-authority";
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { IconButton } from "@/components/ui/icon-button";
 import { translate } from "@/i18n/translate";
 
 import { isSameCamera, zoomCamera } from "./camera";
-import type { MapArea } from "./map-area";
-import type { MapCamera } from "./use-map-camera";
+import type { MapArea, MapCamera } from "./use-map-camera";
 
 const ZOOM_STEP = 2;
 
@@ -22,7 +21,7 @@ interface ZoomControlsProps {
   edge: MapArea["controlsEdge"];
 }
 
-export function ZoomControls({
+export const ZoomControls = memo(function ZoomControls({
   mapCamera,
   edge,
 }: ZoomControlsProps): ReactElement {
@@ -33,7 +32,7 @@ export function ZoomControls({
   return (
     <View
       className={cx(
-        "absolute end-2 rounded-full bg-background",
+        "absolute end-2 rounded-full border border-border bg-surface",
         EDGE_CLASSES[edge],
       )}
     >
@@ -61,4 +60,4 @@ export function ZoomControls({
       )}
     </View>
   );
-}
+});

@@ -1,79 +1,82 @@
-import { type ReactElement, useId } from "react";
-import { ClipPath, Defs, G } from "react-native-svg";
+import { memo, type ReactElement } from "react";
 
-import type { ControlParty } from "@/api/resources/control-layer";
-import { STATE_SHAPES, SUDAN_OUTLINE } from "@/regions/sudan-shapes";
+import { parseRings } from "@/regions/region-shape";
+import { getSudanPath, SUDAN_SHAPE } from "@/regions/sudan-shapes";
 import { useThemeColors } from "@/theme/theme-provider";
 
 import type { MapFrame } from "../canvas/camera";
-import { RingPath } from "../canvas/ring-path";
-import { SudanSurroundings } from "../canvas/sudan-surroundings";
-import { PartyPattern } from "./party-pattern";
+import { MapPath } from "../canvas/map-path";
+import type { PartyPaint } from "./party-paint";
 import type { ZoneGroup } from "./project-zones";
+import { ZoneFills } from "./zone-fills";
 
-export const NO_DATA_COLOR = "surface-muted";
+/** From this zoom, borders and rivers are wider. */
+const DETAIL_ZOOM = 40;
+const FOREIGN_WATER_OPACITY = 0.35;
+const STATE_BORDER_DASHES = [2, 3];
 
-const STATE_RINGS = STATE_SHAPES.flatMap(({ rings }) => rings);
+const SUDAN_RINGS = parseRings(SUDAN_SHAPE);
 
 interface ControlDrawingProps {
-  parties: ControlParty[];
   zoneGroups: ZoneGroup[];
+  paints: PartyPaint[];
   frame: MapFrame;
 }
 
-export function ControlDrawing({
-  parties,
+export const ControlDrawing = memo(function ControlDrawing({
   zoneGroups,
+  paints,
   frame,
 }: ControlDrawingProps): ReactElement {
   const colors = useThemeColors();
-  const idPrefix = useId();
+  const isDetailed = frame.camera.zoom >= DETAIL_ZOOM;
+  const border = { frame, stroke: colors["control-border"] };
+  const river = {
+    frame,
+    stroke: colors["map-river"],
+    strokeWidth: isDetailed ? 2.2 : 1.4,
+  };
 
   return (
     <>
-      <Defs>
-        <ClipPath id={`${idPrefix}sudan`}>
-          <RingPath rings={SUDAN_OUTLINE} frame={frame} />
-        </ClipPath>
-        {parties.map((party, index) => (
-          <PartyPattern
-            key={party.id}
-            id={idPrefix + index}
-            party={party}
-            partyIndex={index}
-          />
-        ))}
-      </Defs>
-      <SudanSurroundings frame={frame} />
-      <RingPath
-        rings={SUDAN_OUTLINE}
+      <MapPath
+        path={getSudanPath("land")}
         frame={frame}
-        fill={colors[NO_DATA_COLOR]}
+        fill={colors["map-neighbor"]}
       />
-      <G clipPath={`url(#${idPrefix}sudan)`}>
-        {zoneGroups.map(({ partyIndex, rings }, index) => (
-          <RingPath
-            key={index}
-            testID="control-zone"
-            rings={rings}
-            frame={frame}
-            fill={`url(#${idPrefix}${partyIndex})`}
-            stroke={parties[partyIndex]!.color}
-            strokeWidth={1.2}
-          />
-        ))}
-      </G>
-      <RingPath
-        rings={STATE_RINGS}
+      <MapPath
+        path={getSudanPath("foreignBorders")}
+        {...border}
+        strokeWidth={0.7}
+        strokeOpacity={0.45}
+      />
+      <MapPath path={SUDAN_SHAPE} frame={frame} fill={colors["map-land"]} />
+      <ZoneFills
+        zoneGroups={zoneGroups}
+        paints={paints}
+        clipRings={SUDAN_RINGS}
         frame={frame}
-        stroke={colors.surface}
-        strokeWidth={1.2}
+        edgeWidth={1.2}
       />
-      <RingPath
-        rings={SUDAN_OUTLINE}
+      <MapPath
+        path={getSudanPath("stateBorders")}
+        {...border}
+        strokeWidth={isDetailed ? 0.9 : 0.6}
+        strokeDasharray={STATE_BORDER_DASHES}
+      />
+      <MapPath path={SUDAN_SHAPE} {...border} strokeWidth={1.1} />
+      <MapPath
+        path={getSudanPath("lakes")}
         frame={frame}
-        stroke={colors["control-border"]}
+        fill={colors["map-river"]}
+        fillOpacity={FOREIGN_WATER_OPACITY}
       />
+      <MapPath
+        path={getSudanPath("foreignRivers")}
+        {...river}
+        strokeOpacity={FOREIGN_WATER_OPACITY}
+      />
+      <MapPath testID="map-rivers" path={getSudanPath("rivers")} {...river} />
     </>
   );
-}
+});

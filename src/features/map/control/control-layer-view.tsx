@@ -1,94 +1,92 @@
-import Clock from "lucide-react-native/icons/clock";
-import ClockAlert from "lucide-react-native/icons/clock-alert";
-import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import { type ReactElement, useMemo } from "react";
-import { View } from "react-native";
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement, useCallback, useMemo } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { ControlLayer } from "@/api/resources/control-layer";
-import { Card } from "@/components/ui/card";
-import { Icon } from "@/components/ui/icon";
-import { Notice } from "@/components/ui/notice";
-import { Text } from "@/components/ui/text";
-import { useCurrentTime } from "@/hooks/use-current-time";
-import { formatDate } from "@/i18n/format-time";
+import type { QueryState } from "@/hooks/use-resource";
 import { translate } from "@/i18n/translate";
-import { DAY_MS } from "@/lib/durations";
+import { useThemeColors } from "@/theme/theme-provider";
 
-import { SUDAN_AREA } from "../canvas/map-area";
-import { MapCanvas } from "../canvas/map-canvas";
-import { useRegionSelection } from "../use-region-selection";
-import { ControlDrawing } from "./control-drawing";
 import { ControlLegend } from "./control-legend";
+import { ControlList } from "./control-list";
+import { ControlMap } from "./control-map";
+import { Disclaimer, LayerDate, StaleWarning } from "./layer-notices";
+import { createPaints } from "./party-paint";
 import { projectZones } from "./project-zones";
 
-const MAX_AGE_DAYS = 7;
+export type ControlView = "map" | "list";
 
-function StaleWarning({
-  updatedAt,
-}: {
-  updatedAt: string;
-}): ReactElement | null {
-  const ageDays = (useCurrentTime() - Date.parse(updatedAt)) / DAY_MS;
-  if (ageDays <= MAX_AGE_DAYS) return null;
-
-  const duration = translate("time.days", { count: Math.floor(ageDays) });
-  return (
-    <Notice
-      icon={ClockAlert}
-      accent="red"
-      title={translate("map.control.staleTitle", { duration })}
-      message={translate("map.control.staleMessage")}
-    />
-  );
+interface ControlLayerViewProps {
+  layer: ControlLayer;
+  state: QueryState<unknown>;
+  view: ControlView;
 }
 
+/** The date, the warnings and the legend are on screen whenever a zone is. */
 export function ControlLayerView({
   layer,
-}: {
-  layer: ControlLayer;
-}): ReactElement {
-  const { updatedAt, sourceAr, parties } = layer;
+  state,
+  view,
+}: ControlLayerViewProps): ReactElement {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const colors = useThemeColors();
   const zoneGroups = useMemo(() => projectZones(layer), [layer]);
-  const { selectedCode, openRegion } = useRegionSelection("state");
+  const paints = useMemo(
+    () => createPaints(layer.parties, translate("map.control.noData"), colors),
+    [layer, colors],
+  );
+  const onOpenState = useCallback(
+    (code: string) =>
+      navigation.navigate("RegionArticles", { kind: "state", code }),
+    [navigation],
+  );
+  const zoneProps = { zoneGroups, paints, onOpenState };
+
+  if (view === "list") {
+    return (
+      <>
+        <StaleWarning updatedAt={layer.updatedAt} />
+        <View className="gap-2 px-4 pb-2.5 pt-1">
+          <LayerDate layer={layer} state={state} />
+          <Disclaimer source={layer.sourceAr} />
+        </View>
+        <ControlList {...zoneProps} />
+      </>
+    );
+  }
 
   return (
     <>
-      <StaleWarning updatedAt={updatedAt} />
-      <Card>
-        <View className="flex-row flex-wrap items-center gap-x-2 border-b border-border px-3.5 py-2.5">
-          <Icon icon={Clock} color="primary" size={16} />
-          <Text variant="bodyBold" className="grow">
-            {translate("map.control.updatedAt", {
-              date: formatDate(updatedAt),
-            })}
-          </Text>
-          {sourceAr && (
-            <Text variant="caption" color="muted" className="shrink">
-              {translate("map.control.source", { source: sourceAr })}
-            </Text>
-          )}
+      <StaleWarning updatedAt={layer.updatedAt} />
+      <View className="flex-1 border-y border-border bg-map-neighbor">
+        <View style={styles.date}>
+          <LayerDate layer={layer} state={state} />
         </View>
-        <MapCanvas
-          area={SUDAN_AREA}
-          label={translate("map.control.mapLabel")}
-          renderDrawing={(frame) => (
-            <ControlDrawing
-              parties={parties}
-              zoneGroups={zoneGroups}
-              frame={frame}
-            />
-          )}
-          selectedCode={selectedCode}
-          onSelect={openRegion}
-        />
-        <ControlLegend parties={parties} />
-      </Card>
-      <Notice
-        icon={TriangleAlert}
-        accent="amber"
-        title={translate("map.control.disclaimerTitle")}
-        message={translate("map.control.disclaimerMessage")}
-      />
+        <ControlMap {...zoneProps} />
+      </View>
+      <View
+        className="gap-1.5 bg-surface px-4 pt-2"
+        style={{ paddingBottom: insets.bottom + 8 }}
+      >
+        <ControlLegend paints={paints} />
+        <Disclaimer source={layer.sourceAr} />
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // It precedes the map in reading order, and leaves room for the zoom buttons.
+  date: {
+    position: "absolute",
+    zIndex: 1,
+    width: "100%",
+    alignItems: "flex-start",
+    paddingTop: 8,
+    paddingStart: 8,
+    paddingEnd: 62,
+    pointerEvents: "box-none",
+  },
+});

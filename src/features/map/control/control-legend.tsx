@@ -1,79 +1,81 @@
-import { type ReactElement, type ReactNode, useId } from "react";
-import { View } from "react-native";
-import Svg, { Defs, Rect } from "react-native-svg";
+import { memo, type ReactElement, type ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
 
-import type { ControlParty } from "@/api/resources/control-layer";
 import { Text } from "@/components/ui/text";
 import { translate } from "@/i18n/translate";
-import { useThemeColors } from "@/theme/theme-provider";
 
-import { NO_DATA_COLOR } from "./control-drawing";
-import { PartyPattern } from "./party-pattern";
-
-const SWATCH_SIZE = 26;
-
-interface LegendItemProps {
-  label: string;
-  fill: string;
-  stroke: string;
-  /** The pattern that fill refers to. */
-  children?: ReactNode;
-}
+import { RiverSymbol } from "../canvas/river-symbol";
+import { MAX_FONT_SCALE } from "./layer-notices";
+import { type PartyPaint, PartySwatch } from "./party-paint";
 
 function LegendItem({
   label,
-  fill,
-  stroke,
+  isMuted = false,
   children,
-}: LegendItemProps): ReactElement {
-  return (
-    <View className="w-1/2 flex-row items-center gap-2.5 px-1 py-1.5">
-      <Svg width={SWATCH_SIZE} height={SWATCH_SIZE}>
-        <Defs>{children}</Defs>
-        <Rect
-          x={1}
-          y={1}
-          rx={7}
-          width={SWATCH_SIZE - 2}
-          height={SWATCH_SIZE - 2}
-          fill={fill}
-          stroke={stroke}
-        />
-      </Svg>
-      <Text className="flex-1">{label}</Text>
-    </View>
-  );
-}
-
-export function ControlLegend({
-  parties,
 }: {
-  parties: ControlParty[];
+  label: string;
+  isMuted?: boolean;
+  children: ReactNode;
 }): ReactElement {
-  const colors = useThemeColors();
-  const idPrefix = useId();
-
   return (
-    <View className="flex-row flex-wrap border-t border-border px-2.5 py-2">
-      {parties.map((party, index) => (
-        <LegendItem
-          key={party.id}
-          label={party.labelAr}
-          fill={`url(#${idPrefix}${index})`}
-          stroke={party.color}
-        >
-          <PartyPattern
-            id={idPrefix + index}
-            party={party}
-            partyIndex={index}
-          />
-        </LegendItem>
-      ))}
-      <LegendItem
-        label={translate("map.control.noData")}
-        fill={colors[NO_DATA_COLOR]}
-        stroke={colors["control-border"]}
-      />
+    <View style={styles.item}>
+      {children}
+      <Text
+        variant="tab"
+        color={isMuted ? "muted" : "foreground"}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.label}
+      >
+        {label}
+      </Text>
     </View>
   );
 }
+
+/** It scrolls only when a layer has more parties than four lines hold. */
+export const ControlLegend = memo(function ControlLegend({
+  paints,
+}: {
+  paints: PartyPaint[];
+}): ReactElement {
+  return (
+    <ScrollView persistentScrollbar style={styles.legend}>
+      <View style={styles.row}>
+        {paints.map((paint, index) => (
+          <LegendItem key={index} label={paint.label}>
+            <PartySwatch paint={paint} />
+          </LegendItem>
+        ))}
+      </View>
+      <View aria-hidden style={styles.row}>
+        <LegendItem isMuted label={translate("map.control.capital")}>
+          <View className="h-1.5 w-1.5 rounded-full bg-foreground" />
+        </LegendItem>
+        <LegendItem isMuted label={translate("map.control.town")}>
+          <View className="h-1.5 w-1.5 rounded-full border border-foreground" />
+        </LegendItem>
+        <LegendItem isMuted label={translate("map.river")}>
+          <RiverSymbol />
+        </LegendItem>
+        <LegendItem isMuted label={translate("map.control.stateBorder")}>
+          <Text variant="tab" color="control-border" allowFontScaling={false}>
+            ---
+          </Text>
+        </LegendItem>
+      </View>
+    </ScrollView>
+  );
+});
+
+const styles = StyleSheet.create({
+  legend: { flexGrow: 0, maxHeight: 116 },
+  row: { flexDirection: "row", flexWrap: "wrap", columnGap: 11 },
+  item: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 5,
+    maxWidth: "100%",
+    paddingVertical: 1,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,78 +1,98 @@
-import { useNavigation } from "@react-navigation/native";
-import Layers from "lucide-react-native/icons/layers";
-import { type ReactElement, useMemo } from "react";
-import { View } from "react-native";
+import {
+  memo,
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useMemo,
+} from "react";
+import { useWindowDimensions, View } from "react-native";
 
-import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { translate } from "@/i18n/translate";
+import { findTappedRegion } from "@/regions/hit-test";
+import type { MapLabel } from "@/regions/map-label";
+import type { Point } from "@/regions/projection";
 import type { RegionKind } from "@/regions/regions";
-import { SUDAN_OUTLINE } from "@/regions/sudan-shapes";
 import { useThemeColors } from "@/theme/theme-provider";
 
 import type { MapFrame } from "../canvas/camera";
-import type { MapArea } from "../canvas/map-area";
 import { MapCanvas } from "../canvas/map-canvas";
-import { RingPath } from "../canvas/ring-path";
-import { SudanSurroundings } from "../canvas/sudan-surroundings";
-import { createFillLookup, getTextColorOn, SHADES } from "./region-shading";
+import { MapPath } from "../canvas/map-path";
+import { RegionDrawing } from "./region-drawing";
+import type { RegionMap } from "./region-map";
+import { createFillLookup, getRegionLabelColors } from "./region-shading";
 import { ShadeLegend } from "./shade-legend";
 import type { ArticleCounts } from "./use-article-counts";
 
-const BORDER_WIDTHS = { state: 1.5, country: 0.8 };
+const PAGE_GUTTER = 16;
+/** The map's height over its width, at which Sudan and its labels fill it. */
+const COMPACT_HEIGHT_RATIO = 0.91;
+const MAX_WINDOW_HEIGHT_FRACTION = 0.55;
 
 interface NewsMapCardProps {
   kind: RegionKind;
-  area: MapArea;
+  regionMap: RegionMap;
   counts: ArticleCounts | undefined;
   selectedCode: string | undefined;
+  isCompact: boolean;
+  /** Stands under the map, beside the legend. */
+  action: ReactNode;
   onSelect: (code: string) => void;
 }
 
-export function NewsMapCard({
+export const NewsMapCard = memo(function NewsMapCard({
   kind,
-  area,
+  regionMap,
   counts,
   selectedCode,
+  isCompact,
+  action,
   onSelect,
 }: NewsMapCardProps): ReactElement {
-  const navigation = useNavigation();
   const colors = useThemeColors();
-  const getFill = useMemo(() => createFillLookup(counts), [counts]);
-  // One path for each shade, instead of a native view for each country.
-  const shadeGroups = useMemo(
-    () =>
-      SHADES.map((shade) => ({
-        shade,
-        rings: area.shapes
-          .filter(({ code }) => getFill(code) === shade)
-          .flatMap(({ rings }) => rings),
-      })).filter(({ rings }) => rings.length > 0),
-    [area, getFill],
+  // The size is known before layout, so the first render draws the map.
+  const window = useWindowDimensions();
+  const width = Math.round(window.width - 2 * PAGE_GUTTER);
+  const height = Math.round(
+    Math.min(
+      width * (isCompact ? COMPACT_HEIGHT_RATIO : 1),
+      window.height * MAX_WINDOW_HEIGHT_FRACTION,
+    ),
   );
+  const viewport = useMemo(() => ({ width, height }), [width, height]);
+
+  const getFill = useMemo(() => createFillLookup(counts), [counts]);
+  const getLabelColors = useCallback(
+    (label: MapLabel) => getRegionLabelColors(label, getFill(label.targetId)),
+    [getFill],
+  );
+  const selectTappedRegion = useCallback(
+    (mapPoint: Point, zoom: number) => {
+      const code = findTappedRegion(regionMap, mapPoint, zoom);
+      if (code) onSelect(code);
+    },
+    [regionMap, onSelect],
+  );
+
+  const { shapes, labels } = regionMap;
+  const selectedShape = shapes.find(({ code }) => code === selectedCode);
 
   function renderDrawing(frame: MapFrame): ReactElement {
     return (
       <>
-        {kind === "state" && <SudanSurroundings frame={frame} />}
-        {shadeGroups.map(({ shade, rings }) => (
-          <RingPath
-            key={shade}
-            testID={shade}
-            rings={rings}
+        <RegionDrawing
+          kind={kind}
+          shapes={shapes}
+          getFill={getFill}
+          frame={frame}
+        />
+        {selectedShape && (
+          <MapPath
+            testID={`map-highlight-${selectedShape.code}`}
+            path={selectedShape}
             frame={frame}
-            fill={colors[shade]}
-            stroke={colors.surface}
-            strokeWidth={BORDER_WIDTHS[kind]}
-          />
-        ))}
-        {kind === "country" && (
-          <RingPath
-            rings={SUDAN_OUTLINE}
-            frame={frame}
-            fill={colors["amber-container"]}
-            stroke={colors["on-amber"]}
-            strokeWidth={1.2}
+            stroke={colors.foreground}
+            strokeWidth={2}
           />
         )}
       </>
@@ -83,24 +103,21 @@ export function NewsMapCard({
     <Card>
       <MapCanvas
         key={kind}
-        area={area}
-        label={translate(`map.${kind}.mapLabel`)}
+        area={regionMap}
+        viewport={viewport}
+        description={translate(`map.${kind}.mapLabel`)}
+        background={kind === "state" ? "map-sea" : "surface"}
         renderDrawing={renderDrawing}
-        getLabelColor={(code) => getTextColorOn(getFill(code))}
-        selectedCode={selectedCode}
-        onSelect={onSelect}
+        labels={labels}
+        getLabelColors={getLabelColors}
+        onTap={selectTappedRegion}
       />
-      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 border-t border-border px-3 py-2.5">
-        {counts && <ShadeLegend />}
-        <Button
-          variant="tonal"
-          size="compact"
-          icon={Layers}
-          label={translate("map.control.title")}
-          onPress={() => navigation.navigate("ControlMap")}
-          className={counts ? undefined : "grow"}
-        />
-      </View>
+      {(counts || action) && (
+        <View className="flex-row flex-wrap items-center justify-center gap-x-2 gap-y-1 border-t border-border px-3 py-2.5">
+          {counts && <ShadeLegend hasRivers={kind === "state"} />}
+          {action}
+        </View>
+      )}
     </Card>
   );
-}
+});

@@ -1,43 +1,49 @@
 import Search from "lucide-react-native/icons/search";
-import { type ReactElement, useState } from "react";
+import { memo, type ReactElement, useState } from "react";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
-import { OptionSheet } from "@/components/ui/option-sheet";
-import { RowGroup } from "@/components/ui/row-group";
+import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { translate } from "@/i18n/translate";
 import type { RegionShape } from "@/regions/region-shape";
-import type { RegionKind } from "@/regions/regions";
+import { getRegionName, type RegionKind } from "@/regions/regions";
 
 import { RegionRow } from "./region-row";
+import { RegionSearchSheet } from "./region-search-sheet";
 import { type ArticleCounts, SUDAN_CODE } from "./use-article-counts";
 
-const ROW_COUNT = 6;
+const ROW_COUNT = 5;
 
 interface RegionListProps {
   kind: RegionKind;
   shapes: RegionShape[];
   counts: ArticleCounts | undefined;
-  selectedCode: string | undefined;
   onSelect: (code: string) => void;
 }
 
+/** Most countries have no articles, so only the others are sorted. */
+function sortByCount(
+  shapes: RegionShape[],
+  counts: ArticleCounts = new Map(),
+): RegionShape[] {
+  return shapes
+    .filter(({ code }) => counts.get(code))
+    .sort((first, second) => counts.get(second.code)! - counts.get(first.code)!)
+    .concat(
+      shapes.filter(({ code }) => !counts.get(code) && code !== SUDAN_CODE),
+    );
+}
+
 /** The map's destinations, most active first. Screen readers use this list. */
-export function RegionList({
+export const RegionList = memo(function RegionList({
   kind,
   shapes,
   counts,
-  selectedCode,
   onSelect,
 }: RegionListProps): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const getCount = ({ code }: RegionShape): number => counts?.get(code) ?? 0;
-  const describeCount = (shape: RegionShape): string =>
-    translate("map.weeklyCount", { count: getCount(shape) });
-  const sortedShapes = shapes
-    .filter(({ code }) => code !== SUDAN_CODE)
-    .sort((first, second) => getCount(second) - getCount(first));
+  const sortedShapes = sortByCount(shapes, counts);
 
   return (
     <View className="gap-0.5">
@@ -54,30 +60,28 @@ export function RegionList({
           className="-me-3"
         />
       </View>
-      <RowGroup>
-        {sortedShapes.slice(0, ROW_COUNT).map((shape) => (
+      <Card>
+        {sortedShapes.slice(0, ROW_COUNT).map((shape, index) => (
           <RegionRow
-            key={shape.code}
+            // New counts and the other map reuse the rows' native views.
+            key={index}
             shape={shape}
-            detail={counts && describeCount(shape)}
-            onPress={() => onSelect(shape.code)}
+            name={getRegionName(kind, shape.code)!}
+            count={counts && (counts.get(shape.code) ?? 0)}
+            isFirst={index === 0}
+            onSelect={onSelect}
           />
         ))}
-      </RowGroup>
+      </Card>
       {isSheetOpen && (
-        <OptionSheet
-          title={translate(`map.${kind}.showAll`)}
-          searchLabel={translate(`map.${kind}.search`)}
-          options={sortedShapes.map((shape) => ({
-            value: shape.code,
-            label: shape.nameAr,
-            detail: getCount(shape) > 0 ? describeCount(shape) : undefined,
-          }))}
-          selectedValue={selectedCode}
+        <RegionSearchSheet
+          kind={kind}
+          shapes={sortedShapes}
+          counts={counts}
           onSelect={onSelect}
           onClose={() => setIsSheetOpen(false)}
         />
       )}
     </View>
   );
-}
+});

@@ -1,14 +1,15 @@
-import type { ColorToken } from "@/theme/colors";
+import type { MapLabel } from "@/regions/map-label";
 
+import type { LabelColors } from "../canvas/map-labels";
 import { type ArticleCounts, SUDAN_CODE } from "./use-article-counts";
 
 /** From no articles to the most. */
 export const SHADES = ["map-0", "map-1", "map-2", "map-3", "map-4"] as const;
 
 const EVEN_SHADE = "map-1";
-const SUDAN_FILL = "amber-container";
+export const SUDAN_FILL = "amber-container";
 
-type RegionFill = (typeof SHADES)[number] | typeof SUDAN_FILL;
+export type RegionFill = (typeof SHADES)[number] | typeof SUDAN_FILL;
 
 /** The square root keeps quiet regions apart when one region dominates. */
 export function createFillLookup(
@@ -25,7 +26,12 @@ export function createFillLookup(
   };
 }
 
-export function getTextColorOn(fill: RegionFill): ColorToken {
-  if (fill === SUDAN_FILL) return "on-amber";
-  return fill === "map-4" ? "on-primary" : "foreground";
+export function getRegionLabelColors(
+  { style, leader }: MapLabel,
+  fill: RegionFill,
+): LabelColors {
+  if (style === "callout") return { color: "surface", fill: "foreground" };
+  if (leader) return { color: "foreground", fill: "surface" };
+  if (fill === SUDAN_FILL) return { color: "on-amber", fill };
+  return { color: fill === "map-4" ? "on-primary" : "foreground", fill };
 }

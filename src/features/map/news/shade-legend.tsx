@@ -1,13 +1,18 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { Text } from "@/components/ui/text";
 import { translate } from "@/i18n/translate";
 import { useThemeColors } from "@/theme/theme-provider";
 
+import { RiverSymbol } from "../canvas/river-symbol";
 import { SHADES } from "./region-shading";
 
-export function ShadeLegend(): ReactElement {
+export const ShadeLegend = memo(function ShadeLegend({
+  hasRivers,
+}: {
+  hasRivers: boolean;
+}): ReactElement {
   const colors = useThemeColors();
   return (
     <View
@@ -25,15 +30,22 @@ export function ShadeLegend(): ReactElement {
           {SHADES.map((shade) => (
             <View
               key={shade}
-              className="h-2 w-3"
-              style={{ backgroundColor: colors[shade] }}
+              style={{ width: 11, height: 8, backgroundColor: colors[shade] }}
             />
           ))}
         </View>
         <Text variant="caption" color="muted">
           {translate("map.moreArticles")}
         </Text>
+        {hasRivers && (
+          <>
+            <RiverSymbol />
+            <Text variant="caption" color="muted">
+              {translate("map.river")}
+            </Text>
+          </>
+        )}
       </View>
     </View>
   );
-}
+});

@@ -1,7 +1,10 @@
-import { useMemo } from "react";
+import { memo, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import {
   type ComposedGesture,
   Gesture,
+  GestureDetector,
+  GestureHandlerRootView,
   type PanGesture,
 } from "react-native-gesture-handler";
 import { type SharedValue, useSharedValue } from "react-native-reanimated";
@@ -24,7 +27,7 @@ interface MapGestureOptions extends Pick<
   onTap: (mapPoint: Point, zoom: number) => void;
 }
 
-/** Every callback is a worklet. React hears only of a tap or a gesture's end. */
+/** Every callback is a worklet. Only a tap or a gesture's end calls into React. */
 function createMapGesture(
   {
     limits,
@@ -96,21 +99,33 @@ function createMapGesture(
   );
 }
 
-export function useMapGesture({
+/** The transparent view above the drawing that takes every touch. */
+export const GestureSurface = memo(function GestureSurface({
+  label,
   limits,
   liveCamera,
   commitCamera,
   isPageScrollAllowed,
   onTap,
-}: MapGestureOptions): ComposedGesture {
+}: MapGestureOptions & { label: string }): ReactElement {
   const { width, height } = limits.viewport;
   const focalPoint = useSharedValue({ x: width / 2, y: height / 2 });
-  return useMemo(
-    () =>
-      createMapGesture(
-        { limits, liveCamera, commitCamera, isPageScrollAllowed, onTap },
-        focalPoint,
-      ),
-    [limits, liveCamera, commitCamera, isPageScrollAllowed, onTap, focalPoint],
+  const gesture = createMapGesture(
+    { limits, liveCamera, commitCamera, isPageScrollAllowed, onTap },
+    focalPoint,
   );
-}
+
+  return (
+    <GestureHandlerRootView style={StyleSheet.absoluteFill}>
+      <GestureDetector gesture={gesture}>
+        <View
+          accessible
+          role="img"
+          aria-label={label}
+          collapsable={false}
+          style={limits.viewport}
+        />
+      </GestureDetector>
+    </GestureHandlerRootView>
+  );
+});

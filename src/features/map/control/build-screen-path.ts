@@ -1,6 +1,6 @@
 import { hasIntersection, type Ring } from "@/regions/geometry";
 
-import { getVisibleBounds, type MapFrame } from "./camera";
+import { getVisibleBounds, type MapFrame } from "../canvas/camera";
 
 /** A point nearer than this to the previous one, in screen points, is dropped. */
 const MIN_STEP = 1.2;
@@ -9,8 +9,8 @@ const MARGIN = 4;
 
 /**
  * SVG path data in screen points, with only the detail that frame can show.
- * Without a transform in the Svg, strokes and patterns keep their size on every
- * platform, and the native cost follows the viewport instead of the data.
+ * Patterns and clip paths need it: under a transform a pattern is scaled, and
+ * Android applies a clip path's transform again at each redraw.
  */
 export function buildScreenPath(rings: Ring[], frame: MapFrame): string {
   const { camera, viewport } = frame;
