@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 
 import type { FakeApi } from "../../dev/fake-api/start-fake-api";
 import { expectText, tap } from "../support/app-test";
+import { scrollToText } from "../support/article-actions";
 import { defineScreenshots } from "../support/screenshot-test";
 
 // Fictional, like the fixtures.
@@ -31,21 +32,6 @@ async function openArticle(
   await page.goto(`/article/${articleId}`);
 }
 
-async function scrollToText(
-  page: Page,
-  text: string | RegExp,
-  alignment: ScrollLogicalPosition = "start",
-): Promise<void> {
-  await page
-    .getByText(text)
-    .first()
-    .evaluate((element, block) => {
-      // The margin clears the back button.
-      element.style.scrollMarginTop = "64px";
-      element.scrollIntoView({ block });
-    }, alignment);
-}
-
 defineScreenshots("rich body", async ({ page, api, capture }) => {
   await openArticle(page, api, "a-1001", RICH_BODY_HTML);
   await scrollToText(page, /^بدأت/);
@@ -71,6 +57,34 @@ defineScreenshots("embed card", async ({ page, api, capture }) => {
   await openArticle(page, api, "a-1018");
   await scrollToText(page, "شاهد الفيديو", "center");
   await capture("body-embed");
+});
+
+defineScreenshots("small image and cards", async ({ page, api, capture }) => {
+  await openArticle(
+    page,
+    api,
+    "a-1016",
+    `<img src="/media/images/gold-scale.webp" width="150" height="150">
+    [pdf-embedder url="https://mogran.example/report.pdf"]
+    <img src="data:image/png;base64,${"A".repeat(2000)}">`,
+  );
+  await scrollToText(page, "افتح المستند", "center");
+  await capture("body-small-image-and-cards");
+});
+
+defineScreenshots("long table", async ({ page, api, capture }) => {
+  const rows = Array.from(
+    { length: 1000 },
+    (_, index) => `<tr><td>مركز ${index + 1}<td>${100 + index}`,
+  );
+  await openArticle(
+    page,
+    api,
+    "a-1016",
+    `<table><tr><th>المركز<th>عدد الطلاب${rows.join("")}</table>`,
+  );
+  await scrollToText(page, /^مركز 21$/, "center");
+  await capture("body-long-table");
 });
 
 defineScreenshots("body too large", async ({ page, api, capture }) => {
