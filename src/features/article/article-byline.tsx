@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
-import type { ReactElement, ReactNode } from "react";
+import { memo, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 
 import type { ArticleSummary } from "@/api/resources/articles";
@@ -67,7 +67,11 @@ function Timestamps({ summary }: { summary: ArticleSummary }): ReactElement {
   );
 }
 
-function Reporter({ summary }: { summary: ArticleSummary }): ReactElement {
+const Reporter = memo(function Reporter({
+  summary,
+}: {
+  summary: ArticleSummary;
+}): ReactElement {
   const name = summary.authorName ?? translate("article.newsroom");
   return (
     <View className={AUTHOR_CLASSES}>
@@ -78,9 +82,13 @@ function Reporter({ summary }: { summary: ArticleSummary }): ReactElement {
       </View>
     </View>
   );
-}
+});
 
-function Columnist({ summary }: { summary: ArticleSummary }): ReactElement {
+const Columnist = memo(function Columnist({
+  summary,
+}: {
+  summary: ArticleSummary;
+}): ReactElement {
   const navigation = useNavigation();
   const now = useCurrentTime();
   const writers = useResource(useRuntime().news.writersResource).data?.items;
@@ -120,7 +128,7 @@ function Columnist({ summary }: { summary: ArticleSummary }): ReactElement {
       </View>
     </Touchable>
   );
-}
+});
 
 interface ArticleBylineProps {
   summary: ArticleSummary;

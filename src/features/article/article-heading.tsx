@@ -1,6 +1,6 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import MapPin from "lucide-react-native/icons/map-pin";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import type { ArticleSummary } from "@/api/resources/articles";
@@ -9,10 +9,12 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { translate } from "@/i18n/translate";
 import { ACCENT_BACKGROUND_CLASSES, SECTION_ACCENTS } from "@/theme/accents";
+import { useIsLargeText } from "@/theme/theme-provider";
 
 import { listTopics, type Topic, useOpenTopic } from "./article-topics";
 
 const WORDS_PER_MINUTE = 140;
+const TITLE_STYLE = { paddingHorizontal: 20, paddingBottom: 12 };
 
 function formatReadingTime(wordCount: number): string {
   const count = Math.ceil(wordCount / WORDS_PER_MINUTE);
@@ -46,33 +48,48 @@ function TopicPill({ topic }: { topic: Topic }): ReactElement {
   );
 }
 
+const TopicLinks = memo(function TopicLinks({
+  summary,
+}: {
+  summary: ArticleSummary;
+}): ReactElement[] {
+  const openTopic = useOpenTopic();
+  return listTopics(summary).map((topic) => (
+    <Touchable
+      key={topic.kind}
+      role="link"
+      label={topic.name}
+      onPress={() => openTopic(topic)}
+      className="max-w-full justify-center"
+    >
+      <TopicPill topic={topic} />
+    </Touchable>
+  ));
+});
+
 interface ArticleHeadingProps {
   summary: ArticleSummary;
   /** 0 until the body has loaded, and for a body without text. */
   wordCount: number;
 }
 
-export function ArticleHeading({
+export const ArticleHeading = memo(function ArticleHeading({
   summary,
   wordCount,
 }: ArticleHeadingProps): ReactElement {
-  const openTopic = useOpenTopic();
+  // Large text moves the reading time to a line of its own.
+  const align = useIsLargeText() ? "start" : "end";
   return (
     <>
       <View className="min-h-11 flex-row flex-wrap items-center gap-x-2 px-5 pt-1">
-        {listTopics(summary).map((topic) => (
-          <Touchable
-            key={topic.kind}
-            role="link"
-            label={topic.name}
-            onPress={() => openTopic(topic)}
-            className="max-w-full justify-center"
-          >
-            <TopicPill topic={topic} />
-          </Touchable>
-        ))}
+        <TopicLinks summary={summary} />
         {wordCount > 0 && (
-          <Text variant="caption" color="muted" align="end" className="grow">
+          <Text
+            variant="caption"
+            color="muted"
+            align={align}
+            style={{ flexGrow: 1 }}
+          >
             {formatReadingTime(wordCount)}
           </Text>
         )}
@@ -81,10 +98,10 @@ export function ArticleHeading({
         selectable
         role="heading"
         variant="articleTitle"
-        className="px-5 pb-3"
+        style={TITLE_STYLE}
       >
         {summary.title}
       </Text>
     </>
   );
-}
+});

@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect, useMemo, useState } from "react";
 import { View } from "react-native";
+import { useShallow } from "zustand/react/shallow";
 
 import type { ArticleSummary } from "@/api/resources/articles";
 import { useIsMotionReduced } from "@/hooks/use-is-motion-reduced";
@@ -21,7 +22,24 @@ import { createReadingPosition } from "./reading-position";
 import { ReadingScrollView } from "./reading-scroll-view";
 import { ReadingTopBar } from "./reading-top-bar";
 import { RelatedArticles } from "./related-articles";
+import { LoadedArticleContext } from "./save-button";
 import type { useArticle } from "./use-article";
+
+function selectHeaderFields(summary: ArticleSummary): ArticleSummary {
+  return {
+    id: summary.id,
+    title: summary.title,
+    section: summary.section,
+    publishedAt: summary.publishedAt,
+    updatedAt: summary.updatedAt,
+    canonicalUrl: summary.canonicalUrl,
+    imageUrl: summary.imageUrl,
+    authorName: summary.authorName,
+    writerId: summary.writerId,
+    stateCode: summary.stateCode,
+    countryCode: summary.countryCode,
+  };
+}
 
 interface ArticleReaderProps {
   summary: ArticleSummary;
@@ -30,10 +48,13 @@ interface ArticleReaderProps {
 
 /** The page of an article whose headline is known, with the bars over it. */
 export function ArticleReader({
-  summary,
+  summary: latestSummary,
   state,
 }: ArticleReaderProps): ReactElement {
   const { data: article, fetchedAt, failure } = state;
+  // The same object while the article agrees with the list's summary, so that
+  // the body's arrival renders neither the header nor the bars again.
+  const summary = useShallow(selectHeaderFields)(latestSummary);
   const { baseUrl } = useRuntime().news;
   const [position] = useState(createReadingPosition);
   const { listening, start, update, stop } = useListening();
@@ -55,24 +76,24 @@ export function ArticleReader({
     else position.follow(spokenIndex, !isMotionReduced);
   }, [isMotionReduced, position, spokenIndex]);
 
-  const caption = article?.imageCaption ?? body?.leadCaption;
-  const header = useMemo(
-    () => (
-      <>
-        <LeadImage url={summary.imageUrl} caption={caption} />
-        <ArticleHeading summary={summary} wordCount={body?.wordCount ?? 0} />
-        <ArticleByline summary={summary}>
-          {body && body.wordCount > 0 && (
-            <ListenButton
-              onPress={(voice) =>
-                start(voice, listSpokenParagraphs(summary.title, body.segments))
-              }
-            />
-          )}
-        </ArticleByline>
-      </>
-    ),
-    [body, caption, start, summary],
+  const wordCount = body?.wordCount ?? 0;
+  const header = (
+    <>
+      <LeadImage
+        url={imageUrl}
+        caption={article?.imageCaption ?? body?.leadCaption}
+      />
+      <ArticleHeading summary={summary} wordCount={wordCount} />
+      <ArticleByline summary={summary}>
+        {body && wordCount > 0 && (
+          <ListenButton
+            onPress={(voice) =>
+              start(voice, listSpokenParagraphs(summary.title, body.segments))
+            }
+          />
+        )}
+      </ArticleByline>
+    </>
   );
 
   const footer =
@@ -92,7 +113,7 @@ export function ArticleReader({
       </>
     ) : (
       <PendingBody
-        excerpt={summary.excerpt}
+        excerpt={latestSummary.excerpt}
         failure={failure}
         onRetry={state.retry}
       />
@@ -123,12 +144,15 @@ export function ArticleReader({
           onClose={stop}
         />
       ) : (
-        <ArticleActionBar
-          summary={summary}
-          article={article}
-          fetchedAt={fetchedAt}
-          position={position}
-        />
+        <LoadedArticleContext
+          value={
+            article && fetchedAt !== undefined
+              ? { value: article, fetchedAt }
+              : undefined
+          }
+        >
+          <ArticleActionBar summary={summary} position={position} />
+        </LoadedArticleContext>
       )}
     </View>
   );

@@ -1,5 +1,5 @@
 import AudioLines from "lucide-react-native/icons/audio-lines";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
@@ -70,14 +70,16 @@ function TitleBar({
  * Lies over the page. Screen readers order overlapping views by their top edges,
  * so starting one point above the page puts Back before the text.
  */
-export function ReadingTopBar(props: TitleBarProps): ReactElement {
+export const ReadingTopBar = memo(function ReadingTopBar(
+  props: TitleBarProps,
+): ReactElement {
   return (
     <View collapsable={false} style={styles.overlay}>
       <TitleBar {...props} />
       <BackButton className="absolute start-4 top-2.5" />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   overlay: {

@@ -6,6 +6,7 @@ import { ArticleRow } from "@/components/article/article-row";
 import { Text } from "@/components/ui/text";
 import { useResource } from "@/hooks/use-resource";
 import { useRuntime } from "@/hooks/use-runtime";
+import { useWithdrawals } from "@/hooks/use-stored-articles";
 import { translate } from "@/i18n/translate";
 
 const RELATED_COUNT = 3;
@@ -21,6 +22,7 @@ export function RelatedArticles({
   isOffline,
 }: RelatedArticlesProps): ReactElement | null {
   const { news } = useRuntime();
+  const withdrawals = useWithdrawals();
   const publisherRelated = article.related?.length
     ? article.related
     : undefined;
@@ -29,7 +31,7 @@ export function RelatedArticles({
     { isEnabled: !publisherRelated },
   );
   const related = (publisherRelated ?? sectionPage.data?.items ?? [])
-    .filter(({ id }) => id !== article.id)
+    .filter(({ id }) => id !== article.id && !withdrawals.has(id))
     .slice(0, RELATED_COUNT);
   if (related.length === 0) return null;
 

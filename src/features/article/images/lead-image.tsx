@@ -1,6 +1,6 @@
 import Camera from "lucide-react-native/icons/camera";
 import ImageDown from "lucide-react-native/icons/image-down";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
@@ -54,7 +54,10 @@ interface LeadImageProps {
   caption: string | undefined;
 }
 
-export function LeadImage({ url, caption }: LeadImageProps): ReactElement {
+export const LeadImage = memo(function LeadImage({
+  url,
+  caption,
+}: LeadImageProps): ReactElement {
   function renderState(state: ImageState): ReactElement {
     // Offline, the article is text-only. The empty row clears the back button.
     if (!url || (state.hasFailed && !state.isRequested)) {
@@ -77,4 +80,4 @@ export function LeadImage({ url, caption }: LeadImageProps): ReactElement {
   }
 
   return <ImageLoader url={url}>{renderState}</ImageLoader>;
-}
+});

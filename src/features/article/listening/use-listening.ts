@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from "react";
+import { useEffect, useState } from "react";
 
 import { useIsScreenFocused } from "@/hooks/use-is-screen-focused";
 import { useRuntime } from "@/hooks/use-runtime";
@@ -66,11 +66,8 @@ export function useListening(): ListeningControls {
 
   return {
     listening,
-    start: useCallback(
-      (voice, paragraphs) =>
-        setListening({ voice, paragraphs, index: 0, rate: 1, isPaused: false }),
-      [],
-    ),
+    start: (voice, paragraphs) =>
+      setListening({ voice, paragraphs, index: 0, rate: 1, isPaused: false }),
     update: (changes) =>
       setListening((current) => current && { ...current, ...changes }),
     stop: () => setListening(undefined),
