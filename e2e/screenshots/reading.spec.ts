@@ -51,7 +51,7 @@ defineScreenshots("home states", async ({ page, api, capture }) => {
   await capture("home-empty");
 });
 
-defineScreenshots("offline reading", async ({ page, api, capture }) => {
+defineScreenshots("offline reading", async ({ page, capture }) => {
   await page.goto("/");
   await tap(page, "link", LEAD_TITLE);
   await expectText(page, /قراءة في/);
@@ -71,12 +71,6 @@ defineScreenshots("offline reading", async ({ page, api, capture }) => {
   await tap(page, "tab", "سياسة");
   await expectText(page, "لا يوجد اتصال بالإنترنت");
   await capture("home-no-connection");
-
-  await tap(page, "tab", "الكل");
-  api.publishArticle();
-  await page.context().setOffline(false);
-  await expectText(page, "أخبار جديدة");
-  await capture("home-new-articles");
 });
 
 defineScreenshots("withdrawn article", async ({ page, api, capture }) => {

@@ -144,6 +144,23 @@ it("says that a region's articles mention it when the site has no term for it", 
   expect(screen.getByText(/تذكر|ذُكر|ذكر/)).toBeOnTheScreen();
 });
 
+it("merges a followed state, country and writer by date", async () => {
+  const follows = [
+    { kind: "state", code: "GZ", name: "الجزيرة" },
+    { kind: "country", code: "EG", name: "مصر" },
+    { kind: "writer", name: "هالة النور" },
+  ];
+  await renderWordPressApp({ storedRecords: { follows: { follows } } });
+
+  await tap("tab", "أتابع");
+
+  expect((await findListedTitles()).slice(0, 3)).toEqual([
+    expect.stringMatching(LEAD_TITLE),
+    expect.stringContaining("ماذا نقول لأطفال"),
+    expect.stringMatching(/^دور نشر سودانية/),
+  ]);
+});
+
 it("continues the list where it ended while posts are published", async () => {
   await renderWordPressApp();
   await pullToRefresh();

@@ -1,7 +1,7 @@
 import { cx } from "class-variance-authority";
 import { LinearGradient } from "expo-linear-gradient";
 import { memo, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import type { ArticleSummary } from "@/api/resources/articles";
 import { RemoteImage } from "@/components/ui/remote-image";
@@ -19,17 +19,7 @@ interface FeaturedArticleCardProps {
   isOffline: boolean;
 }
 
-/** Dark enough behind the text for white to stay readable on a white image. */
-function ImageScrim(): ReactElement {
-  const { media } = useThemeColors();
-  return (
-    <LinearGradient
-      colors={[`${media}00`, `${media}BF`, `${media}EB`]}
-      locations={[0, 0.38, 1]}
-      style={StyleSheet.absoluteFill}
-    />
-  );
-}
+const SCRIM_FADE_STYLE = { height: 64 };
 
 export const FeaturedArticleCard = memo(function FeaturedArticleCard({
   article,
@@ -37,6 +27,9 @@ export const FeaturedArticleCard = memo(function FeaturedArticleCard({
 }: FeaturedArticleCardProps): ReactElement {
   const image = useImageSource(article.imageUrl);
   const status = useArticleStatus(article.id, isOffline);
+  const { media } = useThemeColors();
+  // At 75%, white text stays readable on a white image.
+  const scrim = `${media}BF`;
   const accent = article.section ? SECTION_ACCENTS[article.section] : "slate";
   const color = image ? "on-media" : (`on-${accent}` as const);
 
@@ -51,8 +44,16 @@ export const FeaturedArticleCard = memo(function FeaturedArticleCard({
       )}
     >
       {image && <RemoteImage source={image} className="absolute inset-0" />}
-      <View className={cx("gap-1 px-4 pb-3", image ? "pt-14" : "pt-4")}>
-        {image && <ImageScrim />}
+      {image && (
+        <LinearGradient
+          colors={[`${media}00`, scrim]}
+          style={SCRIM_FADE_STYLE}
+        />
+      )}
+      <View
+        className="gap-1 px-4 pb-3"
+        style={image ? { backgroundColor: scrim } : { paddingTop: 16 }}
+      >
         <Text variant="featuredTitle" color={color}>
           {article.title}
         </Text>

@@ -144,7 +144,6 @@ export function PagedList<Item extends { id: string }>({
   const hasPill = hasNewItems && hasScrolled;
   const notices = (state.failure || hasPill) && (
     <>
-      <OfflineBanner state={state} />
       {hasPill && (
         <View className="items-center pb-2" onLayout={compensateForPill}>
           <Button
@@ -158,6 +157,7 @@ export function PagedList<Item extends { id: string }>({
           />
         </View>
       )}
+      <OfflineBanner state={state} />
     </>
   );
 

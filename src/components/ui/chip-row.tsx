@@ -44,7 +44,7 @@ export function ChipRow<Value extends string | undefined>({
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-2 pb-[7px] pe-6 ps-4 pt-px"
+        contentContainerClassName="gap-1.5 pb-[7px] pe-6 ps-4 pt-[5px]"
       >
         {options.map(({ value, label }) => (
           <MemoizedOptionChip

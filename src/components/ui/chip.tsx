@@ -35,7 +35,7 @@ export function Chip({
         align="center"
         numberOfLines={1}
         className={cx(
-          "overflow-hidden rounded-full px-4 py-[7px]",
+          "overflow-hidden rounded-full px-3.5 py-[7px]",
           isSelected ? "bg-primary" : unselectedClass,
         )}
       >

@@ -51,8 +51,9 @@ export function FeedList({
   );
   const isLargeText = useIsLargeText();
   const isDataSaverEnabled = useSetting("isDataSaverEnabled");
-  const hasFeaturedCard = !follows;
-  const canPairCards = !follows && !isLargeText && !isDataSaverEnabled;
+  // With large text, a featured headline would not fit a small screen.
+  const hasFeaturedCard = !follows && !isLargeText;
+  const canPairCards = hasFeaturedCard && !isDataSaverEnabled;
   const isOffline = state.failure === "connection";
 
   const entries = useMemo(

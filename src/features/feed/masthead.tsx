@@ -11,7 +11,6 @@ import { getTypeStyle, MAX_SYSTEM_FONT_SCALE } from "@/theme/typography";
 import { DateWeatherLine } from "./date-weather-line";
 
 const NAME_ROW_HEIGHT = 62;
-const BOTTOM_GAP = 6;
 // The window width, in caption font sizes, that fits both dates and the weather.
 const MIN_SINGLE_LINE_WIDTH_EM = 29;
 
@@ -29,7 +28,7 @@ export function useMastheadLayout(): MastheadLayout {
     width < fontSize * systemScale * MIN_SINGLE_LINE_WIDTH_EM;
   const dateHeight = lineHeight * systemScale * (hasTwoDateLines ? 2 : 1);
   return {
-    height: Math.ceil(NAME_ROW_HEIGHT + dateHeight + BOTTOM_GAP),
+    height: Math.ceil(NAME_ROW_HEIGHT + dateHeight),
     hasTwoDateLines,
   };
 }

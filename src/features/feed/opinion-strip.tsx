@@ -37,6 +37,7 @@ function StripColumn({
   isOffline,
 }: StripColumnProps): ReactElement {
   const status = useArticleStatus(column.id, isOffline);
+  const isLargeText = useIsLargeText();
   const name =
     writer?.name ?? column.authorName ?? translate("article.newsroom");
 
@@ -44,9 +45,13 @@ function StripColumn({
     <ArticleLink
       article={column}
       status={status}
-      className="w-[268px] flex-row gap-3 border-e border-border px-4"
+      className="w-[276px] flex-row gap-3 border-e border-border px-4"
     >
-      {!useIsLargeText() && <Avatar name={name} imageUrl={writer?.avatarUrl} />}
+      {!isLargeText && (
+        <View className="self-start rounded-full bg-surface p-0.5">
+          <Avatar name={name} imageUrl={writer?.avatarUrl} />
+        </View>
+      )}
       <View className="flex-1 gap-0.5">
         <Text variant="cardTitle">{column.title}</Text>
         <Text variant="captionBold" color="on-violet">

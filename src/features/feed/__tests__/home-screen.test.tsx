@@ -348,6 +348,18 @@ describe("rows", () => {
     expect(getListCells().at(-1).type).toBe(expectedType);
   });
 
+  it("renders no row again when the reader leaves Home and returns", async () => {
+    await renderHome();
+    await screen.findByText(/31°/);
+    const { props } = screen.getByLabelText(/^مستشفى كسلا/);
+
+    await tap("tab", "خدمات");
+    await tap("tab", "الرئيسية");
+
+    // React gives an element a new props object each time it renders.
+    expect(screen.getByLabelText(/^مستشفى كسلا/).props === props).toBe(true);
+  });
+
   it("shares the headline and link on a long press", async () => {
     const app = await setUpApp();
     app.api.publishArticle({

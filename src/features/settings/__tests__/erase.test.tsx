@@ -64,6 +64,15 @@ it("resets the settings in memory", async () => {
   expect(screen.getByRole("radio", { name: "حسب الجهاز" })).toBeChecked();
 });
 
+it("forgets what the reader followed", async () => {
+  const follows = [{ kind: "state", code: "GZ", name: "الجزيرة" }];
+  await openSettings({ storedRecords: { follows: { follows } } });
+
+  await eraseData();
+
+  expect(screen.queryByLabelText("أتابع")).toBeNull();
+});
+
 it("clears the native cache", async () => {
   const app = await openSettings();
 
