@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test";
 
 import { expectText, tap } from "../support/app-test";
+import { scrollToText } from "../support/article-actions";
 import { defineScreenshots } from "../support/screenshot-test";
 
 defineScreenshots("edited article", async ({ page, api, capture }) => {
@@ -30,6 +31,18 @@ defineScreenshots("edited article", async ({ page, api, capture }) => {
   await tap(page, "button", "إيقاف مؤقت");
   await capture("article-listening-paused");
 });
+
+defineScreenshots(
+  "article that is not stored",
+  async ({ page, api, capture }) => {
+    await page.goto("/");
+    await expectText(page, /^افتتاح جسر/);
+    await page.route(`${api.baseUrl}/articles/*`, (route) => route.abort());
+    await tap(page, "link", /^افتتاح جسر/);
+    await scrollToText(page, /^الجسر يربط/, "center");
+    await capture("article-excerpt");
+  },
+);
 
 defineScreenshots("column", async ({ page, capture }) => {
   await page.goto("/article/c-101");

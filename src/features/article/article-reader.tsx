@@ -13,7 +13,6 @@ import { ArticleHeading } from "./article-heading";
 import { EmptyBody } from "./body/empty-body";
 import { readBody } from "./body/read-body";
 import { LeadImage } from "./images/lead-image";
-import { listSpokenParagraphs } from "./listening/list-spoken-paragraphs";
 import { ListenButton } from "./listening/listen-button";
 import { ListeningBar } from "./listening/listening-bar";
 import { useListening } from "./listening/use-listening";
@@ -57,7 +56,6 @@ export function ArticleReader({
   const summary = useShallow(selectHeaderFields)(latestSummary);
   const { baseUrl } = useRuntime().news;
   const [position] = useState(createReadingPosition);
-  const { listening, start, update, stop } = useListening();
 
   const bodyHtml = article?.bodyHtml;
   const { canonicalUrl, imageUrl } = summary;
@@ -69,6 +67,7 @@ export function ArticleReader({
     [baseUrl, bodyHtml, canonicalUrl, imageUrl],
   );
 
+  const { listening, start, update, stop } = useListening(summary.title, body);
   const isMotionReduced = useIsMotionReduced();
   const spokenIndex = listening?.paragraphs[listening.index]?.segmentIndex;
   useEffect(() => {
@@ -85,13 +84,7 @@ export function ArticleReader({
       />
       <ArticleHeading summary={summary} wordCount={wordCount} />
       <ArticleByline summary={summary}>
-        {body && wordCount > 0 && (
-          <ListenButton
-            onPress={(voice) =>
-              start(voice, listSpokenParagraphs(summary.title, body.segments))
-            }
-          />
-        )}
+        {wordCount > 0 && <ListenButton onPress={start} />}
       </ArticleByline>
     </>
   );

@@ -7,7 +7,7 @@ const SHORTCODE =
 
 // WordPress turns the quotes of an unregistered shortcode into typographic ones.
 const CAPTION_ATTRIBUTE =
-  /\scaption=["'“”″«»](.*?)["'“”″«»](?=\s+[\w-]+=|\s*\/?\]$)/s;
+  /\scaption=["'“”″«»](.{0,2000}?)["'“”″«»](?=\s+[\w-]+=|\s*\/?\]$)/s;
 const ABSOLUTE_URL = /https?:\/\/[^\s"'“”″«»\]]+/;
 const RELATIVE_URL_ATTRIBUTE =
   /\s(?:href|link|src|url)=["'“”″«»]?(\/[^\s"'“”″«»\]]+)/;

@@ -466,6 +466,21 @@ describe("listening", () => {
     expect(screen.getByLabelText("مشاركة")).toBeOnTheScreen();
   });
 
+  it("speaks a correction that arrives meanwhile", async () => {
+    const app = await renderArticle({}, { voice: "ar-local" });
+    await tapLabel("استمع");
+    await tapLabel("التالية");
+    await app.setIsOnline(false);
+    app.api.content.articles.find(({ id }) => id === ARTICLE.id).bodyHtml =
+      "<p>الفقرة الأولى</p><p>الفقرة المصححة</p>";
+    await advanceTime(10_000);
+
+    await app.setIsOnline(true);
+
+    await screen.findByText("الفقرة المصححة");
+    expect(app.speechEngine.currentUtterance.text).toBe("الفقرة المصححة");
+  });
+
   it("stops when the reader opens another screen", async () => {
     const speechEngine = await startListening();
 

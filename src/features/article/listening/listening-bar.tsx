@@ -12,7 +12,7 @@ import { Touchable } from "@/components/ui/touchable";
 import { translate } from "@/i18n/translate";
 import { isolateLeftToRight } from "@/lib/bidi";
 
-import type { Listening } from "./use-listening";
+import type { Listening, Playback } from "./use-listening";
 
 const RATES = [0.75, 1, 1.25, 1.5] as const;
 
@@ -54,7 +54,7 @@ function RateButton({
 
 interface ListeningBarProps {
   listening: Listening;
-  onChange: (changes: Partial<Listening>) => void;
+  onChange: (changes: Partial<Playback>) => void;
   onClose: () => void;
 }
 

@@ -1,25 +1,32 @@
-import { useEffect, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 
 import { useIsScreenFocused } from "@/hooks/use-is-screen-focused";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useShowToast } from "@/hooks/use-show-toast";
 import { translate } from "@/i18n/translate";
 
-import type { SpokenParagraph } from "./list-spoken-paragraphs";
+import type { Body } from "../body/read-body";
+import {
+  listSpokenParagraphs,
+  type SpokenParagraph,
+} from "./list-spoken-paragraphs";
 
-export interface Listening {
+export interface Playback {
   voice: string;
-  paragraphs: SpokenParagraph[];
   index: number;
   rate: number;
   isPaused: boolean;
 }
 
+export interface Listening extends Playback {
+  paragraphs: SpokenParagraph[];
+}
+
 interface ListeningControls {
   /** undefined while the player is closed. */
   listening: Listening | undefined;
-  start: (voice: string, paragraphs: SpokenParagraph[]) => void;
-  update: (changes: Partial<Listening>) => void;
+  start: (voice: string) => void;
+  update: (changes: Partial<Playback>) => void;
   stop: () => void;
 }
 
@@ -27,29 +34,34 @@ interface ListeningControls {
  * Speaks one paragraph at a time. Android cannot pause an utterance, so resuming
  * or changing the rate starts the current paragraph again.
  */
-export function useListening(): ListeningControls {
+export function useListening(
+  title: string,
+  body: Body | undefined,
+): ListeningControls {
   const { dependencies, deviceStatus } = useRuntime();
   const showToast = useShowToast();
   const isScreenFocused = useIsScreenFocused();
-  const [listening, setListening] = useState<Listening>();
-  if (listening && !isScreenFocused) setListening(undefined);
+  const [playback, setPlayback] = useState<Playback>();
+
+  // Derived from body, so that a correction is spoken as soon as it is shown.
+  const isOpen = playback !== undefined;
+  const paragraphs = useMemo(
+    () => (isOpen && body ? listSpokenParagraphs(title, body.segments) : []),
+    [body, isOpen, title],
+  );
+  const text = playback && paragraphs[playback.index]?.text;
+  if (isOpen && (!isScreenFocused || !text)) setPlayback(undefined);
 
   useEffect(() => {
-    const paragraph = listening?.paragraphs[listening.index];
-    if (!listening || !paragraph || listening.isPaused) return;
+    if (!playback || playback.isPaused || !text) return;
 
-    const { voice, rate, index, paragraphs } = listening;
-    const pause = (): void => setListening({ ...listening, isPaused: true });
+    const { voice, rate, index } = playback;
+    const pause = (): void => setPlayback({ ...playback, isPaused: true });
     const cancelUtterance = dependencies.speechEngine.speak({
-      text: paragraph.text,
+      text,
       voice,
       rate,
-      onDone: () =>
-        setListening(
-          index + 1 < paragraphs.length
-            ? { ...listening, index: index + 1 }
-            : undefined,
-        ),
+      onDone: () => setPlayback({ ...playback, index: index + 1 }),
       onError() {
         pause();
         showToast(translate("listening.failed"));
@@ -62,14 +74,14 @@ export function useListening(): ListeningControls {
       cancelUtterance();
       unsubscribe();
     };
-  }, [dependencies, deviceStatus, listening, showToast]);
+  }, [dependencies, deviceStatus, playback, showToast, text]);
 
   return {
-    listening,
-    start: (voice, paragraphs) =>
-      setListening({ voice, paragraphs, index: 0, rate: 1, isPaused: false }),
+    listening: playback && { ...playback, paragraphs },
+    start: (voice) =>
+      setPlayback({ voice, index: 0, rate: 1, isPaused: false }),
     update: (changes) =>
-      setListening((current) => current && { ...current, ...changes }),
-    stop: () => setListening(undefined),
+      setPlayback((current) => current && { ...current, ...changes }),
+    stop: () => setPlayback(undefined),
   };
 }
