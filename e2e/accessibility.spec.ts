@@ -6,7 +6,7 @@ import { findAccessibilityFaults } from "./support/find-accessibility-faults";
 /** [screen, the labels to tap from Home, text that shows once it has loaded] */
 const SCREENS: [string, (string | RegExp)[], string | RegExp][] = [
   ["Home", [], /^افتتاح جسر/],
-  ["Article", [/^افتتاح جسر/], "مشاركة النص كاملًا"],
+  ["Article", [/^افتتاح جسر/], "استمع"],
   ["Saved", ["على هاتفك"], "لا أخبار في «المحفوظة»"],
   ["Search", ["بحث"], "تصفّح الأقسام"],
   ["Settings", ["الإعدادات"], "حسب الجهاز"],

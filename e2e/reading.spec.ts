@@ -1,6 +1,7 @@
 import { expect, type Page } from "@playwright/test";
 
 import { expectText, tap, test } from "./support/app-test";
+import { scrollToText } from "./support/article-actions";
 
 const LEAD_TITLE = /^افتتاح جسر جديد/;
 
@@ -99,10 +100,7 @@ test.describe("with data saver", () => {
     await page.goto("/");
     await tap(page, "link", /^بعثة أثرية/);
     await tap(page, "button", "حفظ");
-    await page
-      .getByTestId("article-scroll")
-      .evaluate((view) => (view.scrollTop = view.scrollHeight));
-    await expectText(page, "اقرأ أيضًا");
+    await scrollToText(page, "اقرأ أيضًا");
     await tap(page, "button", "رجوع");
     await tap(page, "button", "على هاتفك");
     await expectText(page, "خبر محفوظ واحد");

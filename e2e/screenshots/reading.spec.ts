@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test";
 
 import { expectText, tap } from "../support/app-test";
+import { scrollToText } from "../support/article-actions";
 import { defineScreenshots } from "../support/screenshot-test";
 
 const LEAD_TITLE = /^افتتاح جسر جديد/;
@@ -20,10 +21,7 @@ defineScreenshots("home and article", async ({ page, api, capture }) => {
   await expectText(page, /قراءة في/);
   await capture("article");
 
-  await page
-    .getByTestId("article-scroll")
-    .evaluate((view) => (view.scrollTop = view.scrollHeight));
-  await expectText(page, "اقرأ أيضًا");
+  await scrollToText(page, "اقرأ أيضًا");
   await page
     .getByTestId("article-scroll")
     .evaluate((view) => (view.scrollTop = view.scrollHeight));
