@@ -84,7 +84,9 @@ it("uses a format that was corrected since the last opening", async () => {
   await selectOption("البنك", "بنك الخرطوم");
   await typeText("رقم الحساب", "1234567");
 
-  expect(await screen.findByText(/0401 2345 6700 02/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText("\u20660401 2345 6700 02\u2069"),
+  ).toBeOnTheScreen();
 });
 
 it("works offline after a visit to the hub alone", async () => {

@@ -168,7 +168,7 @@ describe("the change since the previous rates", () => {
     });
     riyal.sell = 522.34;
     await pullToRefresh();
-    await screen.findByText("التغيّر");
+    await screen.findByText(/^التغيّر في سعر البيع/);
     return app;
   }
 
@@ -177,7 +177,9 @@ describe("the change since the previous rates", () => {
 
     await pullToRefresh();
 
-    expect(screen.queryByText("التغيّر")).not.toBeOnTheScreen();
+    expect(
+      screen.queryByText(/^التغيّر/, { includeHiddenElements: true }),
+    ).not.toBeOnTheScreen();
   });
 
   it.each([
@@ -207,6 +209,8 @@ describe("the change since the previous rates", () => {
     await pullToRefresh();
 
     await screen.findByText("بنك السودان");
-    expect(screen.queryByText("التغيّر")).not.toBeOnTheScreen();
+    expect(
+      screen.queryByText(/^التغيّر/, { includeHiddenElements: true }),
+    ).not.toBeOnTheScreen();
   });
 });

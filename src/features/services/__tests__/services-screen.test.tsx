@@ -49,7 +49,7 @@ describe("Home's header and the hub", () => {
 
   it("requests no tile value under data saver", async () => {
     const { api } = await renderApp(DATA_SAVER_OPTIONS);
-    await screen.findByText("الأحد 10 يناير");
+    await screen.findByText(LEAD_TITLE);
 
     await openService("رقم BBAN");
     await screen.findByText("اختر البنك");
@@ -98,6 +98,7 @@ it("keeps the previous rates when the offline download fetches new ones", async 
   const app = await renderScreen("Services");
   await screen.findByText("الدولار 2,000 جنيه");
   app.api.content.rates[0].sell = 2100;
+  jest.setSystemTime(START_TIME + 10 * MINUTE_MS);
   await app.launchScreen("SavedArticles");
   await tap("button", "تنزيل");
   await screen.findByText("جاهز للقراءة دون إنترنت");
