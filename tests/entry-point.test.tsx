@@ -1,17 +1,20 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { render, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { registerRootComponent } from "expo";
 import { Networking, Platform } from "react-native";
 
 import { startFakeApi } from "../dev/fake-api/start-fake-api";
 import { LEAD_TITLE } from "./support/reader-actions";
+import { renderStrictly } from "./support/render-strictly";
 
 jest.mock("expo", () => ({
   ...jest.requireActual("expo"),
   registerRootComponent: jest.fn(),
 }));
 jest.mock("@react-native-async-storage/async-storage", () =>
-  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+  jest.requireActual(
+    "@react-native-async-storage/async-storage/jest/async-storage-mock",
+  ),
 );
 jest.mock("expo-network", () => ({
   getNetworkStateAsync: async () => ({ isConnected: true }),
@@ -37,11 +40,11 @@ beforeAll(async () => {
   api = await startFakeApi();
   process.env.EXPO_PUBLIC_CONTENT_API_URL = api.baseUrl;
   // Loaded first, so that only the statements of index.ts run as on iOS.
-  require("@/app");
+  jest.requireActual("@/app");
   const platform = jest.replaceProperty(Platform, "OS", "ios");
   const clearCookies = jest.spyOn(Networking, "clearCookies").mockReturnValue();
 
-  require("../index");
+  jest.requireActual("../index");
 
   platform.restore();
   launchCookieClearCount = clearCookies.mock.calls.length;
@@ -54,13 +57,13 @@ afterAll(() => {
 });
 
 it("shows the headlines of the server in EXPO_PUBLIC_CONTENT_API_URL", async () => {
-  render(<RootComponent />);
+  renderStrictly(<RootComponent />);
 
   expect(await screen.findByText(LEAD_TITLE)).toBeOnTheScreen();
 });
 
 it("stores the headlines in AsyncStorage", async () => {
-  render(<RootComponent />);
+  renderStrictly(<RootComponent />);
 
   await waitFor(async () => {
     const entries = await AsyncStorage.multiGet(
@@ -71,7 +74,7 @@ it("stores the headlines in AsyncStorage", async () => {
 });
 
 it("logs no error while it starts", async () => {
-  render(<RootComponent />);
+  renderStrictly(<RootComponent />);
   await screen.findByText(LEAD_TITLE);
 
   expect(await AsyncStorage.getItem("log")).toBeNull();

@@ -8,11 +8,13 @@ function getExpoEnvironment(environment) {
   jest.spyOn(process, "on").mockReturnThis();
   jest.spyOn(console, "log").mockReturnValue();
   return new Promise((resolve) => {
-    require("node:child_process").spawn.mockImplementation((_, __, { env }) => {
-      resolve(env);
-      return { on() {} };
-    });
-    require("../start");
+    jest
+      .requireMock("node:child_process")
+      .spawn.mockImplementation((_, __, { env }) => {
+        resolve(env);
+        return { on() {} };
+      });
+    jest.requireActual("../start");
   });
 }
 

@@ -13,7 +13,6 @@ import { TextSizeCard } from "@/components/preferences/text-size-card";
 import { ConfirmationSheet } from "@/components/ui/confirmation-sheet";
 import { ListRow } from "@/components/ui/list-row";
 import { RowGroup } from "@/components/ui/row-group";
-import { useEraseData } from "@/hooks/use-erase-data";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useSelectedSudanState } from "@/hooks/use-selected-sudan-state";
 import { useSetting, useUpdateSettings } from "@/hooks/use-settings";
@@ -22,6 +21,7 @@ import { translate } from "@/i18n/translate";
 import { ClearCacheRow } from "./clear-cache-row";
 import { NotificationsRow } from "./notifications-row";
 import { ThemeCard } from "./theme-card";
+import { useEraseData } from "./use-erase-data";
 
 export function SettingsScreen(): ReactElement {
   const navigation = useNavigation();

@@ -1,10 +1,9 @@
+import { useRuntime } from "@/hooks/use-runtime";
+import { useRestartRuntime } from "@/hooks/use-runtime-lifecycle";
 import { translate } from "@/i18n/translate";
 import { eraseStoredData } from "@/stores/runtime/erase-stored-data";
 import { setToast } from "@/stores/runtime/interface-store";
 import type { Runtime } from "@/stores/runtime/runtime";
-
-import { useRuntime } from "./use-runtime";
-import { useRestartRuntime } from "./use-runtime-lifecycle";
 
 /** Erases all data, restarts the app on Home and reports the result there. */
 export function useEraseData(): () => void {
