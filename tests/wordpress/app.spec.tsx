@@ -79,7 +79,7 @@ describe("acceptance", () => {
 
     await tapRegion("GZ");
 
-    await screen.findByRole("heading", { name: "أخبار الجزيرة" });
+    await screen.findByRole("heading", { name: "أخبار ولاية الجزيرة" });
     const titles = await findListedTitles();
     expect(
       new Set(titles.map((title) => findFixture(title).stateCode)),
@@ -141,7 +141,7 @@ it("says that a region's articles mention it when the site has no term for it", 
   await app.launchScreen("RegionArticles", { kind: "country", code: "MX" });
 
   expect(await findListedTitles()).toEqual(["بعثة إلى المكسيك"]);
-  expect(screen.getByText(/تذكر|ذُكر|ذكر/)).toBeOnTheScreen();
+  expect(screen.getByText(/ورد فيها اسم/)).toBeOnTheScreen();
 });
 
 it("merges a followed state, country and writer by date", async () => {
