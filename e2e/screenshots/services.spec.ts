@@ -106,6 +106,7 @@ defineScreenshots("rate changes", async ({ page, api, capture }) => {
   await page.context().setOffline(false);
   await expectText(page, "1.5%");
   await fillField(page, "المبلغ", "10");
+  await page.getByRole("textbox").blur();
   await capture("currency-changes");
 
   await page.getByText("جنيه مصري").last().scrollIntoViewIfNeeded();

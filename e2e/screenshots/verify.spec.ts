@@ -63,8 +63,8 @@ defineScreenshots("verify form", async ({ page, capture }) => {
   await capture("verify-list-empty");
 
   await tap(page, "tab", "طلب جديد");
-  await fillField(page, "نص الخبر", "خبر");
   await tap(page, "button", "إضافة بيانات التواصل");
+  await fillField(page, "نص الخبر", "خبر");
   await fillField(page, "رقم الهاتف", "0912");
   await fillField(page, "البريد الإلكتروني", "reader@");
   await tap(page, "button", "إرسال الطلب");

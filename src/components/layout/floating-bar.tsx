@@ -115,7 +115,7 @@ export function FloatingBarItem({
         {label}
       </Text>
       {alert ? (
-        <View className="absolute start-1/2 top-1 ms-1.5 h-3.5 w-3.5 rounded-full border-2 border-surface-raised bg-primary" />
+        <View className="absolute start-1/2 top-1 ms-2.5 h-3.5 w-3.5 rounded-full border-2 border-surface-raised bg-primary" />
       ) : null}
     </Touchable>
   );

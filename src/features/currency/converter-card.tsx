@@ -115,9 +115,9 @@ export function ConverterCard(props: ConverterCardProps): ReactElement {
           </Text>
           <CurrencyPicker side="target" {...props} />
         </View>
-        <Text color="on-green">
+        <Text variant="chip" color="on-green">
           {magnitude ? (
-            <Span variant="bodyBold" color="on-green">{`${magnitude} · `}</Span>
+            <Span variant="chipBold" color="on-green">{`${magnitude} · `}</Span>
           ) : null}
           {getCaption()}
         </Text>

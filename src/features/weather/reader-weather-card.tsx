@@ -131,11 +131,13 @@ export function ReaderWeatherCard({
           )}
         </View>
         {condition && (
-          <WeatherIcons
-            names={[condition.iconName]}
-            size={isLargeText ? 72 : 108}
-            isIllustration
-          />
+          <View className="pe-2">
+            <WeatherIcons
+              names={[condition.iconName]}
+              size={isLargeText ? 72 : 108}
+              isIllustration
+            />
+          </View>
         )}
       </View>
       {report && <Forecast report={report} today={today} />}

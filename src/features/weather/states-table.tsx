@@ -27,7 +27,7 @@ import {
 // Sizes at 100% text. The margins are the page's gutter and the row's padding.
 const ICON_SIZE = 16;
 const ICON_GAP = 3;
-const DAY_WIDTH = 50;
+const DAY_WIDTH = 48;
 const MIN_ONE_LINE_WIDTH = 300;
 const HORIZONTAL_MARGINS = 2 * (16 + 14);
 
@@ -122,10 +122,10 @@ function StateRow({
       <Text
         variant="label"
         align={isStacked ? "end" : "start"}
-        className={isStacked ? "w-1/2" : "flex-1"}
+        className={isStacked ? "w-1/2" : "flex-[1.25]"}
       >
         {temperature}
-        <Span variant="caption" color="muted">{`  ${detail}`}</Span>
+        <Span variant="caption" color="muted">{` ${detail}`}</Span>
       </Text>
       {columns.length > 0 && (
         <TemperatureLine
@@ -175,12 +175,21 @@ export function StatesTable({
   return (
     <Card testID="weather-list">
       <View aria-hidden className="flex-row px-3.5 py-1.5">
-        {(!isStacked || columns.length === 0) &&
-          (["services.state", "time.now"] as const).map((key) => (
-            <Text key={key} variant="caption" color="muted" className="flex-1">
-              {translate(key)}
+        {(!isStacked || columns.length === 0) && (
+          <>
+            <Text variant="caption" color="muted" className="flex-1">
+              {translate("services.state")}
             </Text>
-          ))}
+            <Text
+              variant="caption"
+              color="muted"
+              align={isStacked ? "end" : "start"}
+              className="flex-[1.25]"
+            >
+              {translate("time.now")}
+            </Text>
+          </>
+        )}
         {columns.map(({ isoDate, name }) => (
           <Text
             key={isoDate}
