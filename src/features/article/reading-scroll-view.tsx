@@ -35,6 +35,7 @@ export function ReadingScrollView({
   highlightedIndex,
   footer,
 }: ReadingScrollViewProps): ReactElement {
+  const { attachScrollView } = position;
   const paddingBottom = useBottomPadding(true);
   const { height: windowHeight } = useWindowDimensions();
   const [mountedCount, setMountedCount] = useState(1);
@@ -54,7 +55,7 @@ export function ReadingScrollView({
 
   return (
     <ScrollView
-      ref={position.attachScrollView}
+      ref={attachScrollView}
       testID="article-scroll"
       contentContainerStyle={{ paddingBottom }}
       scrollEventThrottle={32}
