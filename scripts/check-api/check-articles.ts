@@ -10,7 +10,6 @@ import { normalizeArabic } from "@/lib/normalize-arabic";
 import { SECTIONS } from "@/lib/sections";
 
 import { type ApiChecker, createNextPageEndpoint } from "./api-checker";
-import { findHeaderProblems } from "./check-headers";
 
 const UNKNOWN_ID = "0";
 const ARTICLE_SAMPLE_SIZE = 5;
@@ -71,8 +70,6 @@ async function checkLatest(checker: ApiChecker): Promise<ArticleSummary[]> {
       .filter(({ section }) => section === "opinion")
       .map(({ id }) => `article ${id} is opinion, which needs section=opinion`),
   ]);
-  const response = await checker.fetchRawResponse(resource);
-  checker.addProblems(resource.key, findHeaderProblems(response));
   if (page?.nextCursor) {
     await checker.checkCall(
       createNextPageEndpoint(resource, page.nextCursor),

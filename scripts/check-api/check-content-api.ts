@@ -1,6 +1,8 @@
 import { decodeFields } from "@/api/content-api/decode-response";
+import type { EndpointResource } from "@/api/content-api/endpoint";
 import {
   breakingEndpoint,
+  createArticleListEndpoint,
   regionCountsEndpoint,
   writersEndpoint,
 } from "@/api/content-api/news-endpoints";
@@ -15,6 +17,7 @@ import { weatherResource } from "@/api/resources/weather";
 
 import { ApiChecker, createNextPageEndpoint } from "./api-checker";
 import { checkArticles } from "./check-articles";
+import { findHeaderProblems } from "./check-headers";
 import { describeRecord, getField, getItems, isAbsent } from "./inspect-body";
 import { formatList, type Report } from "./report";
 
@@ -29,15 +32,23 @@ function findExpiryProblems(body: unknown): string[] {
   });
 }
 
-async function checkBreaking(checker: ApiChecker): Promise<void> {
+async function checkNews(checker: ApiChecker): Promise<void> {
+  await checkArticles(checker);
   await checker.checkCall(breakingEndpoint, (_, body) =>
     findExpiryProblems(body),
   );
+  await checker.checkCall(writersEndpoint);
+  const counts = await checker.checkCall(regionCountsEndpoint);
+  checker.recordFeature("/region-counts", Boolean(counts));
 }
 
-async function checkWriters(checker: ApiChecker): Promise<void> {
-  await checker.checkCall(writersEndpoint);
-  const headers = (await checker.fetchRawResponse(writersEndpoint))?.headers;
+async function checkHeaders(
+  checker: ApiChecker,
+  resource: EndpointResource<unknown>,
+): Promise<void> {
+  const response = await checker.fetchRawResponse(resource);
+  checker.addProblems(resource.key, findHeaderProblems(response));
+  const headers = response?.headers;
   checker.recordFeature("ETag header", Boolean(headers?.etag));
   checker.recordFeature(
     "Cache-Control: no-cache",
@@ -54,14 +65,11 @@ async function checkVideos(checker: ApiChecker): Promise<void> {
   );
 }
 
-async function checkMap(checker: ApiChecker): Promise<void> {
+async function checkControlLayer(checker: ApiChecker): Promise<void> {
   const layer = await checker.checkCall(controlLayerResource);
   checker.recordFeature("/control-layer", Boolean(layer));
   checker.recordFields("ControlLayer", [layer], ["sourceAr"]);
   checker.recordFields("ControlLayer.parties", layer?.parties, ["isContested"]);
-
-  const counts = await checker.checkCall(regionCountsEndpoint);
-  checker.recordFeature("/region-counts", Boolean(counts));
 }
 
 async function checkServices(checker: ApiChecker): Promise<void> {
@@ -88,17 +96,26 @@ async function checkReview(
   );
 }
 
+interface CheckOptions {
+  /** An existing verify request. */
+  serverRef?: string;
+  /** False when a WordPress site supplies the news. */
+  hasNews?: boolean;
+}
+
 /** Checks the content API at baseUrl with GET requests, one at a time. */
 export async function checkContentApi(
   baseUrl: string,
-  serverRef?: string,
+  { serverRef, hasNews = true }: CheckOptions = {},
 ): Promise<Report> {
   const checker = new ApiChecker(baseUrl);
-  await checkArticles(checker);
-  await checkBreaking(checker);
-  await checkWriters(checker);
+  await checkHeaders(
+    checker,
+    hasNews ? createArticleListEndpoint({}) : weatherResource,
+  );
+  if (hasNews) await checkNews(checker);
   await checkVideos(checker);
-  await checkMap(checker);
+  await checkControlLayer(checker);
   await checkServices(checker);
   if (serverRef) await checkReview(checker, serverRef);
 

@@ -8,10 +8,12 @@ import { checkWordPress } from "./check-wordpress";
 import { getField } from "./inspect-body";
 import { countFailedCalls, formatReport } from "./report";
 
-const USAGE = `Usage: npm run check:api -- <url> [serverRef]
-  url        a content API's base URL or a WordPress site's home address,
-             starting with https:// or http://
-  serverRef  an existing verify request, to check GET /verify/{serverRef}`;
+const WITHOUT_NEWS_FLAG = "--without-news";
+const USAGE = `Usage: npm run check:api -- <url> [serverRef] [${WITHOUT_NEWS_FLAG}]
+  url             a content API's base URL or a WordPress site's home address,
+                  starting with https:// or http://
+  serverRef       an existing verify request, to check GET /verify/{serverRef}
+  ${WITHOUT_NEWS_FLAG}  for a content API beside a WordPress site, which has the news`;
 
 function fetchBody(url: string): Promise<unknown> {
   return axios
@@ -34,22 +36,26 @@ async function isWordPressSite(url: string): Promise<boolean> {
 }
 
 /** Resolves to the exit code. */
-async function runCheck(url = "", serverRef?: string): Promise<number> {
+async function runCheck(commandArguments: string[]): Promise<number> {
+  const hasNews = !commandArguments.includes(WITHOUT_NEWS_FLAG);
+  const [url = "", serverRef] = commandArguments.filter(
+    (argument) => argument !== WITHOUT_NEWS_FLAG,
+  );
   if (!/^https?:\/\//i.test(url) || !URL.canParse(url)) {
     console.error(USAGE);
     return 2;
   }
-  const isWordPress = await isWordPressSite(url);
+  const isWordPress = hasNews && (await isWordPressSite(url));
   console.log(
     isWordPress ? "Checking a WordPress site." : "Checking a content API.",
   );
   const report = await (isWordPress
     ? checkWordPress(url, PUBLISHER.categories)
-    : checkContentApi(url, serverRef));
+    : checkContentApi(url, { serverRef, hasNews }));
   console.log(formatReport(report));
   return countFailedCalls(report) > 0 ? 1 : 0;
 }
 
-void runCheck(process.argv[2], process.argv[3]).then((exitCode) => {
+void runCheck(process.argv.slice(2)).then((exitCode) => {
   process.exitCode = exitCode;
 });

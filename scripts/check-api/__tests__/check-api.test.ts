@@ -31,7 +31,7 @@ afterEach(() => {
 });
 
 async function listProblems(serverRef) {
-  const { calls } = await checkContentApi(api.baseUrl, serverRef);
+  const { calls } = await checkContentApi(api.baseUrl, { serverRef });
   return calls.flatMap(({ url, problems }) =>
     problems.map((problem) => `${url} ${problem}`),
   );
@@ -106,6 +106,18 @@ describe("a spec-only server", () => {
       "found:\n  Cache-Control: no-cache\n  Date header\n  /control-layer\nOptional",
     );
   });
+});
+
+it("skips the news calls of a server beside a WordPress site", async () => {
+  const { calls } = await checkContentApi(api.baseUrl, { hasNews: false });
+  expect(calls.map(({ url }) => url).sort()).toEqual([
+    "/bank-formats",
+    "/control-layer",
+    "/matches",
+    "/rates",
+    "/videos",
+    "/weather",
+  ]);
 });
 
 describe("an envelope", () => {
@@ -201,6 +213,13 @@ describe("invalid content", () => {
     expect(await listProblems()).toContain(
       "/articles/a-1001 bodyHtml is invalid, received null; the app rejects the response",
     );
+  });
+
+  it("reports a control layer that lies outside Sudan", async () => {
+    api.content.controlLayer.zones[0].polygonPath = "M2 48 L3 48 L3 49 Z";
+    expect(await listProblems()).toEqual([
+      expect.stringMatching(/^\/control-layer .*outside Sudan.*rejects/),
+    ]);
   });
 
   it("accepts null, empty and unknown optional fields", async () => {
