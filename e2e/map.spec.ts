@@ -101,6 +101,63 @@ test("does not scroll the page on a vertical drag over a zoomed map", async ({
   expect(await findCenter(getMap(page))).toEqual(mapPosition);
 });
 
+test("pans on a vertical drag over the world's initial view", async ({
+  page,
+}) => {
+  await tap(page, "tab", "العالم");
+  const getOffset = async (): Promise<number> =>
+    (await findCenter(getLabel(page, "EG"))).y -
+    (await findCenter(getMap(page))).y;
+  const initialOffset = await getOffset();
+
+  await dragMap(page, { x: 0, y: 100 });
+
+  expect(await getOffset()).toBeGreaterThan(initialOffset + 60);
+});
+
+test("keeps the control map's button clear of the tab bar at 360 by 640", async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+
+  const button = await findCenter(page.getByLabel("خريطة السيطرة"));
+
+  const tab = await findCenter(page.getByRole("tab", { name: "الخريطة" }));
+  expect(button.y).toBeLessThan(tab.y - 60);
+});
+
+test("shows the control map's date, warnings and legend at 320 by 568", async ({
+  page,
+  api,
+}) => {
+  api.content.controlLayer!.updatedAt = "2026-12-21T08:00:00Z";
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await tap(page, "button", "خريطة السيطرة");
+
+  for (const text of [
+    "آخر تحديث: 21 ديسمبر 2026",
+    /^لم تُحدَّث هذه الخريطة/,
+    "لا تتوفر بيانات",
+    /قرار سفر أو نزوح/,
+  ]) {
+    await expect(page.getByText(text)).toBeInViewport({ ratio: 1 });
+  }
+});
+
+test("keeps a southern town clear of its card at 360 by 640", async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await tap(page, "button", "خريطة السيطرة");
+
+  await tapLabel(page, "nyala");
+
+  const button = await findCenter(page.getByLabel("أخبار جنوب دارفور"));
+  const town = await findCenter(getLabel(page, "nyala"));
+  expect(town.y).toBeGreaterThan(button.y + 40);
+});
+
 test("restores the initial view on reset", async ({ page }) => {
   const initialPosition = await findCenter(getLabel(page, "KH"));
   await tap(page, "button", "تكبير الخريطة");

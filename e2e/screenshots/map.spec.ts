@@ -75,6 +75,11 @@ defineScreenshots("control map", async ({ page, capture }) => {
   await findCenter(getLabel(page, "khartoum"));
   await capture("control-map");
 
+  await tapLabel(page, "nyala");
+  await expectText(page, "ولاية جنوب دارفور");
+  await capture("control-map-southern-town");
+  await tap(page, "button", "إغلاق");
+
   await tap(page, "button", "تكبير الخريطة");
   await findCenter(getLabel(page, "khartoum"));
   await capture("control-map-zoomed");

@@ -110,6 +110,7 @@ function createCountryLabel(
   createLabel: LabelFactory,
 ): MapLabel {
   const label = listNameLabels(country, MIN_COUNTRY_ZOOM, createLabel)[0]!;
+  if (country.code === "SD") return { ...label, minZoom: MIN_COUNTRY_ZOOM };
   const callout = COUNTRY_CALLOUTS[country.code];
   if (!callout && label.minZoom <= CALLOUT_ZOOM) return label;
 

@@ -1,7 +1,7 @@
 import Layers from "lucide-react-native/icons/layers";
 import List from "lucide-react-native/icons/list";
 import MapIcon from "lucide-react-native/icons/map";
-import { type ReactElement, useMemo, useState } from "react";
+import { memo, type ReactElement, useState } from "react";
 import { useWindowDimensions } from "react-native";
 
 import { controlLayerResource } from "@/api/resources/control-layer";
@@ -11,6 +11,7 @@ import { Screen } from "@/components/layout/screen";
 import { ScreenHeader } from "@/components/layout/screen-header";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Skeleton } from "@/components/ui/skeleton";
+import { Text } from "@/components/ui/text";
 import { useResource } from "@/hooks/use-resource";
 import { translate } from "@/i18n/translate";
 
@@ -24,8 +25,9 @@ const VIEWS = [
   { value: "list", icon: List },
 ] as const;
 
-/** In a narrower window the icons would push the title onto two lines. */
-const MIN_ICON_WINDOW_WIDTH = 375;
+/** A narrower window drops the icons and fixes the title's size, to keep one line. */
+const MIN_REGULAR_WINDOW_WIDTH = 375;
+const NARROW_TITLE_STYLE = { fontSize: 17, lineHeight: 28 };
 
 const SKELETON = (
   <>
@@ -34,45 +36,49 @@ const SKELETON = (
   </>
 );
 
-function ViewSwitch({
+const ControlHeader = memo(function ControlHeader({
   view,
-  onSelect,
+  onViewChange,
 }: {
-  view: ControlView;
-  onSelect: (view: ControlView) => void;
+  /** Undefined while there is no layer. */
+  view: ControlView | undefined;
+  onViewChange: (view: ControlView) => void;
 }): ReactElement {
-  const hasIcons = useWindowDimensions().width >= MIN_ICON_WINDOW_WIDTH;
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
   return (
-    <SegmentedControl
-      isCompact
-      options={VIEWS.map(({ value, icon }) => ({
-        value,
-        label: translate(`map.control.views.${value}`),
-        icon: hasIcons ? icon : undefined,
-      }))}
-      selectedValue={view}
-      onSelect={onSelect}
-    />
+    <ScreenHeader>
+      <Text
+        role="heading"
+        variant="sectionTitle"
+        className="flex-1"
+        style={isNarrow ? NARROW_TITLE_STYLE : undefined}
+      >
+        {translate("map.control.title")}
+      </Text>
+      {view && (
+        <SegmentedControl
+          isCompact
+          options={VIEWS.map(({ value, icon }) => ({
+            value,
+            label: translate(`map.control.views.${value}`),
+            icon: isNarrow ? undefined : icon,
+          }))}
+          selectedValue={view}
+          onSelect={onViewChange}
+        />
+      )}
+    </ScreenHeader>
   );
-}
+});
 
 export function ControlMapScreen(): ReactElement {
   const state = useResource(controlLayerResource);
   const [view, setView] = useState<ControlView>("map");
   const layer = state.data;
-  const hasLayer = Boolean(layer);
-  const header = useMemo(
-    () => (
-      <ScreenHeader title={translate("map.control.title")}>
-        {hasLayer && <ViewSwitch view={view} onSelect={setView} />}
-      </ScreenHeader>
-    ),
-    [hasLayer, view],
-  );
 
   return (
     <Screen>
-      {header}
+      <ControlHeader view={layer ? view : undefined} onViewChange={setView} />
       {layer ? (
         <ControlLayerView layer={layer} state={state} view={view} />
       ) : (

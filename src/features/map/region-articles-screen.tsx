@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import MapPinned from "lucide-react-native/icons/map-pinned";
 import { memo, type ReactElement } from "react";
+import { View } from "react-native";
 
 import { ArticleList } from "@/components/article/article-list";
 import { FollowButton } from "@/components/following/follow-button";
@@ -12,6 +13,7 @@ import { useArticleList } from "@/hooks/use-article-list";
 import { translate } from "@/i18n/translate";
 import type { ScreenProps } from "@/lib/routes";
 import { formatStateName, getRegionName } from "@/regions/regions";
+import { useIsLargeText } from "@/theme/theme-provider";
 
 import { useCountInvalidation } from "./news/use-article-counts";
 
@@ -24,12 +26,20 @@ function getNames({ kind, code }: Region): { name: string; fullName: string } {
 
 const RegionHeader = memo(function RegionHeader(region: Region): ReactElement {
   const { name, fullName } = getNames(region);
+  // Beside large text, the button would cut the title off.
+  const isLargeText = useIsLargeText();
+  const followButton = <FollowButton follow={{ ...region, name }} />;
   return (
-    <ScreenHeader
-      title={translate(`map.${region.kind}.articlesTitle`, { name: fullName })}
-    >
-      <FollowButton follow={{ ...region, name }} />
-    </ScreenHeader>
+    <>
+      <ScreenHeader
+        title={translate(`map.${region.kind}.articlesTitle`, {
+          name: fullName,
+        })}
+      >
+        {!isLargeText && followButton}
+      </ScreenHeader>
+      {isLargeText && <View className="px-4 pb-2.5">{followButton}</View>}
+    </>
   );
 });
 

@@ -28,6 +28,8 @@ import { type MapArea, type MapCamera, useMapCamera } from "./use-map-camera";
 import { ZoomControls } from "./zoom-controls";
 
 const BACKDROP_ZOOM_FACTOR = 1 / 3;
+/** A label whose anchor is nearer to the edge, in screen points, would be cut in half. */
+const LABEL_INSET = 7;
 
 interface DrawingProps {
   /** The colour under the drawing. */
@@ -107,7 +109,7 @@ function Backdrop({
 }
 
 function listVisibleLabels(labels: MapLabel[], frame: MapFrame): MapLabel[] {
-  const { left, top, right, bottom } = getVisibleBounds(frame, 0);
+  const { left, top, right, bottom } = getVisibleBounds(frame, -LABEL_INSET);
   return labels.filter(
     (label) =>
       isLabelShown(label, frame.camera.zoom) &&

@@ -9,7 +9,11 @@ import type { Point } from "@/regions/projection";
 import { SUDAN_SHAPE } from "@/regions/sudan-shapes";
 import { SUDAN_TOWNS } from "@/regions/towns";
 
-import type { Viewport } from "../canvas/camera";
+import {
+  convertMapToScreen,
+  type MapFrame,
+  type Viewport,
+} from "../canvas/camera";
 import { MapCanvas } from "../canvas/map-canvas";
 import type { LabelColors } from "../canvas/map-labels";
 import type { MapArea } from "../canvas/use-map-camera";
@@ -33,6 +37,11 @@ const AREA: MapArea = {
   maxZoom: 250,
   controlsEdge: "top",
 };
+
+/** On a shorter map, a scale bar above the town's card would lie under the zoom buttons. */
+const MIN_TALL_HEIGHT = 320;
+/** With its margin. The card moves to the top when it would hide its town. */
+const MAX_CARD_HEIGHT = 130;
 
 // A pill holds the same name in a larger and bolder font.
 const PILL_TEXT_SCALE = 1.2;
@@ -113,6 +122,30 @@ export const ControlMap = memo(function ControlMap({
     if (isNewSize && width > 0 && height > 0) setViewport({ width, height });
   }
 
+  function renderOverlay(frame: MapFrame): ReactElement {
+    const { height } = frame.viewport;
+    const isTownUnderCard =
+      tappedLabel &&
+      convertMapToScreen(tappedLabel, frame).y > height - MAX_CARD_HEIGHT;
+    const hasScaleBar = !town || isTownUnderCard || height >= MIN_TALL_HEIGHT;
+    return (
+      <View style={styles.overlay}>
+        {hasScaleBar && <ScaleBar camera={frame.camera} />}
+        {town && (
+          <View style={isTownUnderCard && styles.raisedCard}>
+            <TownCard
+              town={town}
+              zoneGroups={zoneGroups}
+              paints={paints}
+              onOpenState={onOpenState}
+              onClose={() => setTappedLabel(undefined)}
+            />
+          </View>
+        )}
+      </View>
+    );
+  }
+
   return (
     <View testID="control-map" style={styles.map} onLayout={updateViewport}>
       {viewport && (
@@ -131,20 +164,7 @@ export const ControlMap = memo(function ControlMap({
           labels={labels}
           getLabelColors={getLabelColors}
           onTap={selectTappedTown}
-          renderOverlay={(camera) => (
-            <View style={styles.overlay}>
-              <ScaleBar camera={camera} />
-              {town && (
-                <TownCard
-                  town={town}
-                  zoneGroups={zoneGroups}
-                  paints={paints}
-                  onOpenState={onOpenState}
-                  onClose={() => setTappedLabel(undefined)}
-                />
-              )}
-            </View>
-          )}
+          renderOverlay={(camera) => renderOverlay({ camera, viewport })}
         />
       )}
     </View>
@@ -155,10 +175,13 @@ const styles = StyleSheet.create({
   map: { flex: 1, overflow: "hidden" },
   overlay: {
     position: "absolute",
-    bottom: 0,
     width: "100%",
+    height: "100%",
+    justifyContent: "flex-end",
     gap: 8,
     padding: 8,
     pointerEvents: "box-none",
   },
+  // Under the date, and beside the zoom buttons.
+  raisedCard: { position: "absolute", top: 68, start: 8, end: 62 },
 });

@@ -66,10 +66,10 @@ export function LayerDate({
         >
           {describeDate(updatedAt, failure)}
         </Text>
-        {sourceAr && (
+        {sourceAr && !failure && (
           <Text
             variant="tab"
-            color={failure ? "on-amber" : "muted"}
+            color="muted"
             numberOfLines={1}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
