@@ -7,11 +7,11 @@ const EXPO_PORT = 8081;
 
 /** Runs the fake API and Expo until either is interrupted. */
 async function startDevelopment(): Promise<void> {
-  for (const name of [
-    "EXPO_PUBLIC_WORDPRESS_URL",
-    "EXPO_PUBLIC_CONTENT_API_URL",
-  ]) {
-    const url = process.env[name];
+  const sourceUrls = {
+    EXPO_PUBLIC_WORDPRESS_URL: process.env.EXPO_PUBLIC_WORDPRESS_URL,
+    EXPO_PUBLIC_CONTENT_API_URL: process.env.EXPO_PUBLIC_CONTENT_API_URL,
+  };
+  for (const [name, url] of Object.entries(sourceUrls)) {
     if (url && !/^https?:\/\/[^\s?#]+$/.test(url)) {
       console.error(
         `${name} must be an HTTP or HTTPS URL without a query, received "${url}"`,

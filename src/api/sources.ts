@@ -7,7 +7,7 @@ export interface Sources {
   contentApiUrl: string | undefined;
 }
 
-export type OptionalFeature =
+type OptionalFeature =
   | "video"
   | "rates"
   | "weather"
