@@ -1,6 +1,6 @@
 import { cx } from "class-variance-authority";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
-import type { ReactElement } from "react";
+import { Fragment, type ReactElement } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 
@@ -46,25 +46,26 @@ export function DownloadFigures(): ReactElement {
   return (
     <View className={cx(!isLargeText && "flex-row gap-3")}>
       {figures.map(([value, caption], position) => (
-        <View
-          key={position}
-          accessible
-          className={
-            isLargeText
-              ? "flex-row flex-wrap items-baseline gap-x-2"
-              : cx(
-                  "shrink grow",
-                  position > 0 && "border-s border-control-border/40 ps-3",
-                )
-          }
-        >
-          <Text variant="value" color="on-blue">
-            {value}
-          </Text>
-          <Text variant="caption" color="on-blue">
-            {caption}
-          </Text>
-        </View>
+        <Fragment key={position}>
+          {position > 0 && !isLargeText && (
+            <View className="w-px bg-on-blue opacity-20" />
+          )}
+          <View
+            accessible
+            className={
+              isLargeText
+                ? "flex-row flex-wrap items-baseline gap-x-2"
+                : "shrink grow"
+            }
+          >
+            <Text variant="value" color="on-blue">
+              {value}
+            </Text>
+            <Text variant="caption" color="on-blue">
+              {caption}
+            </Text>
+          </View>
+        </Fragment>
       ))}
     </View>
   );

@@ -30,6 +30,7 @@ import type {
   ArticleIndex,
   KeepReason,
 } from "@/stores/articles/stored-article";
+import { useIsLargeText } from "@/theme/theme-provider";
 
 import { StatusCard } from "./status-card";
 import { StoredArticleRow } from "./stored-article-row";
@@ -95,6 +96,7 @@ export function SavedArticlesScreen(): ReactElement {
   useLoadArticleIndexes("all");
   const indexes = useStore(useRuntime().articles.state);
   const paddingBottom = useBottomPadding();
+  const isLargeText = useIsLargeText();
   const setSaved = useSetSaved();
   const isLoaded = indexes.saved !== null;
 
@@ -138,7 +140,7 @@ export function SavedArticlesScreen(): ReactElement {
                 options={SEGMENTS.map((name) => ({
                   value: name,
                   label: translate(`saved.segments.${name}`),
-                  count: indexes[name]?.size,
+                  count: isLargeText ? undefined : indexes[name]?.size,
                 }))}
                 selectedValue={segment}
                 onSelect={setSelectedSegment}

@@ -127,6 +127,8 @@ describe("the status card", () => {
 
   it("says how far a cut download came, also after a restart", async () => {
     const app = await renderPhoneScreen();
+    // The launch requests Home's page, which must not count towards the fault.
+    await waitFor(() => expect(app.api.requests).toHaveLength(1));
     app.api.setFault({ type: "refusal", skipCount: 4 });
     await tapLabel("تنزيل");
     await screen.findByText(/^لا يوجد اتصال بالإنترنت/);
