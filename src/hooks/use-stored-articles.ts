@@ -1,7 +1,10 @@
 import { useEffect } from "react";
 import { useStore } from "zustand";
 
-import type { IndexScope } from "@/stores/articles/article-records";
+import {
+  type IndexScope,
+  isScopeLoaded,
+} from "@/stores/articles/article-records";
 import type { Withdrawals } from "@/stores/articles/stored-article";
 
 import { useRuntime } from "./use-runtime";
@@ -10,7 +13,8 @@ import { useRuntime } from "./use-runtime";
 export function useLoadArticleIndexes(scope: IndexScope | null): void {
   const { articles } = useRuntime();
   useEffect(() => {
-    if (scope) void articles.loadIndexes(scope);
+    if (scope && !isScopeLoaded(articles.state.getState(), scope))
+      void articles.loadIndexes(scope);
   }, [articles, scope]);
 }
 

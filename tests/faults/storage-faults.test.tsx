@@ -1,15 +1,15 @@
 import { screen } from "@testing-library/react-native";
 
-import {
-  setUpAppFromSnapshot,
-  SNAPSHOT_VALUES,
-} from "../storage-format/snapshot";
+import { readSnapshot, setUpAppFromSnapshot } from "../storage-format/snapshot";
 import { LEAD_TITLE, tapLabel } from "../support/reader-actions";
 import { setUpApp } from "../support/render-app";
 import { DATA_SCREENS } from "./data-screens";
 
+const SNAPSHOT_VALUES = readSnapshot(2);
 // The app rewrites these while it runs.
-const DERIVED_KEY = /^(log$|index\/)/;
+const DERIVED_KEY = /^(log$|visit$|index\/|article-index\/)/;
+// A launch does not read these. The tests below damage them on their screens.
+const OTHER_SCREEN_KEY = /^(articles\/|responses\/\/(?!articles$|breaking$))/;
 
 function listReaderData(values, corruptKey) {
   return [...values]
@@ -17,23 +17,22 @@ function listReaderData(values, corruptKey) {
     .sort();
 }
 
-it.each([...SNAPSHOT_VALUES.keys()])(
-  "loses nothing but %s when that value is corrupt",
-  async (key) => {
-    const app = await setUpAppFromSnapshot();
-    app.storage.values.set(key, SNAPSHOT_VALUES.get(key).slice(0, 25));
+it.each(
+  [...SNAPSHOT_VALUES.keys()].filter((key) => !OTHER_SCREEN_KEY.test(key)),
+)("loses nothing but %s when that value is corrupt", async (key) => {
+  const app = await setUpAppFromSnapshot(2);
+  app.storage.values.set(key, SNAPSHOT_VALUES.get(key).slice(0, 25));
 
-    await app.launch();
+  await app.launch();
 
-    expect(
-      await screen.findAllByText(/^(افتتاح جسر|الجماهير)/),
-    ).not.toHaveLength(0);
+  expect(await screen.findAllByText(/^(افتتاح جسر|الجماهير)/)).not.toHaveLength(
+    0,
+  );
 
-    expect(listReaderData(app.storage.values, key)).toEqual(
-      listReaderData(SNAPSHOT_VALUES, key),
-    );
-  },
-);
+  expect(listReaderData(app.storage.values, key)).toEqual(
+    listReaderData(SNAPSHOT_VALUES, key),
+  );
+});
 
 it.each(DATA_SCREENS.filter(({ cacheKey }) => cacheKey))(
   "$name loads from the server when its cache has the wrong shape",

@@ -12,6 +12,7 @@ import {
 } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
 
 import type { ArticleSummary } from "@/api/resources/articles";
 import { ArticleListSkeleton } from "@/components/article/article-list-skeleton";
@@ -94,7 +95,14 @@ function EmptySegment({ segment }: { segment: KeepReason }): ReactElement {
 
 export function SavedArticlesScreen(): ReactElement {
   useLoadArticleIndexes("all");
-  const indexes = useStore(useRuntime().articles.state);
+  const indexes = useStore(
+    useRuntime().articles.state,
+    useShallow(({ opened, downloaded, saved }) => ({
+      opened,
+      downloaded,
+      saved,
+    })),
+  );
   const paddingBottom = useBottomPadding();
   const isLargeText = useIsLargeText();
   const setSaved = useSetSaved();

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { RecordStorage } from "@/storage/record-storage";
 
+import { migrateFormat1Articles } from "./migrate-format-1";
 import {
   type ArticleIndex,
   extractSummary,
@@ -13,7 +14,6 @@ import {
   type StoredArticle,
   storedArticleSchema,
 } from "./stored-article";
-import { migrateFormat1Articles } from "./migrate-format-1";
 
 /** An index is null until it is loaded. The saved one is loaded last. */
 export interface ArticleState extends Record<KeepReason, ArticleIndex | null> {
@@ -48,6 +48,10 @@ export interface ArticleRecords {
   removeUnreadable(articleId: string, reason: KeepReason): Promise<boolean>;
   /** Writes the indexes that have changed. */
   flushIndexes(): Promise<void>;
+}
+
+export function isScopeLoaded(state: ArticleState, scope: IndexScope): boolean {
+  return (scope === "all" ? state.saved : state.opened) !== null;
 }
 
 function getIndexKey(reason: KeepReason): string {
@@ -169,7 +173,7 @@ export function createArticleRecords(storage: RecordStorage): ArticleRecords {
   }
 
   async function loadIndexes(scope: IndexScope): Promise<void> {
-    if (state.getState()[scope === "all" ? "saved" : "opened"]) return;
+    if (isScopeLoaded(state.getState(), scope)) return;
     if (scope === "all") return loadAllIndexes();
 
     const [opened, downloaded] = await Promise.all([

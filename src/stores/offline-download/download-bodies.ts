@@ -13,7 +13,7 @@ import type {
 
 import {
   type DownloadContext,
-  fetchSlowly,
+  fetchForDownload,
   runStep,
   StorageFullError,
 } from "./download-context";
@@ -65,7 +65,7 @@ async function downloadPage(
   { articleIds, onProgress }: BodyRequest,
 ): Promise<BodyPage | null> {
   const requestedAt = context.runtime.clock.getCurrentTime();
-  const page = await fetchSlowly(context, resource).then(
+  const page = await fetchForDownload(context, resource).then(
     ({ value }): BodyPage => (Array.isArray(value) ? { items: value } : value),
     (error) => {
       if (error instanceof ApiError && error.status === 429) throw error;
@@ -121,7 +121,7 @@ async function downloadArticle(
   const requestedAt = clock.getCurrentTime();
   try {
     const resource = news.createArticleResource(articleId);
-    const { value } = await fetchSlowly(context, resource);
+    const { value } = await fetchForDownload(context, resource);
     await storeBodies(context, [value], requestedAt);
   } catch (error) {
     if (!isWithdrawalError(error, true)) throw error;

@@ -24,7 +24,7 @@ export interface DownloadContext {
   isAtLimit: boolean;
 }
 
-export function fetchSlowly<Value>(
+export function fetchForDownload<Value>(
   { runtime, signal }: DownloadContext,
   resource: Resource<Value>,
 ): Promise<Fetched<Value>> {

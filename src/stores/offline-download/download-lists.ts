@@ -10,7 +10,7 @@ import { listIndexEntries } from "../articles/article-store";
 import { matchesFilter } from "../articles/merge-list";
 import { type Follow, getFollowFilter } from "../follow-store";
 import { downloadBodies, storeBodies } from "./download-bodies";
-import { type DownloadContext, fetchSlowly } from "./download-context";
+import { type DownloadContext, fetchForDownload } from "./download-context";
 
 const FOLLOWED_ARTICLE_COUNT = 10;
 
@@ -85,7 +85,7 @@ export async function downloadLatest(
   const storedArticles = (await listCheckedArticles(context)).filter(
     (summary) => matchesFilter(summary, filter),
   );
-  const changes = await fetchSlowly(
+  const changes = await fetchForDownload(
     context,
     context.runtime.news.createChangesResource({
       filter,
@@ -107,7 +107,7 @@ export async function downloadFollowed(
     follow.kind === "writer"
       ? createWriterColumnsResource(news, follow)
       : news.createArticleListResource(filter);
-  const page = await fetchSlowly(context, resource);
+  const page = await fetchForDownload(context, resource);
   queryClient.setQueryData(queryKeys.resource(resource), page);
 
   const latest = page.value.items.slice(0, FOLLOWED_ARTICLE_COUNT);

@@ -10,7 +10,7 @@ import { weatherResource } from "@/api/resources/weather";
 import type { Runtime } from "../runtime/runtime";
 import {
   type DownloadContext,
-  fetchSlowly,
+  fetchForDownload,
   runStep,
   StorageFullError,
 } from "./download-context";
@@ -45,7 +45,7 @@ async function downloadExtras(context: DownloadContext): Promise<void> {
     if (Math.abs(clock.getCurrentTime() - storedAt) < resource.staleTimeMs)
       continue;
     await runStep(context, async () => {
-      const response = await fetchSlowly(context, resource);
+      const response = await fetchForDownload(context, resource);
       queryClient.setQueryData(queryKeys.resource(resource), response);
     });
   }
