@@ -8,7 +8,7 @@ export interface DateFields {
 }
 
 /** Old phones still have Africa/Khartoum at UTC+3, so the offset is constant. */
-export const SUDAN_UTC_OFFSET_MS = 120 * MINUTE_MS;
+const SUDAN_UTC_OFFSET_MS = 120 * MINUTE_MS;
 
 function formatUtcDate(time: number): string {
   return new Date(time).toISOString().slice(0, 10);

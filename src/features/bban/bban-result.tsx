@@ -12,8 +12,7 @@ import { useCopyText } from "@/hooks/use-copy-text";
 import { translate } from "@/i18n/translate";
 import { isolateLeftToRight } from "@/lib/bidi";
 
-import type { BbanError } from "./build-bban";
-import { buildIban } from "./build-iban";
+import { type BbanError, buildIban } from "./build-bban";
 
 function formatInGroups(code: string): string {
   return isolateLeftToRight(code.replace(/(.{4})(?=.)/g, "$1 "));

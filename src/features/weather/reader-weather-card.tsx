@@ -4,7 +4,6 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { ForecastDay, WeatherReport } from "@/api/resources/weather";
-import { StatePickerButton } from "@/components/preferences/state-picker-button";
 import { Card } from "@/components/ui/card";
 import { Span } from "@/components/ui/span";
 import { Text } from "@/components/ui/text";
@@ -19,6 +18,7 @@ import {
   findForecastDay,
   listForecastColumns,
 } from "./forecast";
+import { StatePickerButton } from "./state-picker-button";
 
 const TEMPERATURE_STYLE = { fontSize: 52, lineHeight: 72 };
 

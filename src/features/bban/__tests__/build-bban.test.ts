@@ -1,5 +1,4 @@
-import { buildBban } from "../build-bban";
-import { buildIban } from "../build-iban";
+import { buildBban, buildIban } from "../build-bban";
 
 const PLAIN_FORMAT = {
   bankCode: "91",

@@ -2,11 +2,10 @@ import MapPin from "lucide-react-native/icons/map-pin";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
+import { StatePickerSheet } from "@/components/preferences/state-picker-sheet";
 import { DropdownButton } from "@/components/ui/dropdown-button";
 import { useSelectedSudanState } from "@/hooks/use-selected-sudan-state";
 import { translate } from "@/i18n/translate";
-
-import { StatePickerSheet } from "./state-picker-sheet";
 
 export function StatePickerButton(): ReactElement {
   const { nameAr } = useSelectedSudanState();
