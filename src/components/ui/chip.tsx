@@ -1,6 +1,8 @@
 import { cx } from "class-variance-authority";
 import type { ReactElement } from "react";
 
+import { useIsLargeText } from "@/theme/theme-provider";
+
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
@@ -19,6 +21,7 @@ export function Chip({
   isSelected,
   fill = "surface",
 }: ChipProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const unselectedClass =
     fill === "surface" ? "bg-surface" : "bg-surface-muted";
   return (
@@ -35,7 +38,8 @@ export function Chip({
         align="center"
         numberOfLines={1}
         className={cx(
-          "overflow-hidden rounded-full px-3.5 py-[7px]",
+          "overflow-hidden rounded-full py-[7px]",
+          isLargeText ? "px-[18px]" : "px-3.5",
           isSelected ? "bg-primary" : unselectedClass,
         )}
       >

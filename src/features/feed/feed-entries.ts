@@ -15,7 +15,7 @@ export type FeedEntry = { id: string; articles: ArticleSummary[] } & (
   | { type: "visit-divider"; newCount: number }
 );
 
-export interface FeedLayout {
+interface FeedLayout {
   /** The start of the current day on the phone, in epoch milliseconds. */
   today: number;
   hasFeaturedCard: boolean;

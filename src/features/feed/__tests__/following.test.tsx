@@ -335,6 +335,18 @@ describe("the bulletin", () => {
     expect((await shareBulletin(app)).includes("عاجل (")).toBe(isExpected);
   });
 
+  it("ends with the dollar rate that the phone holds", async () => {
+    const app = await openFollowedFeed([KASSALA]);
+    await screen.findByText(END_OF_LIST);
+    await tapLabel("خدمات");
+    await screen.findByText(/2,000/);
+    await tapLabel("الرئيسية");
+
+    expect(await shareBulletin(app)).toMatch(
+      /الدولار \(الأحد 10 يناير.*بيع 2,000 جنيه$/,
+    );
+  });
+
   it("takes a sentence from the stored article when its list has no excerpt", async () => {
     const app = await openFollowedFeed([KASSALA], (api) =>
       api.publishArticle({
