@@ -78,6 +78,8 @@ defineScreenshots("currency", async ({ page, capture }) => {
 
   await fillField(page, "المبلغ", "999999999999");
   await expectText(page, "1999999999998000.00");
+  const resultBox = await page.getByText("1999999999998000.00").boundingBox();
+  expect(resultBox!.x).toBeGreaterThan(16);
   await capture("currency-large-amount");
 
   await fillField(page, "المبلغ", "1.2.3");

@@ -10,6 +10,7 @@ import { Text } from "@/components/ui/text";
 import { TextInput } from "@/components/ui/text-input";
 import { translate } from "@/i18n/translate";
 import { useIsLargeText } from "@/theme/theme-provider";
+import type { TextVariant } from "@/theme/typography";
 
 import { convertCurrency } from "./convert-currency";
 import { type Currency, type CurrencyPair, swapPair } from "./currency-pair";
@@ -25,7 +26,11 @@ import { findAmountError, MAX_DIGIT_COUNT, parseAmount } from "./parse-amount";
 
 // Longer text needs a smaller font to fit a small phone.
 const MAX_LARGE_AMOUNT_LENGTH = 8;
-const MAX_LARGE_RESULT_LENGTH = 11;
+
+function getResultVariant(length: number, isLargeText: boolean): TextVariant {
+  if (length <= (isLargeText ? 9 : 11)) return "display";
+  return length <= (isLargeText ? 15 : 20) ? "value" : "chipBold";
+}
 
 function convertAmount(
   amount: string,
@@ -78,7 +83,9 @@ export function ConverterCard(props: ConverterCardProps): ReactElement {
           <TextInput
             label={amountLabel}
             variant={
-              amountText.length > MAX_LARGE_AMOUNT_LENGTH ? "bodyBold" : "value"
+              !isLargeText && amountText.length > MAX_LARGE_AMOUNT_LENGTH
+                ? "bodyBold"
+                : "value"
             }
             inputMode="decimal"
             isLeftToRight
@@ -103,13 +110,9 @@ export function ConverterCard(props: ConverterCardProps): ReactElement {
           <Text
             selectable
             aria-live="polite"
-            variant={
-              result && result.length > MAX_LARGE_RESULT_LENGTH
-                ? "value"
-                : "display"
-            }
+            variant={getResultVariant(result?.length ?? 0, isLargeText)}
             color="on-green"
-            className="shrink"
+            className="max-w-full shrink"
           >
             {result ?? "–"}
           </Text>
