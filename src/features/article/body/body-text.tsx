@@ -5,7 +5,7 @@ import type { TextBlock } from "@/lib/article-html/blocks";
 import type { ColorToken } from "@/theme/colors";
 import { FONT_FAMILIES, type TextVariant } from "@/theme/typography";
 
-export interface BodyTextStyle {
+interface BodyTextStyle {
   variant: TextVariant;
   color: ColorToken;
   isBold?: boolean;

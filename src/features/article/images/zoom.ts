@@ -6,11 +6,11 @@ interface Point {
 }
 
 /** The image's scale, and the offset of its centre from the viewport's centre. */
-export interface Zoom extends Point {
+interface Zoom extends Point {
   scale: number;
 }
 
-export interface ZoomBounds {
+interface ZoomBounds {
   viewport: { width: number; height: number };
   /** The image's width divided by its height. */
   aspectRatio: number;
