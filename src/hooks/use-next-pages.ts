@@ -10,7 +10,6 @@ import {
 } from "@/api/resource";
 import { subscribeToSuccess } from "@/stores/runtime/device-status-store";
 
-import { useIsScreenFocused } from "./use-is-screen-focused";
 import { useRuntime } from "./use-runtime";
 
 export type NextPageStatus = "available" | "loading" | "failed" | "ended";
@@ -30,7 +29,6 @@ export function useNextPages<Item>(
 ): NextPagesState<Item> {
   const { deviceStatus, resourceLoader } = useRuntime();
   const navigation = useNavigation();
-  const isScreenFocused = useIsScreenFocused();
   const { data, fetchNextPage, hasNextPage, isError, isFetching } =
     useInfiniteQuery({
       queryKey: queryKeys.nextPages(resource, startedAt),
@@ -56,20 +54,18 @@ export function useNextPages<Item>(
   const nextPageStatus = getNextPageStatus();
 
   // Any successful response shows that the failed page may load now.
-  const shouldRetry = nextPageStatus === "failed" && isScreenFocused;
+  const shouldRetry = nextPageStatus === "failed";
   useEffect(() => {
     if (!shouldRetry) return;
-    return subscribeToSuccess(
-      deviceStatus,
-      () => void fetchNextPage({ cancelRefetch: false }),
-    );
-  }, [deviceStatus, fetchNextPage, shouldRetry]);
+    return subscribeToSuccess(deviceStatus, () => {
+      if (navigation.isFocused()) void fetchNextPage({ cancelRefetch: false });
+    });
+  }, [deviceStatus, fetchNextPage, navigation, shouldRetry]);
 
   return {
     nextPages: data?.pages,
     nextPageStatus,
     loadNextPage() {
-      // isScreenFocused is deferred, so it is still true just after a navigation.
       if (navigation.isFocused() && nextPageStatus !== "ended")
         void fetchNextPage({ cancelRefetch: false });
     },

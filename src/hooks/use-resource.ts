@@ -1,4 +1,6 @@
+import { NavigationContext } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
+import { useContext, useEffect, useState } from "react";
 
 import { type FailureKind, getFailureKind } from "@/api/api-error";
 import { queryKeys } from "@/api/query-keys";
@@ -10,7 +12,6 @@ import {
 } from "@/stores/runtime/resource-queries";
 
 import { useIsOnline } from "./use-device-status";
-import { useIsScreenFocused } from "./use-is-screen-focused";
 import { useRuntime } from "./use-runtime";
 
 export interface QueryState<Value> {
@@ -34,6 +35,25 @@ interface ResourceOptions {
   pollIntervalMs?: number;
 }
 
+/** Copies the stored response into the query cache. False until that is done. */
+function useRestoration(resource: Resource<unknown>): boolean {
+  const runtime = useRuntime();
+  const [restoredKey, setRestoredKey] = useState<string>();
+  const isRestored =
+    !resource.storedSchema ||
+    restoredKey === resource.key ||
+    runtime.queryClient.getQueryData(queryKeys.resource(resource)) !==
+      undefined;
+
+  useEffect(() => {
+    if (isRestored) return;
+    void restoreResource(runtime, resource).then(() =>
+      setRestoredKey(resource.key),
+    );
+  }, [isRestored, resource, runtime]);
+  return isRestored;
+}
+
 /** Shows the cached value at once, and refreshes it while the screen has focus. */
 export function useResource<Value>(
   resource: Resource<Value>,
@@ -41,25 +61,23 @@ export function useResource<Value>(
 ): ResourceState<Value> {
   const runtime = useRuntime();
   const isOnline = useIsOnline();
-  const isScreenFocused = useIsScreenFocused();
+  // Absent above the navigator, where everything counts as focused.
+  const navigation = useContext(NavigationContext);
   const resourceQuery = createResourceQuery(runtime, resource);
-  const hasNothingToRestore =
-    !resource.storedSchema ||
-    runtime.queryClient.getQueryData(resourceQuery.queryKey) !== undefined;
+  const isRestored = useRestoration(resource);
+  const canRequest = isRestored && isEnabled;
 
-  const restoration = useQuery({
-    queryKey: queryKeys.restoredResource(resource),
-    queryFn: () => restoreResource(runtime, resource).then(() => true),
-    enabled: !hasNothingToRestore,
-    gcTime: 0,
-  });
-  const isRestored = hasNothingToRestore || restoration.isSuccess;
-
+  // Focus is read when it is needed, so that a change of focus renders nothing.
   const query = useQuery({
     ...resourceQuery,
-    enabled: isRestored && isEnabled && isScreenFocused,
+    enabled: () => canRequest && (navigation?.isFocused() ?? true),
     refetchInterval: pollIntervalMs,
   });
+  useEffect(() =>
+    navigation?.addListener("focus", () => {
+      if (canRequest) void runtime.queryClient.prefetchQuery(resourceQuery);
+    }),
+  );
 
   async function refresh(): Promise<Fetched<Value> | null> {
     const result = await query.refetch({ cancelRefetch: false });

@@ -1,12 +1,10 @@
-import { useIsFocused } from "@react-navigation/native";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import { type ReactElement, type ReactNode, useDeferredValue } from "react";
+import type { ReactElement, ReactNode } from "react";
 
 import { ErrorBoundary } from "@/components/layout/error-boundary";
 import { MessageView } from "@/components/layout/message-view";
 import { Screen } from "@/components/layout/screen";
 import { ScreenHeader } from "@/components/layout/screen-header";
-import { ScreenFocusContext } from "@/hooks/use-is-screen-focused";
 import { useRuntime } from "@/hooks/use-runtime";
 import { translate } from "@/i18n/translate";
 
@@ -16,15 +14,13 @@ interface ScreenFrameProps {
   children: ReactNode;
 }
 
-/** Gives one screen its error boundary and its focus state. */
+/** Gives one screen its error boundary. */
 export function ScreenFrame({
   routeName,
   hasBackButton,
   children,
 }: ScreenFrameProps): ReactElement {
   const { logger } = useRuntime().dependencies;
-  // Deferred, so that the screen being left does not delay the one that opens.
-  const isFocused = useDeferredValue(useIsFocused());
 
   function renderFallback(retry: () => void): ReactElement {
     return (
@@ -47,7 +43,7 @@ export function ScreenFrame({
       logger={logger}
       renderFallback={renderFallback}
     >
-      <ScreenFocusContext value={isFocused}>{children}</ScreenFocusContext>
+      {children}
     </ErrorBoundary>
   );
 }

@@ -1,10 +1,10 @@
+import { useFocusEffect } from "@react-navigation/native";
 import Newspaper from "lucide-react-native/icons/newspaper";
 import { memo, type ReactElement, useCallback, useEffect } from "react";
 
 import type { HeaderCollapse } from "@/components/layout/collapsible-header";
 import { MessageView } from "@/components/layout/message-view";
 import { useArticleList } from "@/hooks/use-article-list";
-import { useIsScreenFocused } from "@/hooks/use-is-screen-focused";
 import { useRuntime } from "@/hooks/use-runtime";
 import { translate } from "@/i18n/translate";
 import type { Section } from "@/lib/sections";
@@ -30,11 +30,13 @@ export const SectionFeed = memo(function SectionFeed({
   const list = useArticleList({ section });
   const isFrontPage = section === undefined;
 
-  const seenArticles = useIsScreenFocused() && isFrontPage && list.data;
-  useEffect(() => {
-    if (seenArticles)
-      recordSeenArticles(visit, seenArticles, clock.getCurrentTime());
-  }, [clock, seenArticles, visit]);
+  const seenArticles = isFrontPage && list.data;
+  useFocusEffect(
+    useCallback(() => {
+      if (seenArticles)
+        recordSeenArticles(visit, seenArticles, clock.getCurrentTime());
+    }, [clock, seenArticles, visit]),
+  );
 
   const hasNoHeadlines = list.data ? list.data.length === 0 : !!list.failure;
   useEffect(() => {

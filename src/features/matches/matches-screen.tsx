@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import Trophy from "lucide-react-native/icons/trophy";
 import { type ReactElement, useState } from "react";
 
@@ -33,7 +34,7 @@ const TABS: MatchTab[] = ["upcoming", "finished"];
 function MatchPoller(): null {
   const isDataSaverEnabled = useSetting("isDataSaverEnabled");
   useResource(matchesResource, {
-    isEnabled: !isDataSaverEnabled,
+    isEnabled: useIsFocused() && !isDataSaverEnabled,
     pollIntervalMs: MINUTE_MS,
   });
   return null;

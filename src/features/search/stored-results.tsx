@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import { memo, type ReactElement, useEffect, useMemo, useState } from "react";
@@ -11,7 +12,6 @@ import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Skeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
-import { useIsScreenFocused } from "@/hooks/use-is-screen-focused";
 import type { QueryState } from "@/hooks/use-resource";
 import { useRuntime } from "@/hooks/use-runtime";
 import { translate } from "@/i18n/translate";
@@ -110,7 +110,7 @@ export function StoredResults({
 }: StoredResultsProps): ReactElement {
   const { filter } = filterProps;
   const isEnabled = useIsDelayOver(STORED_SEARCH_DELAY_MS) || failure !== null;
-  const shouldUpdate = useIsScreenFocused() && isEnabled;
+  const shouldUpdate = useIsFocused() && isEnabled;
   const runtime = useRuntime();
   useEffect(() => {
     if (!shouldUpdate) return;

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useEventListener } from "expo";
 import { useVideoPlayer, type VideoPlayerStatus, VideoView } from "expo-video";
 import {
@@ -11,7 +12,6 @@ import {
 import type { ViewStyle } from "react-native";
 
 import { useIsForeground, useIsOnline } from "@/hooks/use-device-status";
-import { useIsScreenFocused } from "@/hooks/use-is-screen-focused";
 
 import { BufferingOverlay, PlayerMessage } from "./player-overlays";
 import { useStallTimeout } from "./use-stall-timeout";
@@ -48,7 +48,7 @@ export function StreamPlayer({
   });
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
-  const isVisible = useIsScreenFocused() && isForeground;
+  const isVisible = useIsFocused() && isForeground;
   const isFullscreenRef = useRef(false);
   const [status, setStatus] = useState<VideoPlayerStatus>("loading");
   const [hasLoaded, setHasLoaded] = useState(false);

@@ -1,6 +1,6 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useMemo, useState } from "react";
 
-import { useIsScreenFocused } from "@/hooks/use-is-screen-focused";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useShowToast } from "@/hooks/use-show-toast";
 import { translate } from "@/i18n/translate";
@@ -40,7 +40,7 @@ export function useListening(
 ): ListeningControls {
   const { dependencies, deviceStatus } = useRuntime();
   const showToast = useShowToast();
-  const isScreenFocused = useIsScreenFocused();
+  const isScreenFocused = useIsFocused();
   const [playback, setPlayback] = useState<Playback>();
 
   // Derived from body, so that a correction is spoken as soon as it is shown.
