@@ -76,13 +76,13 @@ export const DATA_SCREENS = [
   {
     name: "Search",
     // A column, so that Home's cached headlines cannot supply the match.
-    route: ["Search", { query: "المغتربين" }],
+    route: ["Search", { query: "لأطفال" }],
     call: "search",
     async open() {
       await tapLabel("بحث");
-      await typeText("ابحث في الأخبار", "المغتربين");
+      await typeText("ابحث في الأخبار", "لأطفال");
     },
-    content: /^تحويلات المغتربين/,
+    content: /^ماذا نقول لأطفال/,
     emptyTitle: "لا توجد نتائج",
     connectionTitle: "البحث في الأرشيف يحتاج إلى اتصال",
   },

@@ -77,7 +77,6 @@ const FIELD_DECODERS = new Map([
     "thumbnailUrl",
     "avatarUrl",
     "streamUrl",
-    "evidenceUrl",
   ]),
 ]);
 
