@@ -3,7 +3,7 @@ import { createServer } from "node:http";
 
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { MINUTE_MS } from "@/lib/durations";
+import { DAY_MS, MINUTE_MS } from "@/lib/durations";
 import { createOpenedArticleResource } from "@/stores/articles/open-article";
 import { startDownload } from "@/stores/offline-download/start-download";
 
@@ -139,6 +139,18 @@ describe("a list offline", () => {
     await waitFor(() => expect(screen.queryByText(/^غير متصل/)).toBeNull());
     expect(getListedIds()).toHaveLength(60);
   });
+});
+
+it("has the new headlines readable after a launch in signal three days later", async () => {
+  const app = await setUpPhone(startDownload);
+  jest.setSystemTime(Date.now() + 3 * DAY_MS);
+  const { id } = app.api.publishArticle({ bodyHtml: "<p>متن اليوم</p>" });
+  await app.launchScreen("Home");
+  await waitFor(() => expect(app.storage.dump()).toContain("متن اليوم"));
+
+  await launchOffline(app, "Article", { articleId: id });
+
+  expect(await screen.findByText(/متن اليوم/)).toBeOnTheScreen();
 });
 
 describe("with signal but no data", () => {
