@@ -1,3 +1,4 @@
+import { NavigationContainer } from "@react-navigation/native";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { renderHook, waitFor } from "@testing-library/react-native";
 import fc from "fast-check";
@@ -134,7 +135,7 @@ async function checkOfflineList(system, model) {
     wrapper: ({ children }) => (
       <RuntimeContext value={runtime}>
         <QueryClientProvider client={runtime.queryClient}>
-          {children}
+          <NavigationContainer>{children}</NavigationContainer>
         </QueryClientProvider>
       </RuntimeContext>
     ),
