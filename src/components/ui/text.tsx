@@ -37,6 +37,7 @@ export function Text({
 
   return (
     <NativeText
+      cssInterop={props.className !== undefined}
       maxFontSizeMultiplier={MAX_SYSTEM_FONT_SCALE}
       // Android's default strategy drops the last word of a tight Arabic label.
       textBreakStrategy="simple"
