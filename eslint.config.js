@@ -113,12 +113,6 @@ module.exports = defineConfig([
         {
           paths: [
             {
-              name: "lucide-react-native",
-              allowTypeImports: true,
-              message:
-                "The root import adds 1.3 MB. Import lucide-react-native/icons/<name>.",
-            },
-            {
               name: "date-fns",
               message: "The root import adds 450 KB. Import date-fns/<name>.",
             },

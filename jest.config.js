@@ -17,8 +17,6 @@ function createProject(platform, testMatch) {
       "^@/(.*)$": "<rootDir>/src/$1",
       // The browser build of axios needs an XMLHttpRequest that Jest lacks.
       "^axios$": "<rootDir>/node_modules/axios/dist/node/axios.cjs",
-      "^lucide-react-native/icons/(.*)$":
-        "<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js",
     },
     modulePathIgnorePatterns: ["/dist/(?=_expo)"],
     transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },

@@ -3,7 +3,6 @@ import "./theme/global.css";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { type ReactElement, type ReactNode, useEffect } from "react";
-import { KeyboardProvider } from "react-native-keyboard-controller";
 import {
   initialWindowMetrics,
   SafeAreaProvider,
@@ -38,19 +37,17 @@ export function AppProviders({
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <KeyboardProvider preload={false}>
-        {runtime && (
-          <RuntimeContext value={runtime}>
-            <RestartRuntimeContext value={restartRuntime}>
-              <QueryClientProvider client={runtime.queryClient}>
-                <ReaderThemeProvider>
-                  {children(hasRestarted)}
-                </ReaderThemeProvider>
-              </QueryClientProvider>
-            </RestartRuntimeContext>
-          </RuntimeContext>
-        )}
-      </KeyboardProvider>
+      {runtime && (
+        <RuntimeContext value={runtime}>
+          <RestartRuntimeContext value={restartRuntime}>
+            <QueryClientProvider client={runtime.queryClient}>
+              <ReaderThemeProvider>
+                {children(hasRestarted)}
+              </ReaderThemeProvider>
+            </QueryClientProvider>
+          </RestartRuntimeContext>
+        </RuntimeContext>
+      )}
     </SafeAreaProvider>
   );
 }

@@ -1,4 +1,3 @@
-import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { initialWindowMetrics } from "react-native-safe-area-context";
@@ -43,7 +42,7 @@ export function FakeNotificationBanner({
         onPress={() => gateway.dismissNotification(notification)}
         className="items-center justify-center"
       >
-        <Icon icon={X} color="on-media" />
+        <Icon icon="x" color="on-media" />
       </Touchable>
     </View>
   );

@@ -1,4 +1,3 @@
-import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement, ReactNode } from "react";
 
 import { ErrorBoundary } from "@/components/layout/error-boundary";
@@ -27,7 +26,7 @@ export function ScreenFrame({
       <Screen>
         {hasBackButton && <ScreenHeader />}
         <MessageView
-          icon={TriangleAlert}
+          icon="triangle-alert"
           accent="red"
           title={translate("status.renderErrorTitle")}
           message={translate("status.renderErrorMessage")}

@@ -8,5 +8,6 @@ export function loadFonts(): Promise<void> {
     [FONT_FAMILIES.serifBold]: require("../../assets/fonts/NotoNaskhArabic-Bold.ttf"),
     [FONT_FAMILIES.sans]: require("../../assets/fonts/NotoSansArabic-Regular.ttf"),
     [FONT_FAMILIES.sansBold]: require("../../assets/fonts/NotoSansArabic-SemiBold.ttf"),
+    [FONT_FAMILIES.icons]: require("../../assets/fonts/Lucide.ttf"),
   });
 }

@@ -6,6 +6,7 @@ export const FONT_FAMILIES = {
   serifBold: "NotoNaskhArabic-Bold",
   sans: "NotoSansArabic-Regular",
   sansBold: "NotoSansArabic-SemiBold",
+  icons: "Lucide",
 } as const;
 
 export const MAX_SYSTEM_FONT_SCALE = 2;

@@ -1,5 +1,3 @@
-import Check from "lucide-react-native/icons/check";
-import CloudOff from "lucide-react-native/icons/cloud-off";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -22,7 +20,7 @@ export function ArticleStatusMark({
   return (
     <View className="flex-row items-center gap-1">
       <Icon
-        icon={status === "read" ? Check : CloudOff}
+        icon={status === "read" ? "check" : "cloud-off"}
         color={color}
         size={14}
       />

@@ -1,5 +1,3 @@
-import Check from "lucide-react-native/icons/check";
-import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 
 import { Button } from "@/components/ui/button";
@@ -15,7 +13,7 @@ export function FollowButton({ follow }: { follow: Follow }): ReactElement {
     <Button
       size="compact"
       variant={isFollowed ? "tonal" : "primary"}
-      icon={isFollowed ? Check : Plus}
+      icon={isFollowed ? "check" : "plus"}
       label={translate(isFollowed ? "following.followed" : "following.follow")}
       onPress={() => (isFollowed ? stopFollowing : startFollowing)(follow)}
     />

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import ArrowRight from "lucide-react-native/icons/arrow-right";
 import type { ReactElement } from "react";
 
 import { IconButton } from "@/components/ui/icon-button";
@@ -13,7 +12,7 @@ export function BackButton({
   const navigation = useNavigation();
   return (
     <IconButton
-      icon={ArrowRight}
+      icon="arrow-right"
       variant="surface"
       label={translate("common.back")}
       onPress={() => navigation.goBack()}

@@ -1,5 +1,3 @@
-import ServerCrash from "lucide-react-native/icons/server-crash";
-import WifiOff from "lucide-react-native/icons/wifi-off";
 import type { ReactElement } from "react";
 
 import type { FailureKind } from "@/api/api-error";
@@ -15,7 +13,7 @@ interface FailureProps {
 function describeFailure({ failure, onRetry }: FailureProps): MessageProps {
   const isConnectionFailure = failure === "connection";
   return {
-    icon: isConnectionFailure ? WifiOff : ServerCrash,
+    icon: isConnectionFailure ? "wifi-off" : "server-crash",
     accent: isConnectionFailure ? "amber" : "red",
     title: translate(`status.${failure}Title`),
     message: translate(`status.${failure}Message`),

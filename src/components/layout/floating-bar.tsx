@@ -1,11 +1,10 @@
 import { cx } from "class-variance-authority";
 import { LinearGradient } from "expo-linear-gradient";
-import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement, ReactNode } from "react";
 import { useWindowDimensions, View, type ViewProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Icon } from "@/components/ui/icon";
+import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useThemeColors } from "@/theme/theme-provider";
@@ -68,12 +67,11 @@ export function FloatingBar({
 }
 
 interface FloatingBarItemProps {
-  icon: LucideIcon;
+  icon: IconName;
   label: string;
   onPress: () => void;
   role?: "button" | "tab";
   isHighlighted?: boolean;
-  isIconFilled?: boolean;
   isDisabled?: boolean;
   /** When set, a dot marks the item, and a screen reader announces this. */
   alert?: string;
@@ -85,7 +83,6 @@ export function FloatingBarItem({
   onPress,
   role = "button",
   isHighlighted = false,
-  isIconFilled,
   isDisabled,
   alert,
 }: FloatingBarItemProps): ReactElement {
@@ -103,7 +100,7 @@ export function FloatingBarItem({
         isHighlighted ? "bg-blue-container" : "bg-surface-raised",
       )}
     >
-      <Icon icon={icon} color={color} size={21} isFilled={isIconFilled} />
+      <Icon icon={icon} color={color} size={21} />
       <Text
         variant={isHighlighted ? "tabBold" : "tab"}
         color={color}

@@ -1,24 +1,19 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
-import type { LucideIcon } from "lucide-react-native";
-import CirclePlay from "lucide-react-native/icons/circle-play";
-import Feather from "lucide-react-native/icons/feather";
-import LayoutGrid from "lucide-react-native/icons/layout-grid";
-import MapIcon from "lucide-react-native/icons/map";
-import Newspaper from "lucide-react-native/icons/newspaper";
 import type { ReactElement } from "react";
 
+import type { IconName } from "@/components/ui/icon";
 import { useVerifyAlerts } from "@/hooks/use-verify-alerts";
 import { translate } from "@/i18n/translate";
 import type { TabRoutes } from "@/lib/routes";
 
 import { FloatingBar, FloatingBarItem } from "./floating-bar";
 
-const TAB_ICONS: Record<keyof TabRoutes, LucideIcon> = {
-  Home: Newspaper,
-  Map: MapIcon,
-  Opinion: Feather,
-  Video: CirclePlay,
-  Services: LayoutGrid,
+const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
+  Home: "newspaper",
+  Map: "map",
+  Opinion: "feather",
+  Video: "circle-play",
+  Services: "layout-grid",
 };
 
 export function FloatingTabBar({

@@ -3,9 +3,11 @@ import { View } from "react-native";
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
+  KeyboardProvider,
 } from "react-native-keyboard-controller";
 
 import { PullToRefresh } from "./pull-to-refresh";
+import { Screen } from "./screen";
 import { useBottomPadding } from "./use-bottom-padding";
 
 interface FormScrollViewProps {
@@ -16,7 +18,23 @@ interface FormScrollViewProps {
   children: ReactNode;
 }
 
-/** ScreenScrollView for screens with text fields. */
+/**
+ * The root of a screen that has a FormScrollView. The provider is here and not
+ * at the app's root, where it would evaluate Reanimated at every launch.
+ */
+export function FormScreen({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <KeyboardProvider preload={false}>
+      <Screen>{children}</Screen>
+    </KeyboardProvider>
+  );
+}
+
+/** ScreenScrollView for the text fields of a FormScreen. */
 export function FormScrollView({
   keyboardClearance,
   onRefresh,

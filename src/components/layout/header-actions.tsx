@@ -1,7 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import Bookmark from "lucide-react-native/icons/bookmark";
-import Search from "lucide-react-native/icons/search";
-import Settings from "lucide-react-native/icons/settings";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -17,21 +14,21 @@ export function HeaderActions({
   return (
     <View className="flex-row rounded-full bg-blue-container px-0.5">
       <IconButton
-        icon={Search}
+        icon="search"
         color="on-blue"
         label={translate("common.search")}
         onPress={() => navigation.navigate("Search")}
       />
       {hasSavedAction && (
         <IconButton
-          icon={Bookmark}
+          icon="bookmark"
           color="on-blue"
           label={translate("saved.title")}
           onPress={() => navigation.navigate("SavedArticles")}
         />
       )}
       <IconButton
-        icon={Settings}
+        icon="settings"
         color="on-blue"
         label={translate("common.settings")}
         onPress={() => navigation.navigate("Settings")}

@@ -1,8 +1,8 @@
-import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 
 import { Button } from "@/components/ui/button";
+import type { IconName } from "@/components/ui/icon";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Text } from "@/components/ui/text";
 import type { Accent } from "@/theme/accents";
@@ -10,7 +10,7 @@ import type { Accent } from "@/theme/accents";
 import { useBottomPadding } from "./use-bottom-padding";
 
 export interface MessageProps {
-  icon: LucideIcon;
+  icon: IconName;
   accent?: Accent;
   title: string;
   message: string;

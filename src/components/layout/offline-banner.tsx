@@ -1,5 +1,3 @@
-import CloudAlert from "lucide-react-native/icons/cloud-alert";
-import WifiOff from "lucide-react-native/icons/wifi-off";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -25,7 +23,7 @@ export function OfflineBanner({
   return (
     <View className="mx-4 mb-2.5 flex-row items-center gap-2 rounded-control bg-amber-container ps-3">
       <Icon
-        icon={isOffline ? WifiOff : CloudAlert}
+        icon={isOffline ? "wifi-off" : "cloud-alert"}
         color="on-amber"
         size={16}
       />

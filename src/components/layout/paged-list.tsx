@@ -1,5 +1,4 @@
 import type { FlashListRef } from "@shopify/flash-list";
-import ArrowUp from "lucide-react-native/icons/arrow-up";
 import {
   type ReactElement,
   type ReactNode,
@@ -148,7 +147,7 @@ export function PagedList<Item extends { id: string }>({
         <View className="items-center pb-2" onLayout={compensateForPill}>
           <Button
             size="compact"
-            icon={ArrowUp}
+            icon="arrow-up"
             label={translate("feed.newItems")}
             onPress={() => {
               showNewItems();

@@ -22,6 +22,7 @@ export function ScreenScrollView({
   return (
     <ScrollView
       ref={scrollRef}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="grow"
       refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}

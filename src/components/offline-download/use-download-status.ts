@@ -1,10 +1,6 @@
-import type { LucideIcon } from "lucide-react-native";
-import CircleAlert from "lucide-react-native/icons/circle-alert";
-import CircleCheck from "lucide-react-native/icons/circle-check";
-import Download from "lucide-react-native/icons/download";
-import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import { useStore } from "zustand";
 
+import type { IconName } from "@/components/ui/icon";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useLoadArticleIndexes } from "@/hooks/use-stored-articles";
 import { translate } from "@/i18n/translate";
@@ -14,13 +10,13 @@ import { startDownload } from "@/stores/offline-download/start-download";
 /** What a card says about the download, and the one action that it offers. */
 export interface DownloadStatus {
   kind: "absent" | "running" | "incomplete" | "ready";
-  icon: LucideIcon;
+  icon: IconName;
   title: string;
   /** What a first download brings, or why the last run stopped. */
   message?: string;
   progress?: DownloadProgress;
   articleCount: number;
-  action: { label: string; icon?: LucideIcon; onPress: () => void };
+  action: { label: string; icon?: IconName; onPress: () => void };
 }
 
 export function useDownloadStatus(): DownloadStatus {
@@ -38,7 +34,7 @@ export function useDownloadStatus(): DownloadStatus {
   if (status === "running") {
     return {
       kind: "running",
-      icon: Download,
+      icon: "download",
       title:
         stage === "news" && progress
           ? translate("download.progress", progress)
@@ -59,22 +55,30 @@ export function useDownloadStatus(): DownloadStatus {
   if (progress) {
     return {
       kind: "incomplete",
-      icon: CircleAlert,
+      icon: "circle-alert",
       title: translate("download.incomplete", progress),
       message,
       progress,
       articleCount,
-      action: { label: translate("download.resume"), icon: Download, onPress },
+      action: {
+        label: translate("download.resume"),
+        icon: "download",
+        onPress,
+      },
     };
   }
   if (downloadedAt !== undefined && articleCount > 0) {
     return {
       kind: "ready",
-      icon: CircleCheck,
+      icon: "circle-check",
       title: translate("download.ready"),
       message,
       articleCount,
-      action: { label: translate("download.update"), icon: RefreshCw, onPress },
+      action: {
+        label: translate("download.update"),
+        icon: "refresh-cw",
+        onPress,
+      },
     };
   }
   const descriptionKey = offers.rates
@@ -82,10 +86,10 @@ export function useDownloadStatus(): DownloadStatus {
     : "download.description";
   return {
     kind: "absent",
-    icon: Download,
+    icon: "download",
     title: translate("download.title"),
     message: message ?? translate(descriptionKey),
     articleCount,
-    action: { label: translate("download.start"), icon: Download, onPress },
+    action: { label: translate("download.start"), icon: "download", onPress },
   };
 }

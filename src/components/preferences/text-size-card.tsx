@@ -1,5 +1,3 @@
-import Minus from "lucide-react-native/icons/minus";
-import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -27,7 +25,7 @@ export function TextSizeCard(): ReactElement {
         </Text>
         <View className="flex-row items-center rounded-full bg-background">
           <IconButton
-            icon={Minus}
+            icon="minus"
             label={translate("common.decreaseTextSize")}
             isDisabled={!smallerScale}
             onPress={() => updateSettings({ textScale: smallerScale })}
@@ -41,7 +39,7 @@ export function TextSizeCard(): ReactElement {
             {isolateLeftToRight(`${Math.round(textScale * 100)}%`)}
           </Text>
           <IconButton
-            icon={Plus}
+            icon="plus"
             label={translate("common.increaseTextSize")}
             isDisabled={!largerScale}
             onPress={() => updateSettings({ textScale: largerScale })}

@@ -1,17 +1,16 @@
 import { cx } from "class-variance-authority";
-import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { type Accent, ACCENT_BACKGROUND_CLASSES } from "@/theme/accents";
 
-import { Icon } from "./icon";
+import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
 
 interface BadgeProps {
   label: string;
   accent: Accent;
-  icon?: LucideIcon;
+  icon?: IconName;
 }
 
 export function Badge({ label, accent, icon }: BadgeProps): ReactElement {

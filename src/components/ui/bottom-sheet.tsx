@@ -1,8 +1,6 @@
-import X from "lucide-react-native/icons/x";
 import { vars } from "nativewind";
 import type { ReactElement, ReactNode } from "react";
 import { Modal, ScrollView, StyleSheet, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useIsMotionReduced } from "@/hooks/use-is-motion-reduced";
@@ -22,7 +20,7 @@ interface BottomSheetProps {
   onClose: () => void;
   /** Stays above the scrolling children, such as a search field. */
   header?: ReactNode;
-  /** Takes the full height, whatever the height of children. */
+  /** Takes the full height, which keeps a field in header above the keyboard. */
   isExpanded?: boolean;
   /** False when children is a virtualised list, which scrolls by itself. */
   isScrollable?: boolean;
@@ -59,7 +57,7 @@ export function BottomSheet({
           onStartShouldSetResponder={() => true}
           onResponderRelease={onClose}
         />
-        <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        <View style={styles.container}>
           <View
             aria-modal
             onAccessibilityEscape={onClose}
@@ -76,14 +74,17 @@ export function BottomSheet({
                 {title}
               </Text>
               <IconButton
-                icon={X}
+                icon="x"
                 label={translate("common.close")}
                 onPress={onClose}
               />
             </View>
             {header ? <View className="px-4 pb-2.5">{header}</View> : null}
             {isScrollable ? (
-              <ScrollView keyboardShouldPersistTaps="handled">
+              <ScrollView
+                keyboardDismissMode="on-drag"
+                keyboardShouldPersistTaps="handled"
+              >
                 <View
                   className="gap-2.5 px-4"
                   style={{ paddingBottom: insets.bottom + 16 }}
@@ -95,7 +96,7 @@ export function BottomSheet({
               children
             )}
           </View>
-        </KeyboardAvoidingView>
+        </View>
       </ThemeProvider>
     </Modal>
   );

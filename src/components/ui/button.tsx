@@ -1,12 +1,11 @@
 import { cva } from "class-variance-authority";
-import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 import { ActivityIndicator } from "react-native";
 
 import type { ColorToken } from "@/theme/colors";
 import { useThemeColors } from "@/theme/theme-provider";
 
-import { Icon } from "./icon";
+import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
@@ -40,7 +39,7 @@ interface ButtonProps {
   onPress: () => void;
   variant?: keyof typeof CONTENT_COLORS;
   size?: "regular" | "medium" | "compact";
-  icon?: LucideIcon;
+  icon?: IconName;
   isBusy?: boolean;
   isDisabled?: boolean;
   className?: string;

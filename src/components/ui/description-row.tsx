@@ -1,14 +1,14 @@
-import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import type { Accent } from "@/theme/accents";
 
+import type { IconName } from "./icon";
 import { IconTile } from "./icon-tile";
 import { Text } from "./text";
 
 interface DescriptionRowProps {
-  icon: LucideIcon;
+  icon: IconName;
   accent: Accent;
   title: string;
   description: string;

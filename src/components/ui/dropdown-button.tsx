@@ -1,8 +1,6 @@
-import type { LucideIcon } from "lucide-react-native";
-import ChevronDown from "lucide-react-native/icons/chevron-down";
 import type { ReactElement } from "react";
 
-import { Icon } from "./icon";
+import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
@@ -10,7 +8,7 @@ interface DropdownButtonProps {
   /** What is being chosen. Only a screen reader announces it. */
   label: string;
   value: string;
-  icon?: LucideIcon;
+  icon?: IconName;
   /** "tint" is for a tinted card, and "inset" for a plain one. */
   fill?: "tint" | "inset";
   onPress: () => void;
@@ -34,7 +32,7 @@ export function DropdownButton({
       <Text variant="chipBold" className="shrink">
         {value}
       </Text>
-      <Icon icon={ChevronDown} size={16} />
+      <Icon icon="chevron-down" size={16} />
     </Touchable>
   );
 }

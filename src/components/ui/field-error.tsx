@@ -1,4 +1,3 @@
-import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { type ReactElement, useEffect } from "react";
 import { AccessibilityInfo, View } from "react-native";
 
@@ -14,7 +13,7 @@ export function FieldError({ message }: { message: string }): ReactElement {
   return (
     <View accessible role="alert" className="flex-row gap-1.5">
       <View className="pt-0.5">
-        <Icon icon={CircleAlert} color="on-red" size={16} />
+        <Icon icon="circle-alert" color="on-red" size={16} />
       </View>
       <Text variant="captionBold" color="on-red" className="flex-1">
         {message}

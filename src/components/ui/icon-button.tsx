@@ -1,10 +1,9 @@
 import { cva } from "class-variance-authority";
-import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 
 import type { ColorToken } from "@/theme/colors";
 
-import { Icon } from "./icon";
+import { Icon, type IconName } from "./icon";
 import { Touchable } from "./touchable";
 
 const getIconButtonClasses = cva("items-center justify-center rounded-full", {
@@ -14,7 +13,7 @@ const getIconButtonClasses = cva("items-center justify-center rounded-full", {
 });
 
 interface IconButtonProps {
-  icon: LucideIcon;
+  icon: IconName;
   label: string;
   onPress: () => void;
   variant?: "plain" | "surface" | "tonal";

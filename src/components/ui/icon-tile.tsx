@@ -1,11 +1,10 @@
 import { cva } from "class-variance-authority";
-import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { type Accent, ACCENT_BACKGROUND_CLASSES } from "@/theme/accents";
 
-import { Icon } from "./icon";
+import { Icon, type IconName } from "./icon";
 
 const ICON_SIZES = { small: 18, medium: 26, large: 40 };
 
@@ -20,7 +19,7 @@ const getTileClasses = cva("items-center justify-center", {
 });
 
 interface IconTileProps {
-  icon: LucideIcon;
+  icon: IconName;
   accent: Accent;
   size?: keyof typeof ICON_SIZES;
 }

@@ -1,18 +1,16 @@
 import { cx } from "class-variance-authority";
-import type { LucideIcon } from "lucide-react-native";
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import type { Accent } from "@/theme/accents";
 
-import { Icon } from "./icon";
+import { Icon, type IconName } from "./icon";
 import { IconTile } from "./icon-tile";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
 interface ListRowProps {
-  icon: LucideIcon;
+  icon: IconName;
   accent: Accent;
   title: string;
   subtitle?: string;
@@ -70,7 +68,7 @@ export function ListRow({
       {isSwitch ? (
         <SwitchIndicator isChecked={isChecked} />
       ) : (
-        <Icon icon={ChevronLeft} color="muted" size={18} />
+        <Icon icon="chevron-left" color="muted" size={18} />
       )}
     </Touchable>
   );

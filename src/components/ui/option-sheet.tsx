@@ -1,4 +1,3 @@
-import Check from "lucide-react-native/icons/check";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
@@ -51,6 +50,7 @@ export function OptionSheet<Value extends string | number>({
     <BottomSheet
       title={title}
       onClose={onClose}
+      isExpanded={searchLabel !== undefined}
       header={
         searchLabel && (
           <SearchField
@@ -87,7 +87,7 @@ export function OptionSheet<Value extends string | number>({
               </Text>
             ) : null}
             <View className="w-5">
-              {value === selectedValue && <Icon icon={Check} color="primary" />}
+              {value === selectedValue && <Icon icon="check" color="primary" />}
             </View>
           </Touchable>
         ))}

@@ -1,5 +1,3 @@
-import Search from "lucide-react-native/icons/search";
-import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -17,7 +15,7 @@ interface SearchFieldProps extends TextInputProps {
 export function SearchField(props: SearchFieldProps): ReactElement {
   return (
     <View className="flex-row items-center rounded-full border border-control-border bg-surface ps-4">
-      <Icon icon={Search} color="muted" size={18} />
+      <Icon icon="search" color="muted" size={18} />
       <TextInput
         placeholder={props.label}
         returnKeyType="search"
@@ -27,7 +25,7 @@ export function SearchField(props: SearchFieldProps): ReactElement {
       />
       {props.value !== "" && (
         <IconButton
-          icon={X}
+          icon="x"
           color="muted"
           label={translate("common.clearText")}
           onPress={() => props.onChangeText("")}

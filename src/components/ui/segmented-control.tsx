@@ -1,9 +1,8 @@
 import { cx } from "class-variance-authority";
-import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { Icon } from "./icon";
+import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
@@ -11,7 +10,7 @@ interface SegmentedControlProps<Value> {
   options: {
     value: Value;
     label: string;
-    icon?: LucideIcon;
+    icon?: IconName;
     /** Follows the label in regular weight. */
     count?: number;
     /** Follows the label in a filled circle, unless it is 0. */

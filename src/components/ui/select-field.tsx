@@ -1,4 +1,3 @@
-import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { type ReactElement, useState } from "react";
 import { Keyboard, View } from "react-native";
 
@@ -46,7 +45,7 @@ export function SelectField<Value extends string | number>({
         >
           {selectedLabel ?? prompt}
         </Text>
-        <Icon icon={ChevronDown} color="muted" size={18} />
+        <Icon icon="chevron-down" color="muted" size={18} />
       </Touchable>
       {isSheetOpen && (
         <OptionSheet

@@ -4,7 +4,11 @@ import {
   type TextInputProps as NativeTextInputProps,
 } from "react-native";
 
-import { useThemeColors, useThemeColorScheme } from "@/theme/theme-provider";
+import {
+  useTextScale,
+  useThemeColors,
+  useThemeColorScheme,
+} from "@/theme/theme-provider";
 import { getTypeStyle, type TextVariant } from "@/theme/typography";
 
 export interface TextInputProps extends Omit<NativeTextInputProps, "style"> {
@@ -23,7 +27,10 @@ export function TextInput({
   ...props
 }: TextInputProps): ReactElement {
   const colors = useThemeColors();
-  const { fontFamily, fontSize, lineHeight } = getTypeStyle(variant, 1);
+  const { fontFamily, fontSize, lineHeight } = getTypeStyle(
+    variant,
+    useTextScale(),
+  );
 
   return (
     <NativeTextInput

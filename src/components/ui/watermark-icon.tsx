@@ -1,13 +1,12 @@
-import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import type { ColorToken } from "@/theme/colors";
 
-import { Icon } from "./icon";
+import { Icon, type IconName } from "./icon";
 
 interface WatermarkIconProps {
-  icon: LucideIcon;
+  icon: IconName;
   color: ColorToken;
   size: number;
   /** Its offsets from the edges of the card that clips it. */
@@ -20,8 +19,8 @@ export function WatermarkIcon({
   ...iconProps
 }: WatermarkIconProps): ReactElement {
   return (
-    <View className={`absolute opacity-10 ${className}`}>
-      <Icon {...iconProps} strokeWidth={1.25} />
+    <View className={`absolute opacity-[0.08] ${className}`}>
+      <Icon {...iconProps} />
     </View>
   );
 }

@@ -1,6 +1,3 @@
-import ALargeSmall from "lucide-react-native/icons/a-large-small";
-import ExternalLink from "lucide-react-native/icons/external-link";
-import Share2 from "lucide-react-native/icons/share-2";
 import { memo, type ReactElement, useState } from "react";
 
 import type { ArticleSummary } from "@/api/resources/articles";
@@ -42,7 +39,7 @@ export const ArticleActionBar = memo(function ArticleActionBar({
     <>
       <FloatingBar role="toolbar">
         <FloatingBarItem
-          icon={Share2}
+          icon="share-2"
           label={translate("common.share")}
           isHighlighted
           onPress={() =>
@@ -51,12 +48,12 @@ export const ArticleActionBar = memo(function ArticleActionBar({
         />
         <SaveButton articleId={summary.id} />
         <FloatingBarItem
-          icon={ALargeSmall}
+          icon="a-large-small"
           label={translate("common.textSize")}
           onPress={openTextSize}
         />
         <FloatingBarItem
-          icon={ExternalLink}
+          icon="external-link"
           label={translate("article.website")}
           onPress={() => openUrl(summary.canonicalUrl)}
         />

@@ -1,6 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import { memo, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 
@@ -47,7 +45,7 @@ function EditTime({ editTime }: { editTime: string }): ReactElement {
   const now = useCurrentTime();
   return (
     <View className="flex-row items-center gap-1">
-      <Icon icon={RefreshCw} size={12} />
+      <Icon icon="refresh-cw" size={12} />
       <Text variant="captionBold" className="shrink">
         {formatEditTime(editTime, now)}
       </Text>
@@ -117,7 +115,7 @@ const Columnist = memo(function Columnist({
           <Text variant="bodyBold" color="primary" className="shrink">
             {identity.name}
           </Text>
-          <Icon icon={ChevronLeft} color="primary" size={14} />
+          <Icon icon="chevron-left" color="primary" size={14} />
         </View>
         {columnTitle ? (
           <Text variant="caption" color="subtle">

@@ -1,4 +1,3 @@
-import FileText from "lucide-react-native/icons/file-text";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -56,7 +55,7 @@ export function ArticleFooter({
       {body.wordCount > 0 && (
         <Card>
           <ListRow
-            icon={FileText}
+            icon="file-text"
             accent="blue"
             title={translate("article.shareFullText")}
             subtitle={translate("article.shareFullTextHint")}

@@ -1,5 +1,3 @@
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import MapPin from "lucide-react-native/icons/map-pin";
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
@@ -39,11 +37,11 @@ function TopicPill({ topic }: { topic: Topic }): ReactElement {
   }
   return (
     <View className="flex-row items-center gap-1.5 rounded-full bg-surface py-1.5 pe-2 ps-2.5">
-      <Icon icon={MapPin} color="primary" size={14} />
+      <Icon icon="map-pin" color="primary" size={14} />
       <Text variant="captionBold" color="primary" className="shrink">
         {topic.name}
       </Text>
-      <Icon icon={ChevronLeft} color="primary" size={14} />
+      <Icon icon="chevron-left" color="primary" size={14} />
     </View>
   );
 }

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import FileX from "lucide-react-native/icons/file-x";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -22,7 +21,7 @@ function WithdrawnArticle(): ReactElement {
     <Screen>
       <ScreenHeader />
       <MessageView
-        icon={FileX}
+        icon="file-x"
         accent="slate"
         title={translate("article.withdrawnTitle")}
         message={translate("article.withdrawnMessage")}
@@ -61,7 +60,7 @@ export function ArticleScreen({ route }: ScreenProps<"Article">): ReactElement {
       {isWithdrawn && (
         <View className="px-4 py-2.5">
           <Notice
-            icon={FileX}
+            icon="file-x"
             accent="amber"
             message={translate("article.withdrawnSavedCopy")}
           />

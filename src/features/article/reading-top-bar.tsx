@@ -1,4 +1,3 @@
-import AudioLines from "lucide-react-native/icons/audio-lines";
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
@@ -18,7 +17,7 @@ function ListeningStatus({
 }): ReactElement {
   return (
     <View className="flex-row items-center gap-1.5">
-      <Icon icon={AudioLines} color="primary" size={14} />
+      <Icon icon="audio-lines" color="primary" size={14} />
       <Text variant="tabBold" color="primary" className="flex-1">
         {translate(
           isPaused ? "listening.pausedStatus" : "listening.playingStatus",

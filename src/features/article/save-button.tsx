@@ -1,4 +1,3 @@
-import Bookmark from "lucide-react-native/icons/bookmark";
 import { createContext, type ReactElement, useContext } from "react";
 
 import type { Article } from "@/api/resources/articles";
@@ -30,9 +29,8 @@ export function SaveButton({ articleId }: { articleId: string }): ReactElement {
 
   return (
     <FloatingBarItem
-      icon={Bookmark}
+      icon={isSaved ? "bookmark-filled" : "bookmark"}
       label={translate(isSaved ? "article.saved" : "article.save")}
-      isIconFilled={isSaved}
       isDisabled={!article}
       onPress={toggleSaved}
     />

@@ -1,7 +1,3 @@
-import CircleAlert from "lucide-react-native/icons/circle-alert";
-import Copy from "lucide-react-native/icons/copy";
-import Landmark from "lucide-react-native/icons/landmark";
-import UserCheck from "lucide-react-native/icons/user-check";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -36,7 +32,7 @@ function CodeRow({ kind, code }: CodeRowProps): ReactElement {
         </Text>
       </View>
       <IconButton
-        icon={Copy}
+        icon="copy"
         variant="surface"
         color="on-teal"
         label={translate(`services.bban.copy.${kind}`)}
@@ -60,7 +56,7 @@ export function BbanResult({ bban }: { bban: string }): ReactElement {
         )}
       </View>
       <Notice
-        icon={UserCheck}
+        icon="user-check"
         accent="amber"
         message={translate("services.bban.confirmRecipient")}
       />
@@ -77,7 +73,7 @@ export function MissingResultNotice({
   if (error?.kind === "wrongBbanLength") {
     return (
       <Notice
-        icon={CircleAlert}
+        icon="circle-alert"
         accent="red"
         title={translate("services.bban.wrongLengthTitle")}
         message={translate("services.bban.wrongLength", {
@@ -91,7 +87,7 @@ export function MissingResultNotice({
   const isIncomplete = !error || error.kind === "empty";
   return (
     <Notice
-      icon={Landmark}
+      icon="landmark"
       accent="slate"
       message={translate(
         isIncomplete ? "services.bban.incomplete" : "services.bban.invalid",

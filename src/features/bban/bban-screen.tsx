@@ -1,10 +1,9 @@
-import Landmark from "lucide-react-native/icons/landmark";
 import type { ReactElement } from "react";
 
 import { bankFormatsResource } from "@/api/resources/bank-formats";
 import { MessageView } from "@/components/layout/message-view";
 import { QueryStateView } from "@/components/layout/query-state-view";
-import { Screen } from "@/components/layout/screen";
+import { FormScreen } from "@/components/layout/form-scroll-view";
 import { ScreenHeader } from "@/components/layout/screen-header";
 import { Skeleton } from "@/components/ui/skeleton";
 import { useResource } from "@/hooks/use-resource";
@@ -19,7 +18,7 @@ export function BbanScreen(): ReactElement {
   const state = useResource(CHECKED_FORMATS_RESOURCE);
 
   return (
-    <Screen>
+    <FormScreen>
       <ScreenHeader title={translate("services.bban.title")} />
       <QueryStateView
         state={state}
@@ -35,7 +34,7 @@ export function BbanScreen(): ReactElement {
             <BbanForm bankFormats={items} />
           ) : (
             <MessageView
-              icon={Landmark}
+              icon="landmark"
               accent="teal"
               title={translate("services.bban.emptyTitle")}
               message={translate("services.bban.emptyMessage")}
@@ -47,6 +46,6 @@ export function BbanScreen(): ReactElement {
           )
         }
       </QueryStateView>
-    </Screen>
+    </FormScreen>
   );
 }

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import X from "lucide-react-native/icons/x";
 import { type ReactElement, useEffect } from "react";
 import { AccessibilityInfo, View } from "react-native";
 
@@ -52,7 +51,7 @@ export function BreakingBar({
         </Text>
       </Touchable>
       <IconButton
-        icon={X}
+        icon="x"
         color="on-breaking"
         label={translate("breaking.dismiss")}
         onPress={onDismiss}

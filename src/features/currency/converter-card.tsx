@@ -1,4 +1,3 @@
-import ArrowDownUp from "lucide-react-native/icons/arrow-down-up";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
@@ -99,7 +98,7 @@ export function ConverterCard(props: ConverterCardProps): ReactElement {
         <CurrencyPicker side="source" {...props} />
       </View>
       <IconButton
-        icon={ArrowDownUp}
+        icon="arrow-down-up"
         variant="tonal"
         label={translate("services.currency.swap")}
         onPress={() => onChangePair(swapPair(pair))}

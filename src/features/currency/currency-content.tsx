@@ -1,4 +1,3 @@
-import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { type ReactElement, useRef } from "react";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
@@ -76,7 +75,7 @@ export function CurrencyContent({
     >
       {staleRate && (
         <Notice
-          icon={TriangleAlert}
+          icon="triangle-alert"
           accent="amber"
           title={translate("services.currency.staleTitle")}
           message={translate("services.currency.staleMessage", {

@@ -1,11 +1,9 @@
-import Banknote from "lucide-react-native/icons/banknote";
-import Share from "lucide-react-native/icons/share-2";
 import type { ReactElement } from "react";
 
 import { ratesResource } from "@/api/resources/rates";
 import { MessageView } from "@/components/layout/message-view";
 import { QueryStateView } from "@/components/layout/query-state-view";
-import { Screen } from "@/components/layout/screen";
+import { FormScreen } from "@/components/layout/form-scroll-view";
 import { ScreenHeader } from "@/components/layout/screen-header";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
@@ -20,7 +18,11 @@ import { listForeignRates } from "./currency-pair";
 import { buildRatesMessage } from "./describe-rates";
 
 function ShareButton({ onPress }: { onPress: () => void }): ReactElement {
-  const props = { icon: Share, label: translate("common.share"), onPress };
+  const props = {
+    icon: "share-2",
+    label: translate("common.share"),
+    onPress,
+  } as const;
   return useIsLargeText() ? (
     <IconButton variant="tonal" {...props} />
   ) : (
@@ -34,7 +36,7 @@ export function CurrencyScreen(): ReactElement {
   const rates = listForeignRates(state.data?.items ?? []);
 
   return (
-    <Screen>
+    <FormScreen>
       <ScreenHeader title={translate("services.currency.title")}>
         {rates.length > 0 && (
           <ShareButton
@@ -63,7 +65,7 @@ export function CurrencyScreen(): ReactElement {
             />
           ) : (
             <MessageView
-              icon={Banknote}
+              icon="banknote"
               accent="green"
               title={translate("services.currency.emptyTitle")}
               message={translate("services.currency.emptyMessage")}
@@ -75,6 +77,6 @@ export function CurrencyScreen(): ReactElement {
           )
         }
       </QueryStateView>
-    </Screen>
+    </FormScreen>
   );
 }

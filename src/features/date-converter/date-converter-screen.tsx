@@ -1,9 +1,9 @@
-import CalendarCheck from "lucide-react-native/icons/calendar-check";
-import CalendarSync from "lucide-react-native/icons/calendar-sync";
 import { type ReactElement, useState } from "react";
 
-import { FormScrollView } from "@/components/layout/form-scroll-view";
-import { Screen } from "@/components/layout/screen";
+import {
+  FormScreen,
+  FormScrollView,
+} from "@/components/layout/form-scroll-view";
 import { ScreenHeader } from "@/components/layout/screen-header";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
@@ -44,7 +44,7 @@ export function DateConverterScreen(): ReactElement {
   }
 
   return (
-    <Screen>
+    <FormScreen>
       <ScreenHeader title={translate("services.dates.title")} />
       <FormScrollView keyboardClearance={KEYBOARD_CLEARANCE}>
         <SegmentedControl
@@ -62,7 +62,7 @@ export function DateConverterScreen(): ReactElement {
           <DateResultCard dates={dates} source={input.calendarName} />
         ) : (
           <Notice
-            icon={CalendarSync}
+            icon="calendar-sync"
             accent="slate"
             message={translate(
               error ? "services.dates.invalid" : "services.dates.incomplete",
@@ -72,7 +72,7 @@ export function DateConverterScreen(): ReactElement {
         {todayDates && (
           <Button
             variant="tonal"
-            icon={CalendarCheck}
+            icon="calendar-check"
             label={translate("services.dates.useToday")}
             onPress={() =>
               setInput(
@@ -86,6 +86,6 @@ export function DateConverterScreen(): ReactElement {
         )}
         <Footnote>{translate("services.dates.moonSighting")}</Footnote>
       </FormScrollView>
-    </Screen>
+    </FormScreen>
   );
 }

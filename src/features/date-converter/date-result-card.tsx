@@ -1,6 +1,3 @@
-import CalendarDays from "lucide-react-native/icons/calendar-days";
-import Copy from "lucide-react-native/icons/copy";
-import MoonStar from "lucide-react-native/icons/moon-star";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -31,7 +28,7 @@ export function DateResultCard({
   return (
     <View className="overflow-hidden rounded-card bg-violet-container px-4 pb-4 pt-3">
       <WatermarkIcon
-        icon={target === "hijri" ? MoonStar : CalendarDays}
+        icon={target === "hijri" ? "moon-star" : "calendar-days"}
         color="on-violet"
         size={120}
         className="-bottom-7 -end-4"
@@ -41,7 +38,7 @@ export function DateResultCard({
           {weekday}
         </Text>
         <IconButton
-          icon={Copy}
+          icon="copy"
           variant="surface"
           color="on-violet"
           label={translate("services.dates.copy")}

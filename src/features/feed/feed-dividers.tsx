@@ -1,5 +1,4 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
-import ArrowUp from "lucide-react-native/icons/arrow-up";
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
@@ -49,7 +48,7 @@ export const VisitDivider = memo(function VisitDivider({
   return (
     <View className="flex-row items-center gap-2 px-1">
       <View className={RULE_CLASSES} />
-      <Icon icon={ArrowUp} color="subtle" size={15} />
+      <Icon icon="arrow-up" color="subtle" size={15} />
       <Text variant="caption" color="subtle" className="shrink">
         {translate("home.newSinceVisit", { count: newCount })}
       </Text>

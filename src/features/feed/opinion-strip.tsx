@@ -1,6 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import Feather from "lucide-react-native/icons/feather";
 import { memo, type ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 
@@ -85,7 +83,7 @@ export const OpinionStrip = memo(function OpinionStrip({
   return (
     <View className="-mx-4 bg-violet-container pb-3.5">
       <View className="flex-row items-center gap-2 ps-4">
-        <Icon icon={Feather} color="on-violet" size={18} />
+        <Icon icon="feather" color="on-violet" size={18} />
         <Text
           role="heading"
           variant="sectionTitle"
@@ -102,7 +100,7 @@ export const OpinionStrip = memo(function OpinionStrip({
           <Text variant="captionBold" color="on-violet">
             {translate("home.allColumns")}
           </Text>
-          <Icon icon={ChevronLeft} color="on-violet" size={14} />
+          <Icon icon="chevron-left" color="on-violet" size={14} />
         </Touchable>
       </View>
       {isLoading ? (

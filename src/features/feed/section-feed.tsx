@@ -1,5 +1,4 @@
 import { useFocusEffect } from "@react-navigation/native";
-import Newspaper from "lucide-react-native/icons/newspaper";
 import { memo, type ReactElement, useCallback, useEffect } from "react";
 
 import type { HeaderCollapse } from "@/components/layout/collapsible-header";
@@ -56,7 +55,7 @@ export const SectionFeed = memo(function SectionFeed({
       onFirstPaint={handleFirstPaint}
       emptyView={
         <MessageView
-          icon={Newspaper}
+          icon="newspaper"
           title={translate("feed.emptyTitle")}
           message={translate("feed.emptyMessage")}
           action={{ label: translate("feed.refresh"), onPress: list.retry }}

@@ -1,6 +1,3 @@
-import Layers from "lucide-react-native/icons/layers";
-import List from "lucide-react-native/icons/list";
-import MapIcon from "lucide-react-native/icons/map";
 import { memo, type ReactElement, useState } from "react";
 import { useWindowDimensions } from "react-native";
 
@@ -21,8 +18,8 @@ import {
 } from "./control/control-layer-view";
 
 const VIEWS = [
-  { value: "map", icon: MapIcon },
-  { value: "list", icon: List },
+  { value: "map", icon: "map" },
+  { value: "list", icon: "list" },
 ] as const;
 
 /** A narrower window drops the icons and fixes the title's size, to keep one line. */
@@ -85,7 +82,7 @@ export function ControlMapScreen(): ReactElement {
         <QueryStateView state={state} skeleton={SKELETON}>
           {() => (
             <MessageView
-              icon={Layers}
+              icon="layers"
               title={translate("map.control.emptyTitle")}
               message={translate("map.control.emptyMessage")}
               action={{

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import Layers from "lucide-react-native/icons/layers";
 import { memo, type ReactElement, useCallback, useMemo, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 
@@ -36,7 +35,7 @@ function ControlMapButton(): ReactElement {
     <Button
       variant="tonal"
       size="compact"
-      icon={hasIcon ? Layers : undefined}
+      icon={hasIcon ? "layers" : undefined}
       label={translate("map.control.title")}
       onPress={() => navigation.navigate("ControlMap")}
     />

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import MapPinned from "lucide-react-native/icons/map-pinned";
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
@@ -47,7 +46,7 @@ function EmptyRegionView(region: Region): ReactElement {
   const navigation = useNavigation();
   return (
     <MessageView
-      icon={MapPinned}
+      icon="map-pinned"
       title={translate("map.emptyTitle")}
       message={translate(`map.${region.kind}.emptyMessage`, {
         name: getNames(region).fullName,

@@ -1,5 +1,4 @@
 import { useIsFocused } from "@react-navigation/native";
-import Trophy from "lucide-react-native/icons/trophy";
 import { type ReactElement, useState } from "react";
 
 import { type Match, matchesResource } from "@/api/resources/matches";
@@ -98,7 +97,7 @@ function MatchList({
         <Footnote>{translate("services.matches.footnote")}</Footnote>
       ) : (
         <Message
-          icon={Trophy}
+          icon="trophy"
           accent="orange"
           title={translate(`services.matches.emptyTitles.${selectedTab}`)}
           message={translate(`services.matches.emptyMessages.${selectedTab}`)}

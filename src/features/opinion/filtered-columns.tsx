@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import type { ReactElement } from "react";
 
 import type { Writer } from "@/api/resources/writers";
@@ -25,7 +24,7 @@ function WriterPageLink({ writer }: { writer: Writer }): ReactElement {
       <Text variant="bodyBold" color="on-violet" className="flex-1">
         {label}
       </Text>
-      <Icon icon={ChevronLeft} color="on-violet" size={18} />
+      <Icon icon="chevron-left" color="on-violet" size={18} />
     </Touchable>
   );
 }

@@ -1,4 +1,3 @@
-import Feather from "lucide-react-native/icons/feather";
 import { type ReactElement, useCallback, useMemo, useState } from "react";
 import { View } from "react-native";
 
@@ -102,7 +101,7 @@ export function OpinionScreen(): ReactElement {
           skeleton={SKELETON}
           emptyView={
             <MessageView
-              icon={Feather}
+              icon="feather"
               accent="violet"
               title={translate("opinion.emptyTitle")}
               message={translate("opinion.emptyMessage")}

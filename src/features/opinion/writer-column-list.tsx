@@ -1,4 +1,3 @@
-import Feather from "lucide-react-native/icons/feather";
 import type { ReactElement } from "react";
 
 import type { ArticleSummary } from "@/api/resources/articles";
@@ -37,7 +36,7 @@ export function WriterColumnList({
     <>
       {data?.length === 0 && (
         <Message
-          icon={Feather}
+          icon="feather"
           accent="violet"
           title={translate("opinion.noRecentTitle")}
           message={translate("opinion.noRecentMessage", { name })}
@@ -65,7 +64,7 @@ export function WriterColumnList({
       skeleton={<ColumnsSkeleton />}
       emptyView={
         <MessageView
-          icon={Feather}
+          icon="feather"
           accent="violet"
           title={translate("opinion.emptyTitle")}
           message={translate("opinion.writerEmptyMessage", { name })}

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import Feather from "lucide-react-native/icons/feather";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -48,7 +47,7 @@ function WriterProfile({
     <View className="gap-3 px-4 pb-2">
       <View className="items-center overflow-hidden rounded-card bg-violet-container p-5">
         <WatermarkIcon
-          icon={Feather}
+          icon="feather"
           color="on-violet"
           size={88}
           className="end-3 top-3"

@@ -1,5 +1,3 @@
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -26,7 +24,7 @@ export function DateStepper({
   return (
     <View className="flex-row items-center gap-2">
       <IconButton
-        icon={ChevronRight}
+        icon="chevron-right"
         variant="surface"
         label={translate("services.prayers.previousDay")}
         onPress={() => onChange(addDays(isoDate, -1))}
@@ -42,7 +40,7 @@ export function DateStepper({
         )}
       </View>
       <IconButton
-        icon={ChevronLeft}
+        icon="chevron-left"
         variant="surface"
         label={translate("services.prayers.nextDay")}
         onPress={() => onChange(addDays(isoDate, 1))}

@@ -1,8 +1,4 @@
 import { cx } from "class-variance-authority";
-import Check from "lucide-react-native/icons/check";
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import Globe from "lucide-react-native/icons/globe";
-import MapPin from "lucide-react-native/icons/map-pin";
 import { memo, type ReactElement, useCallback, useState } from "react";
 import { View } from "react-native";
 
@@ -32,7 +28,7 @@ import {
 } from "./list-locations";
 
 const GROUPS: LocationGroup[] = ["sudan", "abroad"];
-const GROUP_ICONS = { sudan: MapPin, abroad: Globe };
+const GROUP_ICONS = { sudan: "map-pin", abroad: "globe" } as const;
 
 interface LocationRowProps {
   location: NamedPrayerLocation;
@@ -70,7 +66,7 @@ const LocationRow = memo(function LocationRow({
           {description}
         </Span>
       </Text>
-      {isSelected && <Icon icon={Check} color="on-blue" />}
+      {isSelected && <Icon icon="check" color="on-blue" />}
       {location.kind === "city" && (
         <Text variant="caption" color={detailColor}>
           {translate("services.prayers.picker.localTime", {
@@ -108,7 +104,7 @@ function GroupHeading({ group, onShowAll }: GroupHeadingProps): ReactElement {
           <Text variant="captionBold" color="primary">
             {showAllLabel}
           </Text>
-          <Icon icon={ChevronLeft} color="primary" size={16} />
+          <Icon icon="chevron-left" color="primary" size={16} />
         </Touchable>
       )}
     </View>

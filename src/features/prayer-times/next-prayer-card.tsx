@@ -1,6 +1,4 @@
 import { LinearGradient } from "expo-linear-gradient";
-import MapPin from "lucide-react-native/icons/map-pin";
-import MoonStar from "lucide-react-native/icons/moon-star";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -55,7 +53,7 @@ export function NextPrayerCard({
         style={StyleSheet.absoluteFill}
       />
       <WatermarkIcon
-        icon={MoonStar}
+        icon="moon-star"
         color="on-media"
         size={112}
         className="-bottom-5 -end-5"
@@ -64,7 +62,7 @@ export function NextPrayerCard({
         <DropdownButton
           label={translate("services.prayers.location")}
           value={location.nameAr}
-          icon={MapPin}
+          icon="map-pin"
           onPress={onPickLocation}
         />
         <Text variant="caption" color="on-media">

@@ -1,26 +1,20 @@
 import { cx } from "class-variance-authority";
-import type { LucideIcon } from "lucide-react-native";
-import Moon from "lucide-react-native/icons/moon";
-import Sun from "lucide-react-native/icons/sun";
-import SunMedium from "lucide-react-native/icons/sun-medium";
-import Sunrise from "lucide-react-native/icons/sunrise";
-import Sunset from "lucide-react-native/icons/sunset";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { Icon } from "@/components/ui/icon";
+import { Icon, type IconName } from "@/components/ui/icon";
 import { Span } from "@/components/ui/span";
 import { Text } from "@/components/ui/text";
 import { formatTimeOfDay } from "@/i18n/format-calendar";
 import { translate } from "@/i18n/translate";
 import type { DayTimes, PrayerName } from "@/lib/prayer-times";
 
-const PRAYER_ICONS: Record<PrayerName, LucideIcon> = {
-  fajr: Sunrise,
-  dhuhr: Sun,
-  asr: SunMedium,
-  maghrib: Sunset,
-  isha: Moon,
+const PRAYER_ICONS: Record<PrayerName, IconName> = {
+  fajr: "sunrise",
+  dhuhr: "sun",
+  asr: "sun-medium",
+  maghrib: "sunset",
+  isha: "moon",
 };
 
 interface PrayerRowProps {

@@ -1,5 +1,3 @@
-import BellRing from "lucide-react-native/icons/bell-ring";
-import ShieldCheck from "lucide-react-native/icons/shield-check";
 import type { ReactElement } from "react";
 
 import { BottomSheet } from "@/components/ui/bottom-sheet";
@@ -33,13 +31,13 @@ export function PushExplanationSheet(): ReactElement {
     >
       <RowGroup>
         <DescriptionRow
-          icon={BellRing}
+          icon="bell-ring"
           accent="red"
           title={translate("push.explanation.breakingTitle")}
           description={translate("push.explanation.breaking")}
         />
         <DescriptionRow
-          icon={ShieldCheck}
+          icon="shield-check"
           accent="green"
           title={translate("push.explanation.privacyTitle")}
           description={translate("push.explanation.privacy")}

@@ -1,8 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
-import BookOpen from "lucide-react-native/icons/book-open";
-import Bookmark from "lucide-react-native/icons/bookmark";
-import Download from "lucide-react-native/icons/download";
 import {
   type ReactElement,
   useCallback,
@@ -37,7 +34,11 @@ import { StatusCard } from "./status-card";
 import { StoredArticleRow } from "./stored-article-row";
 
 const SEGMENTS = ["saved", "downloaded", "opened"] as const;
-const EMPTY_ICONS = { saved: Bookmark, downloaded: Download, opened: BookOpen };
+const EMPTY_ICONS = {
+  saved: "bookmark",
+  downloaded: "download",
+  opened: "book-open",
+} as const;
 const DOUBLE_TAP_MS = 500;
 
 /** The download by publication, the others by when the reader added them. */

@@ -1,5 +1,4 @@
 import { cx } from "class-variance-authority";
-import Share2 from "lucide-react-native/icons/share-2";
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
@@ -77,7 +76,7 @@ export const StatusCard = memo(function StatusCard(): ReactElement {
         <AutomaticUpdateSwitch />
         <View className={cx("gap-2", !isLargeText && "flex-row flex-wrap")}>
           <Button
-            icon={Share2}
+            icon="share-2"
             label={translate("bulletin.share")}
             onPress={shareBulletin}
             variant={isActionPrimary ? "tonal" : "primary"}

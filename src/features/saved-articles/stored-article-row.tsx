@@ -1,5 +1,4 @@
 import { cx } from "class-variance-authority";
-import Bookmark from "lucide-react-native/icons/bookmark";
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
@@ -69,9 +68,8 @@ export const StoredArticleRow = memo(function StoredArticleRow({
         className="items-center justify-center self-stretch"
       >
         <Icon
-          icon={Bookmark}
+          icon={isSaved ? "bookmark-filled" : "bookmark"}
           color={isSaved ? "primary" : "muted"}
-          isFilled={isSaved}
         />
       </Touchable>
     </View>

@@ -1,5 +1,3 @@
-import CloudAlert from "lucide-react-native/icons/cloud-alert";
-import WifiOff from "lucide-react-native/icons/wifi-off";
 import type { ReactElement } from "react";
 
 import type { FailureKind } from "@/api/api-error";
@@ -13,7 +11,7 @@ export function ArchiveFailureNotice({
 }): ReactElement {
   return (
     <Notice
-      icon={failure === "connection" ? WifiOff : CloudAlert}
+      icon={failure === "connection" ? "wifi-off" : "cloud-alert"}
       accent="amber"
       title={translate(`search.${failure}Title`)}
       message={translate("search.phoneOnlyMessage")}

@@ -1,4 +1,3 @@
-import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactElement } from "react";
 
 import type { SearchFilter } from "@/api/resources/search";
@@ -39,7 +38,7 @@ export function NoResults({
   return (
     <>
       <Message
-        icon={SearchX}
+        icon="search-x"
         title={title}
         message={
           section

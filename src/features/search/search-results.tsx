@@ -9,7 +9,7 @@ import {
 
 import type { SearchResult } from "@/api/resources/search";
 import { SectionChips } from "@/components/article/section-chips";
-import { FormScrollView } from "@/components/layout/form-scroll-view";
+import { ScreenScrollView } from "@/components/layout/screen-scroll-view";
 import { PagedList } from "@/components/layout/paged-list";
 import { usePagedList } from "@/hooks/use-paged-list";
 import { useRuntime } from "@/hooks/use-runtime";
@@ -88,13 +88,13 @@ export function SearchResults({
           renderCard={renderCard}
           skeleton={null}
           emptyView={
-            <FormScrollView keyboardClearance={0}>
+            <ScreenScrollView>
               <NoResults
                 {...filterProps}
                 title={translate("search.emptyTitle")}
                 message={translate("search.emptyMessage")}
               />
-            </FormScrollView>
+            </ScreenScrollView>
           }
         />
       )}

@@ -1,11 +1,8 @@
-import Clock from "lucide-react-native/icons/clock";
-import Search from "lucide-react-native/icons/search";
-import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 
-import { FormScrollView } from "@/components/layout/form-scroll-view";
+import { ScreenScrollView } from "@/components/layout/screen-scroll-view";
 import { Message } from "@/components/layout/message-view";
 import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
@@ -35,7 +32,7 @@ function RecentSearches({ onSelectQuery }: SearchStartViewProps): ReactElement {
   if (searches.length === 0) {
     return (
       <Message
-        icon={Search}
+        icon="search"
         title={translate("search.startTitle")}
         message={translate("search.startMessage")}
       />
@@ -62,13 +59,13 @@ function RecentSearches({ onSelectQuery }: SearchStartViewProps): ReactElement {
               onPress={() => onSelectQuery(query)}
               className="flex-1 flex-row items-center gap-3 py-3 ps-4"
             >
-              <Icon icon={Clock} color="muted" size={18} />
+              <Icon icon="clock" color="muted" size={18} />
               <Text variant="input" numberOfLines={1} className="flex-1">
                 {query}
               </Text>
             </Touchable>
             <IconButton
-              icon={X}
+              icon="x"
               color="muted"
               label={translate("search.removeRecent", { query })}
               onPress={() => removeRecentSearch(recentSearches, query)}
@@ -84,10 +81,10 @@ function RecentSearches({ onSelectQuery }: SearchStartViewProps): ReactElement {
 export function SearchStartView(props: SearchStartViewProps): ReactElement {
   const isOnline = useIsOnline();
   return (
-    <FormScrollView keyboardClearance={0}>
+    <ScreenScrollView>
       {!isOnline && <ArchiveFailureNotice failure="connection" />}
       <RecentSearches {...props} />
       <SectionSuggestions />
-    </FormScrollView>
+    </ScreenScrollView>
   );
 }

@@ -1,6 +1,4 @@
 import { useIsFocused } from "@react-navigation/native";
-import RotateCw from "lucide-react-native/icons/rotate-cw";
-import Smartphone from "lucide-react-native/icons/smartphone";
 import { memo, type ReactElement, useEffect, useMemo, useState } from "react";
 import { ActivityIndicator, View } from "react-native";
 import { useStore } from "zustand";
@@ -84,7 +82,7 @@ function ResultsHeading({
   const colors = useThemeColors();
   return (
     <View className="flex-row flex-wrap items-center gap-x-2 px-1">
-      <Icon icon={Smartphone} size={18} />
+      <Icon icon="smartphone" size={18} />
       <Text role="heading" variant="label" className="grow">
         {translate("search.storedResults")}
       </Text>
@@ -153,7 +151,7 @@ export function StoredResults({
               <ArchiveFailureNotice failure={failure} />
               <Button
                 variant="tonal"
-                icon={RotateCw}
+                icon="rotate-cw"
                 label={translate("common.retry")}
                 isBusy={isFetching}
                 onPress={retry}

@@ -1,5 +1,3 @@
-import CalendarSync from "lucide-react-native/icons/calendar-sync";
-import MoonStar from "lucide-react-native/icons/moon-star";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -64,7 +62,7 @@ export function PrayerTile({ isDetailed }: TileProps): ReactElement {
   return (
     <ServiceTile
       routeName="PrayerTimes"
-      icon={MoonStar}
+      icon="moon-star"
       accent="blue"
       title={translate("services.prayers.title")}
       summary={`${location.nameAr} · ${name} ${formatTimeOfDay(nextPrayer.time)}`}
@@ -82,7 +80,7 @@ export function DateTile({ isDetailed }: TileProps): ReactElement {
   return (
     <ServiceTile
       routeName="DateConverter"
-      icon={CalendarSync}
+      icon="calendar-sync"
       accent="violet"
       title={translate("services.dates.title")}
       summary={(!isDetailed && hijriText) || translate("services.hub.dates")}

@@ -1,8 +1,4 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
-import Banknote from "lucide-react-native/icons/banknote";
-import Landmark from "lucide-react-native/icons/landmark";
-import Sun from "lucide-react-native/icons/sun";
-import Trophy from "lucide-react-native/icons/trophy";
 import type { ReactElement } from "react";
 
 import { bankFormatsResource } from "@/api/resources/bank-formats";
@@ -52,7 +48,7 @@ export function CurrencyTile(): ReactElement {
   return (
     <ServiceTile
       routeName="Currency"
-      icon={Banknote}
+      icon="banknote"
       accent="green"
       title={translate("services.currency.title")}
       summary={summary || translate("services.hub.currency")}
@@ -67,7 +63,7 @@ export function WeatherTile(): ReactElement {
   return (
     <ServiceTile
       routeName="Weather"
-      icon={Sun}
+      icon="sun"
       accent="amber"
       title={translate("services.weather.title")}
       summary={
@@ -89,7 +85,7 @@ export function MatchesTile(): ReactElement {
   return (
     <ServiceTile
       routeName="Matches"
-      icon={Trophy}
+      icon="trophy"
       accent="orange"
       title={translate("services.matches.title")}
       summary={
@@ -108,7 +104,7 @@ export function BbanTile(): ReactElement {
   return (
     <ServiceTile
       routeName="Bban"
-      icon={Landmark}
+      icon="landmark"
       accent="teal"
       title={translate("services.bban.title")}
       summary={translate("services.hub.bban")}

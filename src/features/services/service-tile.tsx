@@ -1,10 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { cx } from "class-variance-authority";
-import type { LucideIcon } from "lucide-react-native";
 import { memo, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 
-import { Icon } from "@/components/ui/icon";
+import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { WatermarkIcon } from "@/components/ui/watermark-icon";
@@ -19,7 +18,7 @@ interface ServiceTileProps {
     | "Matches"
     | "DateConverter"
     | "Bban";
-  icon: LucideIcon;
+  icon: IconName;
   accent: Accent;
   title: string;
   summary: string;

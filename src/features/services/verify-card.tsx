@@ -1,6 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import ShieldCheck from "lucide-react-native/icons/shield-check";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -35,7 +33,7 @@ export function VerifyCard(): ReactElement {
       onPress={() => navigation.navigate("Verify")}
       className="flex-row items-center gap-3 rounded-card bg-surface p-3.5"
     >
-      <IconTile icon={ShieldCheck} accent="blue" size="medium" />
+      <IconTile icon="shield-check" accent="blue" size="medium" />
       <View className="flex-1">
         <Text variant="sectionTitle">{title}</Text>
         {alerts.length > 0 ? (
@@ -48,7 +46,7 @@ export function VerifyCard(): ReactElement {
           <Text color="muted">{message}</Text>
         )}
       </View>
-      <Icon icon={ChevronLeft} color="muted" size={18} />
+      <Icon icon="chevron-left" color="muted" size={18} />
     </Touchable>
   );
 }

@@ -1,13 +1,4 @@
 import Constants from "expo-constants";
-import Bell from "lucide-react-native/icons/bell";
-import FileText from "lucide-react-native/icons/file-text";
-import Lock from "lucide-react-native/icons/lock";
-import Mail from "lucide-react-native/icons/mail";
-import Headphones from "lucide-react-native/icons/headphones";
-import Newspaper from "lucide-react-native/icons/newspaper";
-import Search from "lucide-react-native/icons/search";
-import SearchCheck from "lucide-react-native/icons/search-check";
-import ShieldCheck from "lucide-react-native/icons/shield-check";
 import type { ReactElement } from "react";
 import { Platform, View } from "react-native";
 
@@ -32,16 +23,16 @@ import { PUBLISHER } from "../../../publisher.config";
 const APP_VERSION = Constants.expoConfig?.version ?? "";
 
 const SENT_DATA = [
-  { name: "searches", icon: Search, accent: "blue" },
+  { name: "searches", icon: "search", accent: "blue" },
   {
     name: "verifyRequests",
-    icon: SearchCheck,
+    icon: "search-check",
     accent: "teal",
     feature: "verify",
   },
-  { name: "pushToken", icon: Bell, accent: "red", feature: "push" },
-  { name: "spokenText", icon: Headphones, accent: "violet" },
-  { name: "requests", icon: Newspaper, accent: "slate" },
+  { name: "pushToken", icon: "bell", accent: "red", feature: "push" },
+  { name: "spokenText", icon: "headphones", accent: "violet" },
+  { name: "requests", icon: "newspaper", accent: "slate" },
 ] as const;
 
 const CREDITS = [
@@ -88,7 +79,7 @@ function PublisherLinks(): ReactElement | null {
     <RowGroup>
       {contactEmail && (
         <ListRow
-          icon={Mail}
+          icon="mail"
           accent="blue"
           title={translate("settings.about.contact")}
           subtitle={isolateLeftToRight(contactEmail)}
@@ -97,7 +88,7 @@ function PublisherLinks(): ReactElement | null {
       )}
       {privacyPolicyUrl && (
         <ListRow
-          icon={Lock}
+          icon="lock"
           accent="green"
           title={translate("settings.about.privacyPolicy")}
           onPress={() => openUrl(privacyPolicyUrl)}
@@ -111,7 +102,7 @@ function TownLicenseRow(): ReactElement {
   const openUrl = useOpenUrl();
   return (
     <ListRow
-      icon={FileText}
+      icon="file-text"
       accent="slate"
       title={translate("settings.about.townLicense")}
       onPress={() => openUrl("https://whosonfirst.org/docs/licenses/")}
@@ -138,7 +129,7 @@ function ShareLogRow(): ReactElement {
 
   return (
     <ListRow
-      icon={FileText}
+      icon="file-text"
       accent="violet"
       title={translate("settings.about.log.title")}
       subtitle={translate("settings.about.log.subtitle")}
@@ -159,7 +150,7 @@ export function AboutScreen(): ReactElement {
       <ScreenScrollView>
         <AppIdentity />
         <Notice
-          icon={ShieldCheck}
+          icon="shield-check"
           accent="green"
           title={translate("settings.about.privacyTitle")}
           message={translate("settings.about.privacy")}

@@ -1,4 +1,3 @@
-import HardDrive from "lucide-react-native/icons/hard-drive";
 import { type ReactElement, useState } from "react";
 
 import { ListRow } from "@/components/ui/list-row";
@@ -30,7 +29,7 @@ export function ClearCacheRow(): ReactElement {
 
   return (
     <ListRow
-      icon={HardDrive}
+      icon="hard-drive"
       accent="slate"
       title={translate("settings.cache.title")}
       subtitle={describeCacheSize(byteCount)}

@@ -1,5 +1,3 @@
-import Bell from "lucide-react-native/icons/bell";
-import BellOff from "lucide-react-native/icons/bell-off";
 import { type ReactElement, useEffect } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
@@ -52,7 +50,7 @@ export function NotificationsRow(): ReactElement {
   if (status === "unavailable") {
     return (
       <DescriptionRow
-        icon={BellOff}
+        icon="bell-off"
         accent="slate"
         title={title}
         description={statusText}
@@ -62,7 +60,7 @@ export function NotificationsRow(): ReactElement {
   return (
     <View>
       <ListRow
-        icon={status === "blocked" ? BellOff : Bell}
+        icon={status === "blocked" ? "bell-off" : "bell"}
         accent="red"
         title={title}
         subtitle={statusText}

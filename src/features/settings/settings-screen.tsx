@@ -1,8 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import ImageOff from "lucide-react-native/icons/image-off";
-import Info from "lucide-react-native/icons/info";
-import MapPin from "lucide-react-native/icons/map-pin";
-import Trash from "lucide-react-native/icons/trash";
 import { type ReactElement, useState } from "react";
 
 import { Screen } from "@/components/layout/screen";
@@ -42,7 +38,7 @@ export function SettingsScreen(): ReactElement {
         <RowGroup>
           {offers.push && <NotificationsRow />}
           <ListRow
-            icon={ImageOff}
+            icon="image-off"
             accent="green"
             title={translate("settings.dataSaver.title")}
             subtitle={translate("settings.dataSaver.subtitle")}
@@ -52,7 +48,7 @@ export function SettingsScreen(): ReactElement {
             }
           />
           <ListRow
-            icon={MapPin}
+            icon="map-pin"
             accent="amber"
             title={translate("settings.state")}
             subtitle={readerState.nameAr}
@@ -62,13 +58,13 @@ export function SettingsScreen(): ReactElement {
         <RowGroup>
           <ClearCacheRow />
           <ListRow
-            icon={Trash}
+            icon="trash"
             accent="red"
             title={translate("settings.erase.title")}
             onPress={() => setOpenSheet("erase")}
           />
           <ListRow
-            icon={Info}
+            icon="info"
             accent="blue"
             title={translate("settings.about.title")}
             onPress={() => navigation.navigate("About")}

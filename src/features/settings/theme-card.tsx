@@ -1,5 +1,4 @@
 import { cx } from "class-variance-authority";
-import Check from "lucide-react-native/icons/check";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -67,7 +66,7 @@ function ThemeOption({ theme }: { theme: Theme }): ReactElement {
         </View>
       </View>
       <View className="flex-row items-center justify-center gap-1">
-        {isSelected && <Icon icon={Check} color="primary" size={14} />}
+        {isSelected && <Icon icon="check" color="primary" size={14} />}
         <Text
           variant={isSelected ? "captionBold" : "caption"}
           color={isSelected ? "primary" : "subtle"}

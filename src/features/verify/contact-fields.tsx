@@ -1,5 +1,3 @@
-import Lock from "lucide-react-native/icons/lock";
-import Plus from "lucide-react-native/icons/plus";
 import { type ComponentProps, type ReactElement, useState } from "react";
 import { useStore } from "zustand";
 
@@ -33,7 +31,7 @@ export function ContactFields({
   return (
     <>
       <Notice
-        icon={Lock}
+        icon="lock"
         accent="blue"
         title={translate("verify.form.privacyTitle")}
         message={translate("verify.form.privacyMessage")}
@@ -60,7 +58,7 @@ export function ContactFields({
       ) : (
         <Button
           variant="plain"
-          icon={Plus}
+          icon="plus"
           label={translate("verify.form.addContact")}
           onPress={() => setIsExpanded(true)}
         />

@@ -1,4 +1,3 @@
-import Copy from "lucide-react-native/icons/copy";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -29,7 +28,7 @@ export function ReferenceCode({
       </View>
       <IconButton
         variant="tonal"
-        icon={Copy}
+        icon="copy"
         label={translate("verify.reference.copy")}
         onPress={() => void copyText(serverRef).then(onCopy)}
       />

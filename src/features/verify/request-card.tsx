@@ -1,4 +1,3 @@
-import Share from "lucide-react-native/icons/share-2";
 import { memo, type ReactElement, useEffect, useState } from "react";
 import { View } from "react-native";
 
@@ -87,7 +86,7 @@ function AcceptedCard({
         {isDecided && (
           <Button
             size="compact"
-            icon={Share}
+            icon="share-2"
             label={translate("verify.share.action")}
             onPress={() => share(...buildVerdictMessage(request))}
           />

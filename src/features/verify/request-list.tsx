@@ -1,4 +1,3 @@
-import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
@@ -55,7 +54,7 @@ export function RequestList({
   if (requests.length === 0 && !hasDraft) {
     return (
       <MessageView
-        icon={ShieldCheck}
+        icon="shield-check"
         title={translate("verify.list.emptyTitle")}
         message={translate("verify.list.emptyMessage")}
         action={{

@@ -1,15 +1,6 @@
-import type { LucideIcon } from "lucide-react-native";
-import CircleCheck from "lucide-react-native/icons/circle-check";
-import CircleX from "lucide-react-native/icons/circle-x";
-import Clock from "lucide-react-native/icons/clock";
-import CloudOff from "lucide-react-native/icons/cloud-off";
-import CloudUpload from "lucide-react-native/icons/cloud-upload";
-import MailCheck from "lucide-react-native/icons/mail-check";
-import Pencil from "lucide-react-native/icons/pencil";
-import Search from "lucide-react-native/icons/search";
-import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useStore } from "zustand";
 
+import type { IconName } from "@/components/ui/icon";
 import { useCurrentTime } from "@/hooks/use-current-time";
 import { useIsOnline } from "@/hooks/use-device-status";
 import { useRuntime } from "@/hooks/use-runtime";
@@ -26,19 +17,19 @@ export type DisplayStatus =
 // Red is for the false verdict only, so that a failed send cannot read as one.
 export const STATUS_STYLES: Record<
   DisplayStatus,
-  { icon: LucideIcon; accent: Accent }
+  { icon: IconName; accent: Accent }
 > = {
-  draft: { icon: Pencil, accent: "violet" },
-  offline: { icon: Clock, accent: "slate" },
-  queued: { icon: Clock, accent: "slate" },
-  sending: { icon: CloudUpload, accent: "slate" },
-  failed: { icon: CloudOff, accent: "amber" },
-  rejected: { icon: CloudOff, accent: "amber" },
-  submitted: { icon: MailCheck, accent: "teal" },
-  in_review: { icon: Search, accent: "blue" },
-  verified_true: { icon: CircleCheck, accent: "green" },
-  verified_false: { icon: CircleX, accent: "red" },
-  misleading: { icon: TriangleAlert, accent: "orange" },
+  draft: { icon: "pencil", accent: "violet" },
+  offline: { icon: "clock", accent: "slate" },
+  queued: { icon: "clock", accent: "slate" },
+  sending: { icon: "cloud-upload", accent: "slate" },
+  failed: { icon: "cloud-off", accent: "amber" },
+  rejected: { icon: "cloud-off", accent: "amber" },
+  submitted: { icon: "mail-check", accent: "teal" },
+  in_review: { icon: "search", accent: "blue" },
+  verified_true: { icon: "circle-check", accent: "green" },
+  verified_false: { icon: "circle-x", accent: "red" },
+  misleading: { icon: "triangle-alert", accent: "orange" },
 };
 
 interface StatusDisplay {

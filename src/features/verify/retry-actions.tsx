@@ -1,4 +1,3 @@
-import RotateCw from "lucide-react-native/icons/rotate-cw";
 import { type ReactElement, useState } from "react";
 
 import { Button } from "@/components/ui/button";
@@ -47,7 +46,7 @@ export function RetryActions({
       <Button
         size="compact"
         variant="tonal"
-        icon={RotateCw}
+        icon="rotate-cw"
         label={translate("common.retry")}
         onPress={() => reportFailure(verify.retryRequest(request))}
       />

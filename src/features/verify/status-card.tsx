@@ -1,5 +1,3 @@
-import ChevronDown from "lucide-react-native/icons/chevron-down";
-import Trash from "lucide-react-native/icons/trash-2";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
@@ -63,7 +61,7 @@ export function StatusCard({
         <Text variant="cardTitle" numberOfLines={3} className="flex-1">
           {preview}
         </Text>
-        {isCollapsed && <Icon icon={ChevronDown} color="muted" />}
+        {isCollapsed && <Icon icon="chevron-down" color="muted" />}
       </Touchable>
       {!isCollapsed && <View className="gap-2.5 px-3.5 pb-3">{children}</View>}
     </Card>
@@ -88,7 +86,7 @@ export function CardActions({
         {children}
       </View>
       <IconButton
-        icon={Trash}
+        icon="trash-2"
         color="muted"
         label={deleteLabel}
         onPress={onDelete}

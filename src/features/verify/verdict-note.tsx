@@ -1,5 +1,3 @@
-import ExternalLink from "lucide-react-native/icons/external-link";
-import Link from "lucide-react-native/icons/link";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
@@ -63,7 +61,7 @@ export function VerdictNote({ note }: { note: string }): ReactElement {
           onPress={() => openUrl(url)}
           className="flex-row items-center gap-2.5 border-t border-border py-2"
         >
-          <Icon icon={Link} color="primary" size={18} />
+          <Icon icon="link" color="primary" size={18} />
           <View className="flex-1">
             <Text variant="bodyBold" color="primary">
               {linkLabel}
@@ -72,7 +70,7 @@ export function VerdictNote({ note }: { note: string }): ReactElement {
               {isolateLeftToRight(host)}
             </Text>
           </View>
-          <Icon icon={ExternalLink} color="primary" size={18} />
+          <Icon icon="external-link" color="primary" size={18} />
         </Touchable>
       ))}
     </View>

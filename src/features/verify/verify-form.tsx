@@ -1,6 +1,4 @@
 import { getStringAsync } from "expo-clipboard";
-import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
-import Trash from "lucide-react-native/icons/trash-2";
 import {
   type ComponentProps,
   createRef,
@@ -114,7 +112,7 @@ export function VerifyForm({
           <Button
             variant="tonal"
             size="compact"
-            icon={ClipboardPaste}
+            icon="clipboard-paste"
             label={translate("verify.form.paste")}
             onPress={() => void pasteClaim()}
             className="-mt-1.5 self-start"
@@ -129,7 +127,7 @@ export function VerifyForm({
         {hasText && (
           <Button
             variant="plain"
-            icon={Trash}
+            icon="trash-2"
             label={translate("verify.discard.action")}
             onPress={() => setIsDiscarding(true)}
           />

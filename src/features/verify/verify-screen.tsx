@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
 
-import { Screen } from "@/components/layout/screen";
+import { FormScreen } from "@/components/layout/form-scroll-view";
 import { ScreenHeader } from "@/components/layout/screen-header";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { useRuntime } from "@/hooks/use-runtime";
@@ -53,7 +53,7 @@ export function VerifyScreen(): ReactElement {
   }
 
   return (
-    <Screen>
+    <FormScreen>
       <ScreenHeader title={translate("verify.title")} />
       {!isKeyboardVisible && (
         <View className="px-4 pb-2.5">
@@ -69,6 +69,6 @@ export function VerifyScreen(): ReactElement {
         </View>
       )}
       {renderContent()}
-    </Screen>
+    </FormScreen>
   );
 }

@@ -1,6 +1,3 @@
-import CircleAlert from "lucide-react-native/icons/circle-alert";
-import Wifi from "lucide-react-native/icons/wifi";
-import WifiOff from "lucide-react-native/icons/wifi-off";
 import type { ReactElement } from "react";
 import { ActivityIndicator, View } from "react-native";
 
@@ -13,9 +10,9 @@ import { translate } from "@/i18n/translate";
 import { useThemeColors } from "@/theme/theme-provider";
 
 const MESSAGES = {
-  failed: { icon: CircleAlert, actionKey: "common.retry" },
-  offline: { icon: WifiOff, actionKey: "common.retry" },
-  reconnected: { icon: Wifi, actionKey: "video.play" },
+  failed: { icon: "circle-alert", actionKey: "common.retry" },
+  offline: { icon: "wifi-off", actionKey: "common.retry" },
+  reconnected: { icon: "wifi", actionKey: "video.play" },
 } as const;
 
 interface PlayerMessageProps {

@@ -1,5 +1,4 @@
 import { cx } from "class-variance-authority";
-import Play from "lucide-react-native/icons/play";
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
@@ -49,7 +48,7 @@ function PlayMark({
 }): ReactElement {
   return (
     <View className={cx("items-center justify-center rounded-full", className)}>
-      <Icon icon={Play} color="primary" size={iconSize} isFilled />
+      <Icon icon="play-filled" color="primary" size={iconSize} />
     </View>
   );
 }

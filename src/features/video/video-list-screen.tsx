@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import CirclePlay from "lucide-react-native/icons/circle-play";
 import { type ReactElement, useCallback } from "react";
 
 import { type Video, videosResource } from "@/api/resources/videos";
@@ -68,7 +67,7 @@ export function VideoListScreen(): ReactElement {
         skeleton={SKELETON}
         emptyView={
           <MessageView
-            icon={CirclePlay}
+            icon="circle-play"
             title={translate("video.emptyTitle")}
             message={translate("video.emptyMessage")}
             action={{ label: translate("feed.refresh"), onPress: videos.retry }}

@@ -1,5 +1,4 @@
 import { CommonActions, useNavigation } from "@react-navigation/native";
-import Share2 from "lucide-react-native/icons/share-2";
 import { type ReactElement, useCallback } from "react";
 import { View } from "react-native";
 
@@ -48,7 +47,7 @@ export function VideoPlayerScreen({
         <Button
           variant="tonal"
           size="compact"
-          icon={Share2}
+          icon="share-2"
           label={translate("common.share")}
           onPress={() => share(video.title, streamUrl)}
         />

@@ -1,4 +1,3 @@
-import MapPin from "lucide-react-native/icons/map-pin";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
@@ -16,7 +15,7 @@ export function StatePickerButton(): ReactElement {
       <DropdownButton
         label={translate("services.state")}
         value={nameAr}
-        icon={MapPin}
+        icon="map-pin"
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (

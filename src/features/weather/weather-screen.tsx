@@ -1,4 +1,3 @@
-import CloudSun from "lucide-react-native/icons/cloud-sun";
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
@@ -127,7 +126,7 @@ export function WeatherScreen(): ReactElement {
             </ScreenScrollView>
           ) : (
             <MessageView
-              icon={CloudSun}
+              icon="cloud-sun"
               accent="amber"
               title={translate("services.weather.emptyTitle")}
               message={translate("services.weather.emptyMessage")}

@@ -1,10 +1,4 @@
 import type { TNode } from "@native-html/render";
-import ExternalLink from "lucide-react-native/icons/external-link";
-import FileText from "lucide-react-native/icons/file-text";
-import Headphones from "lucide-react-native/icons/headphones";
-import Images from "lucide-react-native/icons/images";
-import Link from "lucide-react-native/icons/link";
-import Play from "lucide-react-native/icons/play";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -18,12 +12,12 @@ import type { EmbedKind } from "@/lib/article-html/blocks";
 import { isolateLeftToRight } from "@/lib/bidi";
 
 const EMBED_TILES = {
-  video: { icon: Play, accent: "blue" },
-  audio: { icon: Headphones, accent: "violet" },
-  gallery: { icon: Images, accent: "amber" },
-  image: { icon: Images, accent: "amber" },
-  document: { icon: FileText, accent: "slate" },
-  page: { icon: Link, accent: "teal" },
+  video: { icon: "play", accent: "blue" },
+  audio: { icon: "headphones", accent: "violet" },
+  gallery: { icon: "images", accent: "amber" },
+  image: { icon: "images", accent: "amber" },
+  document: { icon: "file-text", accent: "slate" },
+  page: { icon: "link", accent: "teal" },
 } as const;
 
 /** A link card for `<div data-embed>`, which holds one anchor. */
@@ -48,7 +42,7 @@ export function EmbedRenderer({ tnode }: { tnode: TNode }): ReactElement {
           {isolateLeftToRight(host)}
         </Text>
       </View>
-      <Icon icon={ExternalLink} color="muted" size={18} />
+      <Icon icon="external-link" color="muted" size={18} />
     </Touchable>
   );
 }

@@ -1,4 +1,3 @@
-import FileText from "lucide-react-native/icons/file-text";
 import type { ReactElement } from "react";
 
 import { Message } from "@/components/layout/message-view";
@@ -20,7 +19,7 @@ export function EmptyBody({
   const openUrl = useOpenUrl();
   return (
     <Message
-      icon={FileText}
+      icon="file-text"
       accent="slate"
       title={translate(
         exceededLimit ? "articleBody.overLimitTitle" : "articleBody.emptyTitle",

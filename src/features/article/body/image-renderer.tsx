@@ -1,6 +1,4 @@
 import type { TNode } from "@native-html/render";
-import ImageDown from "lucide-react-native/icons/image-down";
-import ImageOff from "lucide-react-native/icons/image-off";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
@@ -30,7 +28,11 @@ function ImagePlaceholder({
       onPress={request}
       className="items-center gap-1 rounded-control bg-surface-muted p-4"
     >
-      <Icon icon={hasFailed ? ImageOff : ImageDown} color="primary" size={24} />
+      <Icon
+        icon={hasFailed ? "image-off" : "image-down"}
+        color="primary"
+        size={24}
+      />
       <Text
         variant="bodyBold"
         color="primary"

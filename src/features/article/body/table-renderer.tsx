@@ -1,6 +1,5 @@
 import type { TNode } from "@native-html/render";
 import { cx } from "class-variance-authority";
-import MoveHorizontal from "lucide-react-native/icons/move-horizontal";
 import { type ReactElement, useMemo, useState } from "react";
 import {
   ScrollView,
@@ -116,7 +115,7 @@ export function TableRenderer({ tnode }: { tnode: TNode }): ReactElement {
       </Card>
       {tableWidth > viewportWidth && (
         <View className="flex-row items-center gap-1.5">
-          <Icon icon={MoveHorizontal} color="muted" size={16} />
+          <Icon icon="move-horizontal" color="muted" size={16} />
           <Text variant="caption" color="muted" className="flex-1">
             {translate("articleBody.tableScrollHint")}
           </Text>

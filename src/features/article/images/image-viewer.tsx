@@ -1,5 +1,4 @@
 import { Image } from "expo-image";
-import X from "lucide-react-native/icons/x";
 import { type ReactElement, useState } from "react";
 import { Modal, StyleSheet, useWindowDimensions, View } from "react-native";
 import {
@@ -109,7 +108,7 @@ export function ImageViewer({
           <PinchableImage uri={uri} />
           <View className="absolute start-4" style={{ top: insets.top + 8 }}>
             <IconButton
-              icon={X}
+              icon="x"
               variant="surface"
               label={translate("common.close")}
               onPress={onClose}

@@ -1,5 +1,3 @@
-import Camera from "lucide-react-native/icons/camera";
-import ImageDown from "lucide-react-native/icons/image-down";
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
@@ -16,7 +14,7 @@ const ASPECT_RATIO = 16 / 9;
 function Caption({ text }: { text: string }): ReactElement {
   return (
     <View className="flex-row items-center gap-1.5 px-5 pt-1.5">
-      <Icon icon={Camera} color="muted" size={14} />
+      <Icon icon="camera" color="muted" size={14} />
       <Text selectable variant="caption" color="muted" className="flex-1">
         {text}
       </Text>
@@ -41,7 +39,7 @@ function RequestRow({ hasFailed, request }: ImageState): ReactElement {
       <Button
         variant="tonal"
         size="compact"
-        icon={hasFailed ? undefined : ImageDown}
+        icon={hasFailed ? undefined : "image-down"}
         label={translate(hasFailed ? "common.retry" : "article.loadImage")}
         onPress={request}
       />

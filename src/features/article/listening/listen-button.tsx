@@ -1,4 +1,3 @@
-import Headphones from "lucide-react-native/icons/headphones";
 import { type ReactElement, useEffect, useState } from "react";
 
 import { Button } from "@/components/ui/button";
@@ -39,7 +38,7 @@ export function ListenButton({
   return (
     <Button
       size="compact"
-      icon={Headphones}
+      icon="headphones"
       label={translate("listening.start")}
       onPress={() => onPress(voice)}
     />

@@ -1,8 +1,3 @@
-import ChevronDown from "lucide-react-native/icons/chevron-down";
-import ChevronUp from "lucide-react-native/icons/chevron-up";
-import Pause from "lucide-react-native/icons/pause";
-import Play from "lucide-react-native/icons/play";
-import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 
 import { FloatingBar, FloatingBarItem } from "@/components/layout/floating-bar";
@@ -70,7 +65,7 @@ export function ListeningBar({
         onChange={(nextRate) => onChange({ rate: nextRate })}
       />
       <FloatingBarItem
-        icon={ChevronUp}
+        icon="chevron-up"
         label={translate("listening.previous")}
         isDisabled={index === 0}
         onPress={() => onChange({ index: index - 1 })}
@@ -81,20 +76,19 @@ export function ListeningBar({
         className="w-[22%] items-center justify-center rounded-full bg-primary"
       >
         <Icon
-          icon={isPaused ? Play : Pause}
+          icon={isPaused ? "play-filled" : "pause-filled"}
           color="on-primary"
           size={24}
-          isFilled
         />
       </Touchable>
       <FloatingBarItem
-        icon={ChevronDown}
+        icon="chevron-down"
         label={translate("listening.next")}
         isDisabled={index === paragraphs.length - 1}
         onPress={() => onChange({ index: index + 1 })}
       />
       <FloatingBarItem
-        icon={X}
+        icon="x"
         label={translate("common.close")}
         onPress={onClose}
       />

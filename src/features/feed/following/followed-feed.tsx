@@ -1,4 +1,3 @@
-import Newspaper from "lucide-react-native/icons/newspaper";
 import { memo, type ReactElement, useCallback, useMemo, useState } from "react";
 
 import type { HeaderCollapse } from "@/components/layout/collapsible-header";
@@ -64,7 +63,7 @@ function MergedFeed({
       }
       emptyView={
         <MessageView
-          icon={Newspaper}
+          icon="newspaper"
           title={translate("following.emptyTitle")}
           message={translate("following.emptyMessage")}
           action={{

@@ -1,8 +1,3 @@
-import Globe from "lucide-react-native/icons/globe";
-import MapPin from "lucide-react-native/icons/map-pin";
-import Plus from "lucide-react-native/icons/plus";
-import Share2 from "lucide-react-native/icons/share-2";
-import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 
@@ -30,13 +25,13 @@ function FollowToken({ follow }: { follow: Follow }): ReactElement {
           <Avatar name={follow.name} imageUrl={follow.avatarUrl} size="small" />
         ) : (
           <Icon
-            icon={follow.kind === "state" ? MapPin : Globe}
+            icon={follow.kind === "state" ? "map-pin" : "globe"}
             color="primary"
             size={14}
           />
         )}
         <Text variant="captionBold">{follow.name}</Text>
-        <Icon icon={X} color="muted" size={14} />
+        <Icon icon="x" color="muted" size={14} />
       </View>
     </Touchable>
   );
@@ -75,7 +70,7 @@ export function FollowingCard({
           className="items-center justify-center"
         >
           <View className="rounded-thumbnail bg-blue-container p-2">
-            <Icon icon={Plus} color="on-blue" size={18} />
+            <Icon icon="plus" color="on-blue" size={18} />
           </View>
         </Touchable>
       </View>
@@ -90,7 +85,7 @@ export function FollowingCard({
         </View>
         <Button
           size="compact"
-          icon={Share2}
+          icon="share-2"
           label={translate("common.share")}
           accessibleName={translate("bulletin.share")}
           onPress={shareBulletin}

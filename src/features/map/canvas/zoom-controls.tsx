@@ -1,7 +1,4 @@
 import { cx } from "class-variance-authority";
-import Minus from "lucide-react-native/icons/minus";
-import Plus from "lucide-react-native/icons/plus";
-import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
@@ -38,13 +35,13 @@ export const ZoomControls = memo(function ZoomControls({
     >
       <View>
         <IconButton
-          icon={Plus}
+          icon="plus"
           label={translate("map.zoomIn")}
           isDisabled={isSameCamera(camera, zoomedIn)}
           onPress={() => animateCamera(zoomedIn)}
         />
         <IconButton
-          icon={Minus}
+          icon="minus"
           label={translate("map.zoomOut")}
           isDisabled={isSameCamera(camera, zoomedOut)}
           onPress={() => animateCamera(zoomedOut)}
@@ -52,7 +49,7 @@ export const ZoomControls = memo(function ZoomControls({
       </View>
       {!isSameCamera(camera, initialCamera) && (
         <IconButton
-          icon={RotateCcw}
+          icon="rotate-ccw"
           color="primary"
           label={translate("map.resetView")}
           onPress={() => animateCamera(initialCamera)}

@@ -1,6 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
 import { cx } from "class-variance-authority";
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import { memo, type ReactElement, useMemo } from "react";
 import { View } from "react-native";
 import Svg from "react-native-svg";
@@ -94,7 +93,7 @@ const StateRow = memo(function StateRow({
           </View>
         ))}
       </View>
-      <Icon icon={ChevronLeft} color="muted" size={18} />
+      <Icon icon="chevron-left" color="muted" size={18} />
     </Touchable>
   );
 });

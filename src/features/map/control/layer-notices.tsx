@@ -1,7 +1,4 @@
 import { cx } from "class-variance-authority";
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import RefreshCw from "lucide-react-native/icons/refresh-cw";
-import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { memo, type ReactElement, useState } from "react";
 import { View } from "react-native";
 
@@ -52,7 +49,7 @@ export function LayerDate({
       )}
     >
       <IconButton
-        icon={RefreshCw}
+        icon="refresh-cw"
         color={failure ? "on-amber" : "primary"}
         label={translate(failure ? "common.retry" : "map.control.refresh")}
         isDisabled={isFetching}
@@ -119,7 +116,7 @@ export const Disclaimer = memo(function Disclaimer({
         onPress={() => setIsSheetOpen(true)}
         className="flex-row items-center gap-2 rounded-control bg-amber-container px-3"
       >
-        <Icon icon={TriangleAlert} color="on-amber" size={16} />
+        <Icon icon="triangle-alert" color="on-amber" size={16} />
         <Text
           variant="tabBold"
           color="on-amber"
@@ -128,7 +125,7 @@ export const Disclaimer = memo(function Disclaimer({
         >
           {title}
         </Text>
-        <Icon icon={ChevronLeft} color="on-amber" size={16} />
+        <Icon icon="chevron-left" color="on-amber" size={16} />
       </Touchable>
       {isSheetOpen && (
         <BottomSheet
@@ -136,7 +133,7 @@ export const Disclaimer = memo(function Disclaimer({
           onClose={() => setIsSheetOpen(false)}
         >
           <Notice
-            icon={TriangleAlert}
+            icon="triangle-alert"
             accent="amber"
             title={title}
             message={translate("map.control.disclaimerMessage")}

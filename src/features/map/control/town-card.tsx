@@ -1,4 +1,3 @@
-import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -84,7 +83,7 @@ export function TownCard({
         />
       </View>
       <IconButton
-        icon={X}
+        icon="x"
         label={translate("common.close")}
         onPress={onClose}
       />

@@ -1,4 +1,3 @@
-import Search from "lucide-react-native/icons/search";
 import { memo, type ReactElement, useState } from "react";
 import { View } from "react-native";
 
@@ -54,7 +53,7 @@ export const RegionList = memo(function RegionList({
         <Button
           variant="plain"
           size="compact"
-          icon={Search}
+          icon="search"
           label={translate(`map.${kind}.showAll`)}
           onPress={() => setIsSheetOpen(true)}
           className="-me-3"

@@ -1,5 +1,4 @@
 import { cx } from "class-variance-authority";
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
@@ -83,7 +82,7 @@ export const RegionRow = memo(function RegionRow({
           </Text>
         )}
       </View>
-      <Icon icon={ChevronLeft} color="muted" size={18} />
+      <Icon icon="chevron-left" color="muted" size={18} />
     </Touchable>
   );
 });
