@@ -38,8 +38,11 @@ const ICON_NAMES: (keyof typeof CODE_POINTS)[] = [
   "circle-x",
   "clipboard-paste",
   "clock",
+  "cloud",
   "cloud-alert",
+  "cloud-lightning",
   "cloud-off",
+  "cloud-rain",
   "cloud-sun",
   "cloud-upload",
   "copy",
@@ -89,6 +92,7 @@ const ICON_NAMES: (keyof typeof CODE_POINTS)[] = [
   "sun-medium",
   "sunrise",
   "sunset",
+  "thermometer",
   "trash",
   "trash-2",
   "triangle-alert",
@@ -96,6 +100,7 @@ const ICON_NAMES: (keyof typeof CODE_POINTS)[] = [
   "user-check",
   "wifi",
   "wifi-off",
+  "wind",
   "x",
 ];
 

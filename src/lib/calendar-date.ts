@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS } from "./durations";
+import { DAY_MS } from "./durations";
 
 /** A day of the Gregorian or the Hijri calendar. month starts at 1. */
 export interface DateFields {
@@ -7,20 +7,9 @@ export interface DateFields {
   day: number;
 }
 
-/** Old phones still have Africa/Khartoum at UTC+3, so the offset is constant. */
-const SUDAN_UTC_OFFSET_MS = 120 * MINUTE_MS;
-
-function formatUtcDate(time: number): string {
-  return new Date(time).toISOString().slice(0, 10);
-}
-
-/** The date in Sudan at time, as yyyy-MM-dd, in any device time zone. */
-export function getSudanDate(time: number): string {
-  return formatUtcDate(time + SUDAN_UTC_OFFSET_MS);
-}
-
 export function addDays(isoDate: string, dayCount: number): string {
-  return formatUtcDate(Date.parse(isoDate) + dayCount * DAY_MS);
+  const date = new Date(Date.parse(isoDate) + dayCount * DAY_MS);
+  return date.toISOString().slice(0, 10);
 }
 
 /** Noon of isoDate in the device time zone. No clock change skips that hour. */

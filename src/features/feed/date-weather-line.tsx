@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { describeCondition } from "@/components/weather/describe-condition";
-import { WeatherIcons } from "@/components/weather/weather-icons";
 import { useReaderWeather } from "@/hooks/use-reader-weather";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useSelectedSudanState } from "@/hooks/use-selected-sudan-state";
@@ -20,7 +20,7 @@ function WeatherSummary(): ReactElement | null {
   const report = useReaderWeather();
   if (!report) return null;
 
-  const { iconName, label } = describeCondition(report.condition);
+  const { iconProps, label } = describeCondition(report.condition);
   const temperature = formatTemperature(report.tempC);
   return (
     <View
@@ -28,7 +28,7 @@ function WeatherSummary(): ReactElement | null {
       aria-label={`${nameAr} ${temperature}، ${label}`}
       className="flex-1 flex-row items-center justify-end gap-1"
     >
-      <WeatherIcons names={[iconName]} size={15} />
+      <Icon {...iconProps} size={15} />
       <Text
         variant="caption"
         color="muted"

@@ -1,14 +1,17 @@
 import { cx } from "class-variance-authority";
 import { LinearGradient } from "expo-linear-gradient";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { ForecastDay, WeatherReport } from "@/api/resources/weather";
+import { StatePickerSheet } from "@/components/preferences/state-picker-sheet";
 import { Card } from "@/components/ui/card";
+import { DropdownButton } from "@/components/ui/dropdown-button";
+import { Icon } from "@/components/ui/icon";
 import { Span } from "@/components/ui/span";
 import { Text } from "@/components/ui/text";
 import { describeCondition } from "@/components/weather/describe-condition";
-import { WeatherIcons } from "@/components/weather/weather-icons";
+import { useSelectedSudanState } from "@/hooks/use-selected-sudan-state";
 import { formatTemperature } from "@/i18n/format-number";
 import { translate } from "@/i18n/translate";
 import { useIsLargeText, useThemeColors } from "@/theme/theme-provider";
@@ -18,9 +21,28 @@ import {
   findForecastDay,
   listForecastColumns,
 } from "./forecast";
-import { StatePickerButton } from "./state-picker-button";
+import { WeatherIllustration } from "./weather-illustration";
 
 const TEMPERATURE_STYLE = { fontSize: 52, lineHeight: 72 };
+
+function StatePickerButton(): ReactElement {
+  const { nameAr } = useSelectedSudanState();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <View className="flex-row">
+      <DropdownButton
+        label={translate("services.state")}
+        value={nameAr}
+        icon="map-pin"
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <StatePickerSheet onClose={() => setIsSheetOpen(false)} />
+      )}
+    </View>
+  );
+}
 
 interface ForecastCellProps {
   name: string;
@@ -30,7 +52,7 @@ interface ForecastCellProps {
 
 function ForecastCell({ name, day, isFirst }: ForecastCellProps): ReactElement {
   const isLargeText = useIsLargeText();
-  const { iconName, label } = describeCondition(day.condition);
+  const { iconProps, label } = describeCondition(day.condition);
 
   return (
     <View
@@ -54,7 +76,7 @@ function ForecastCell({ name, day, isFirst }: ForecastCellProps): ReactElement {
         {` · ${label}`}
       </Text>
       <View className="flex-row items-center gap-1.5 pt-0.5">
-        <WeatherIcons names={[iconName]} size={22} />
+        <Icon {...iconProps} size={22} />
         <Text variant="label">{formatTemperature(day.maxC)}</Text>
         <Text color="muted">{formatTemperature(day.minC)}</Text>
       </View>
@@ -132,10 +154,9 @@ export function ReaderWeatherCard({
         </View>
         {condition && (
           <View className="pe-2">
-            <WeatherIcons
-              names={[condition.iconName]}
+            <WeatherIllustration
+              {...condition.iconProps}
               size={isLargeText ? 72 : 108}
-              isIllustration
             />
           </View>
         )}

@@ -1,17 +1,14 @@
 import { cx } from "class-variance-authority";
-import { type ReactElement, useState } from "react";
+import { Fragment, type ReactElement, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 
 import type { WeatherReport } from "@/api/resources/weather";
 import { Card } from "@/components/ui/card";
+import { Icon, type IconName } from "@/components/ui/icon";
 import { Span } from "@/components/ui/span";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { describeCondition } from "@/components/weather/describe-condition";
-import {
-  type WeatherIconName,
-  WeatherIcons,
-} from "@/components/weather/weather-icons";
 import { formatTemperature } from "@/i18n/format-number";
 import { translate } from "@/i18n/translate";
 import type { ColorToken } from "@/theme/colors";
@@ -55,7 +52,7 @@ function useTableLayout(columns: ForecastColumn[]): TableLayout {
 interface TemperatureLineProps {
   layout: TableLayout;
   /** One for each column, or undefined where the report lacks that day. */
-  days: ({ iconName: WeatherIconName; degreesC: number } | undefined)[];
+  days: ({ icon: IconName; color: ColorToken; degreesC: number } | undefined)[];
   color: ColorToken;
 }
 
@@ -64,20 +61,20 @@ function TemperatureLine({
   days,
   color,
 }: TemperatureLineProps): ReactElement {
-  const cellStyle = { width: dayWidth, paddingStart: iconSize + ICON_GAP };
+  const textStyle = { width: dayWidth - iconSize, paddingStart: ICON_GAP };
   return (
     <View className="flex-row items-center">
-      <View className="absolute start-0">
-        <WeatherIcons
-          names={days.map((day) => day?.iconName)}
-          size={iconSize}
-          pitch={dayWidth}
-        />
-      </View>
       {days.map((day, index) => (
-        <Text key={index} variant="chip" color={color} style={cellStyle}>
-          {day ? formatTemperature(day.degreesC) : "–"}
-        </Text>
+        <Fragment key={index}>
+          {day ? (
+            <Icon icon={day.icon} color={day.color} size={iconSize} />
+          ) : (
+            <View style={{ width: iconSize }} />
+          )}
+          <Text variant="chip" color={color} style={textStyle}>
+            {day ? formatTemperature(day.degreesC) : "–"}
+          </Text>
+        </Fragment>
       ))}
     </View>
   );
@@ -134,7 +131,7 @@ function StateRow({
           days={days.map(
             (day) =>
               day && {
-                iconName: describeCondition(day.condition).iconName,
+                ...describeCondition(day.condition).iconProps,
                 degreesC: day.maxC,
               },
           )}
@@ -151,7 +148,8 @@ function StateRow({
             layout={layout}
             color="on-blue"
             days={days.map(
-              (day) => day && { iconName: "night", degreesC: day.minC },
+              (day) =>
+                day && { icon: "moon", color: "on-blue", degreesC: day.minC },
             )}
           />
         </View>

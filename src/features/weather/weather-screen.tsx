@@ -18,7 +18,7 @@ import { useResource } from "@/hooks/use-resource";
 import { useSelectedSudanState } from "@/hooks/use-selected-sudan-state";
 import { formatElapsedTime } from "@/i18n/format-time";
 import { translate } from "@/i18n/translate";
-import { getSudanDate } from "@/lib/calendar-date";
+import { getZonedDateTime, SUDAN_TIME_ZONE } from "@/lib/time-zones";
 import { SUDAN_STATES } from "@/regions/regions";
 
 import { listForecastColumns } from "./forecast";
@@ -62,7 +62,7 @@ const WeatherList = memo(function WeatherList({
   reports: WeatherReport[];
 }): ReactElement {
   const now = useCurrentTime();
-  const today = getSudanDate(now);
+  const today = getZonedDateTime(SUDAN_TIME_ZONE, now).isoDate;
   const readerState = useSelectedSudanState();
   const otherStates = SUDAN_STATES.flatMap(
     ({ code, nameAr }): StateReport[] => {

@@ -41,7 +41,7 @@ describe("weather", () => {
     await launchScreen("Weather");
 
     expect(await screen.findByLabelText(/^نهر النيل،/)).toHaveTextContent(
-      /–.29°.+28°.$/,
+      /–..29°.+28°.$/,
     );
   });
 
