@@ -50,6 +50,8 @@ export interface Resource<Value> {
 export interface Page<Item> {
   items: Item[];
   nextCursor?: string;
+  /** For a page filtered on the phone: publishedAt of the last record examined. */
+  scannedUntil?: string;
 }
 
 /** Drops and reports each invalid record. Throws if every record is invalid. */

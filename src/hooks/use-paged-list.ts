@@ -12,6 +12,8 @@ export interface PagedListState<Item> extends QueryState<Item[]> {
   revision: string;
   nextPageStatus: NextPageStatus;
   loadNextPage: () => void;
+  /** That of the last loaded page. */
+  scannedUntil?: string;
   /** A background refresh found items that the list does not show yet. */
   hasNewItems: boolean;
   showNewItems: () => void;
@@ -94,6 +96,7 @@ export function usePagedList<Item extends Identified>(
     revision: `${resource.key} ${shownPage?.replacementCount ?? 0}`,
     nextPageStatus,
     loadNextPage,
+    scannedUntil: (nextPages?.at(-1) ?? page)?.scannedUntil,
     hasNewItems: page !== response?.value,
     showNewItems: () => replaceList(response),
     refresh: async () => replaceList(await firstPage.refresh()),

@@ -2,7 +2,10 @@ import { z } from "zod/v3";
 import type { StoreApi } from "zustand/vanilla";
 
 import { dropInvalidValue } from "@/api/field-schemas";
+import type { NewsSource } from "@/api/news-source";
+import type { Page, Resource } from "@/api/resource";
 import type { ArticleFilter, ArticleSummary } from "@/api/resources/articles";
+import { createWriterColumnsResource } from "@/api/writer-columns";
 import { isColumnByWriter, isSameWriter } from "@/lib/writer-identity";
 import type { RecordStorage } from "@/storage/record-storage";
 
@@ -76,13 +79,22 @@ export function removeFollow(store: FollowStore, follow: Follow): number {
   return removedIndex;
 }
 
-/** A server may ignore writerId, so check its articles with matchesFollow. */
 export function getFollowFilter(follow: Follow): ArticleFilter {
   if (follow.kind === "writer")
     return { section: "opinion", writerId: follow.id };
   return follow.kind === "state"
     ? { stateCode: follow.code }
     : { countryCode: follow.code };
+}
+
+/** The list that the followed feed shows and the download stores. */
+export function createFollowResource(
+  news: NewsSource,
+  follow: Follow,
+): Resource<Page<ArticleSummary>> {
+  return follow.kind === "writer"
+    ? createWriterColumnsResource(news, follow)
+    : news.createArticleListResource(getFollowFilter(follow));
 }
 
 export function matchesFollow(

@@ -4,11 +4,14 @@ import {
   type ArticleSummary,
   isArticleChanged,
 } from "@/api/resources/articles";
-import { createWriterColumnsResource } from "@/api/writer-columns";
 
 import { listIndexEntries } from "../articles/article-store";
 import { matchesFilter } from "../articles/merge-list";
-import { type Follow, getFollowFilter } from "../follow-store";
+import {
+  createFollowResource,
+  type Follow,
+  getFollowFilter,
+} from "../follow-store";
 import { downloadBodies, storeBodies } from "./download-bodies";
 import { type DownloadContext, fetchForDownload } from "./download-context";
 
@@ -103,10 +106,7 @@ export async function downloadFollowed(
 ): Promise<void> {
   const { news, queryClient } = context.runtime;
   const filter = getFollowFilter(follow);
-  const resource =
-    follow.kind === "writer"
-      ? createWriterColumnsResource(news, follow)
-      : news.createArticleListResource(filter);
+  const resource = createFollowResource(news, follow);
   const page = await fetchForDownload(context, resource);
   queryClient.setQueryData(queryKeys.resource(resource), page);
 

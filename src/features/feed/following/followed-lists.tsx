@@ -6,38 +6,24 @@ import { usePagedList } from "@/hooks/use-paged-list";
 import { useRuntime } from "@/hooks/use-runtime";
 import {
   type Follow,
-  getFollowFilter,
+  createFollowResource,
   matchesFollow,
 } from "@/stores/follow-store";
 
 import type { FollowedList } from "./merge-followed-lists";
 
-const PAGE_SIZE = 20;
-
 function useFollowedList(follow: Follow): FollowedList {
   const { news } = useRuntime();
-  const source = usePagedList(
-    news.createArticleListResource(getFollowFilter(follow)),
-  );
+  const source = usePagedList(createFollowResource(news, follow));
   const matches = useCallback(
     (article: ArticleSummary) => matchesFollow(article, follow),
     [follow],
   );
-  const list = useMergedList(source, matches);
-
-  // A server may ignore the writer filter. A region's list is never filtered
-  // again, because a site without region tags answers with a search.
-  const isWriter = follow.kind === "writer";
-  const data = useMemo(
-    () => (isWriter ? list.data?.filter(matches) : list.data),
-    [isWriter, list.data, matches],
-  );
 
   return {
-    ...list,
-    data,
-    loadedUntil: source.data?.at(-1)?.publishedAt ?? "",
-    isSparse: isWriter && !source.data?.slice(-PAGE_SIZE).some(matches),
+    ...useMergedList(source, matches),
+    loadedUntil: source.scannedUntil ?? source.data?.at(-1)?.publishedAt ?? "",
+    isPagingManual: follow.kind === "writer",
   };
 }
 

@@ -8,8 +8,8 @@ export interface FollowedList extends PagedListState<ArticleSummary> {
    * wrote it. The list may have older articles that are not loaded yet.
    */
   loadedUntil: string;
-  /** The last page had nothing by the writer, and the next may have none either. */
-  isSparse: boolean;
+  /** Endless paging could download a whole archive to find one writer's columns. */
+  isPagingManual: boolean;
 }
 
 /** Of the lists with further pages, the one that reaches back the least. */
