@@ -2,7 +2,7 @@ import type { ArticleSummary } from "@/api/resources/articles";
 import { listLiveItems } from "@/api/resources/breaking";
 import { ratesResource } from "@/api/resources/rates";
 import { translate } from "@/i18n/translate";
-import { convertHtmlToText } from "@/lib/html-to-text";
+import { extractFirstParagraph } from "@/lib/extract-plain-text";
 import { listKnownSummaries } from "@/stores/articles/known-summaries";
 import { composeBulletin, selectBulletinArticles } from "@/stores/bulletin";
 import type { Runtime } from "@/stores/runtime/runtime";
@@ -11,20 +11,16 @@ import { useRuntime } from "./use-runtime";
 import { useShare } from "./use-share";
 import { useShowToast } from "./use-show-toast";
 
-const PARAGRAPH = /<p[\s>].*?<\/p>/gs;
-
-/** A list may send no excerpt. The stored article's first paragraph then serves. */
+/** A list may send no excerpt. The stored article then supplies one. */
 async function addExcerpt(
   runtime: Runtime,
   summary: ArticleSummary,
 ): Promise<ArticleSummary> {
   if (summary.excerpt) return summary;
   const stored = await runtime.articles.readArticle(summary.id);
-  const paragraphs = stored?.value.bodyHtml.match(PARAGRAPH) ?? [];
-  return {
-    ...summary,
-    excerpt: paragraphs.map(convertHtmlToText).find(Boolean),
-  };
+  if (!stored) return summary;
+  const { excerpt, bodyHtml } = stored.value;
+  return { ...summary, excerpt: excerpt ?? extractFirstParagraph(bodyHtml) };
 }
 
 /** Requests nothing. Resolves to undefined when the phone holds no news. */
