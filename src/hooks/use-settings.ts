@@ -1,6 +1,7 @@
+import { useCallback } from "react";
 import { useStore } from "zustand";
 
-import type { Settings } from "@/stores/settings-store";
+import { type Settings, updateSettings } from "@/stores/settings-store";
 
 import { useRuntime } from "./use-runtime";
 
@@ -11,5 +12,9 @@ export function useSetting<Name extends keyof Settings>(
 }
 
 export function useUpdateSettings(): (changes: Partial<Settings>) => void {
-  return useRuntime().settings.setState;
+  const { settings } = useRuntime();
+  return useCallback(
+    (changes) => updateSettings(settings, changes),
+    [settings],
+  );
 }

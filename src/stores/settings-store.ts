@@ -26,6 +26,13 @@ const settingsSchema = z.object({
 
 export type Settings = z.infer<typeof settingsSchema>;
 
+export function updateSettings(
+  store: StoreApi<Settings>,
+  changes: Partial<Settings>,
+): void {
+  store.setState(changes);
+}
+
 export function loadSettingsStore(
   storage: RecordStorage,
 ): Promise<StoreApi<Settings>> {

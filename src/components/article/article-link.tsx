@@ -1,13 +1,15 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 
 import type { ArticleSummary } from "@/api/resources/articles";
 import { Touchable } from "@/components/ui/touchable";
 import type { ArticleStatus } from "@/hooks/use-article-status";
 import { useElapsedTime } from "@/hooks/use-current-time";
-import { useOpenArticle } from "@/hooks/use-open-article";
+import { useRuntime } from "@/hooks/use-runtime";
 import { useShare } from "@/hooks/use-share";
 import { translate } from "@/i18n/translate";
 import { decodeArabicLetters } from "@/lib/decode-arabic-letters";
+import { preloadArticle } from "@/stores/articles/open-article";
 
 import { getOriginName, getSectionName } from "./describe-article";
 
@@ -30,12 +32,20 @@ export function ArticleLink({
   onOpen,
   children,
 }: ArticleLinkProps): ReactElement {
-  const openArticle = useOpenArticle();
+  const runtime = useRuntime();
+  const navigation = useNavigation();
   const share = useShare();
   const elapsedTime = useElapsedTime(article.publishedAt);
   const details = [getSectionName(article), getOriginName(article), elapsedTime]
     .filter(Boolean)
     .join("، ");
+
+  async function openArticle(): Promise<void> {
+    onOpen?.();
+    // The screen's header then renders from article while the body loads.
+    await preloadArticle(runtime, article);
+    navigation.navigate("Article", { articleId: article.id });
+  }
 
   return (
     <Touchable
@@ -45,10 +55,7 @@ export function ArticleLink({
         status === "unread" ? undefined : translate(`feed.${status}`)
       }
       accessibilityHint={SHARE_HINT}
-      onPress={() => {
-        onOpen?.();
-        openArticle(article);
-      }}
+      onPress={() => void openArticle()}
       onLongPress={() =>
         share(article.title, decodeArabicLetters(article.canonicalUrl))
       }
