@@ -7,7 +7,7 @@ class FakeVideoPlayer {
   currentTime = 0;
   bufferedPosition = 0;
   isReleased = false;
-  statusListeners = new Set();
+  listeners = { sourceLoad: new Set(), statusChange: new Set() };
 
   constructor(source) {
     this.source = source;
@@ -44,20 +44,27 @@ class FakeVideoPlayer {
   }
 
   addListener(eventName, listener) {
-    if (eventName !== "statusChange")
-      throw new Error(`eventName must be statusChange, received ${eventName}`);
-    this.statusListeners.add(listener);
-    return { remove: () => this.statusListeners.delete(listener) };
+    this.listeners[eventName].add(listener);
+    return { remove: () => this.listeners[eventName].delete(listener) };
+  }
+
+  emitSourceLoad() {
+    this.listeners.sourceLoad.forEach((listener) => listener({}));
   }
 
   /** Tests call this in place of the stream's progress. */
   emitStatus(status) {
-    this.statusListeners.forEach((listener) => listener({ status }));
+    this.listeners.statusChange.forEach((listener) => listener({ status }));
   }
 }
 
-function useVideoPlayer(source) {
-  const player = useMemo(() => new FakeVideoPlayer(source), [source]);
+function useVideoPlayer(source, setUp) {
+  const player = useMemo(() => {
+    const newPlayer = new FakeVideoPlayer(source);
+    setUp?.(newPlayer);
+    return newPlayer;
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- The library runs setUp once for each source.
+  }, [source]);
   // Releasing leaves `playing` set, since audio can outlive the native view.
   useEffect(() => () => player.release(), [player]);
   return player;
