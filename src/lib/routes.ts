@@ -7,7 +7,7 @@ import type { Section } from "./sections";
 import type { WriterIdentity } from "./writer-identity";
 
 export type TabRoutes = {
-  Home: { section?: Section } | undefined;
+  Home: undefined;
   Map: undefined;
   Opinion: undefined;
   Video: undefined;
@@ -21,6 +21,7 @@ export type StackRoutes = {
   SavedArticles: undefined;
   Settings: undefined;
   About: undefined;
+  SectionArticles: { section: Section };
   RegionArticles: { kind: "state" | "country"; code: string };
   ControlMap: undefined;
   Writer: WriterIdentity;

@@ -26,6 +26,8 @@ export const STACK_SCREEN_LOADERS: ScreenLoaders<
       .SavedArticlesScreen,
   Settings: () => require("@/features/settings/settings-screen").SettingsScreen,
   About: () => require("@/features/settings/about-screen").AboutScreen,
+  SectionArticles: () =>
+    require("@/features/feed/section-articles-screen").SectionArticlesScreen,
   RegionArticles: () =>
     require("@/features/map/region-articles-screen").RegionArticlesScreen,
   ControlMap: () =>

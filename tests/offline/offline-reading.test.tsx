@@ -113,7 +113,7 @@ describe("a list offline", () => {
       await runtime.articles.release("opened");
     });
 
-    await launchOffline(app, "Home", { section: "sports" });
+    await launchOffline(app, "SectionArticles", { section: "sports" });
 
     await waitFor(() => expect(getListedIds()).toEqual(["a-1002"]));
   });
@@ -121,7 +121,7 @@ describe("a list offline", () => {
   it("does not call the stored articles the end of the list", async () => {
     const app = await setUpPhone((runtime) => readArticle(runtime, "a-1002"));
 
-    await launchOffline(app, "Home", { section: "sports" });
+    await launchOffline(app, "SectionArticles", { section: "sports" });
 
     expect(await screen.findByText(/^تعذّر تحميل المزيد/)).toBeOnTheScreen();
   });
@@ -158,7 +158,7 @@ describe("with signal but no data", () => {
     const app = await setUpPhone(startDownload);
     app.api.setFault({ type: "hang" });
 
-    await app.launchScreen("Home", { section: "sports" });
+    await app.launchScreen("SectionArticles", { section: "sports" });
 
     await screen.findByText(/^الجماهير/);
     expect(screen.queryByText(/^غير متصل/)).toBeNull();

@@ -56,14 +56,11 @@ export function useOpenTopic(): (topic: Topic) => void {
   return (topic) => {
     if (topic.kind === "keyword") {
       navigation.navigate("Search", { query: topic.name });
-    } else if (topic.kind !== "section") {
+    } else if (topic.kind === "section") {
+      navigation.navigate("SectionArticles", { section: topic.section });
+    } else {
       const { kind, code } = topic;
       navigation.navigate("RegionArticles", { kind, code });
-    } else if (topic.section === "opinion") {
-      navigation.navigate("Tabs", { screen: "Opinion" }, { pop: true });
-    } else {
-      const params = { section: topic.section };
-      navigation.navigate("Tabs", { screen: "Home", params }, { pop: true });
     }
   };
 }

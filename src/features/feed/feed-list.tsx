@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useCallback, useMemo } from "react";
+import { type ReactElement, useCallback, useMemo } from "react";
 import { useStore } from "zustand";
 
 import type { ArticleSummary } from "@/api/resources/articles";
@@ -6,10 +6,12 @@ import { ArticleListSkeleton } from "@/components/article/article-list-skeleton"
 import { ArticleRow } from "@/components/article/article-row";
 import { FeaturedArticleCard } from "@/components/article/featured-article-card";
 import type { HeaderCollapse } from "@/components/layout/collapsible-header";
+import { MessageView } from "@/components/layout/message-view";
 import { PagedList } from "@/components/layout/paged-list";
 import type { PagedListState } from "@/hooks/use-paged-list";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useSetting } from "@/hooks/use-settings";
+import { translate } from "@/i18n/translate";
 import { type Follow, matchesFollow } from "@/stores/follow-store";
 import { useIsLargeText } from "@/theme/theme-provider";
 
@@ -22,8 +24,7 @@ import { useToday } from "./use-today";
 
 interface FeedListProps {
   state: PagedListState<ArticleSummary>;
-  headerCollapse: HeaderCollapse;
-  emptyView: ReactNode;
+  headerCollapse?: HeaderCollapse;
   /** "All", which also has the divider, the download offer and the opinion strip. */
   isFrontPage?: boolean;
   /** Set for the followed feed, which has rows only and names each one's follow. */
@@ -37,7 +38,7 @@ function getEntryType({ type }: FeedEntry): string {
   return type;
 }
 
-/** A list of Home, arranged by day. */
+/** A list of articles, arranged by day. */
 export function FeedList({
   state,
   isFrontPage = false,
@@ -115,6 +116,21 @@ export function FeedList({
       renderCard={renderEntry}
       getCardType={getEntryType}
       skeleton={<ArticleListSkeleton hasFeaturedCard={hasFeaturedCard} />}
+      emptyView={
+        <MessageView
+          icon="newspaper"
+          title={translate(
+            follows ? "following.emptyTitle" : "feed.emptyTitle",
+          )}
+          message={translate(
+            follows ? "following.emptyMessage" : "feed.emptyMessage",
+          )}
+          action={{
+            label: translate("feed.refresh"),
+            onPress: () => void state.refresh(),
+          }}
+        />
+      }
       {...listProps}
     />
   );

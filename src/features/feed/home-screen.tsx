@@ -6,7 +6,6 @@ import { CollapsibleHeader } from "@/components/layout/collapsible-header";
 import { ChipRow } from "@/components/ui/chip-row";
 import { useFollows } from "@/hooks/use-follows";
 import { translate } from "@/i18n/translate";
-import type { ScreenProps } from "@/lib/routes";
 import type { Section } from "@/lib/sections";
 
 import { FollowedFeed } from "./following/followed-feed";
@@ -22,19 +21,11 @@ const OPTIONS_WITH_FOLLOWING = [
   ...SECTION_OPTIONS.slice(1),
 ];
 
-export function HomeScreen({
-  route: { params },
-}: ScreenProps<"Home">): ReactElement {
+export function HomeScreen(): ReactElement {
   const follows = useFollows();
   const hasFollows = follows.length > 0;
 
-  // Not kept in params, because changing those renders every navigator.
-  const [selectedFeed, selectFeed] = useState<FeedName>(params?.section);
-  const [appliedParams, setAppliedParams] = useState(params);
-  if (params !== appliedParams) {
-    setAppliedParams(params);
-    selectFeed(params?.section);
-  }
+  const [selectedFeed, selectFeed] = useState<FeedName>();
   const feed =
     selectedFeed === "following" && !hasFollows ? undefined : selectedFeed;
 

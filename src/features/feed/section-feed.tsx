@@ -2,10 +2,8 @@ import { useFocusEffect } from "@react-navigation/native";
 import { memo, type ReactElement, useCallback, useEffect } from "react";
 
 import type { HeaderCollapse } from "@/components/layout/collapsible-header";
-import { MessageView } from "@/components/layout/message-view";
 import { useArticleList } from "@/hooks/use-article-list";
 import { useRuntime } from "@/hooks/use-runtime";
-import { translate } from "@/i18n/translate";
 import type { Section } from "@/lib/sections";
 import { recordHeadlinesShown } from "@/stores/runtime/interface-store";
 import { recordSeenArticles } from "@/stores/visit-store";
@@ -53,14 +51,6 @@ export const SectionFeed = memo(function SectionFeed({
       isFrontPage={isFrontPage}
       headerCollapse={headerCollapse}
       onFirstPaint={handleFirstPaint}
-      emptyView={
-        <MessageView
-          icon="newspaper"
-          title={translate("feed.emptyTitle")}
-          message={translate("feed.emptyMessage")}
-          action={{ label: translate("feed.refresh"), onPress: list.retry }}
-        />
-      }
     />
   );
 });

@@ -24,7 +24,6 @@ export function ChipGroup({
   );
 }
 
-/** Each chip opens its section on Home. */
 export function SectionSuggestions(): ReactElement {
   const navigation = useNavigation();
   return (
@@ -33,13 +32,7 @@ export function SectionSuggestions(): ReactElement {
         <Chip
           key={section}
           label={translate(`sections.${section}`)}
-          onPress={() =>
-            navigation.navigate(
-              "Tabs",
-              { screen: "Home", params: { section } },
-              { pop: true },
-            )
-          }
+          onPress={() => navigation.navigate("SectionArticles", { section })}
         />
       ))}
     </ChipGroup>

@@ -1,7 +1,6 @@
 import { memo, type ReactElement, useCallback, useMemo, useState } from "react";
 
 import type { HeaderCollapse } from "@/components/layout/collapsible-header";
-import { MessageView } from "@/components/layout/message-view";
 import { Button } from "@/components/ui/button";
 import { translate } from "@/i18n/translate";
 import type { Follow } from "@/stores/follow-store";
@@ -40,9 +39,9 @@ function MergedFeed({
     () => <FollowingCard follows={follows} onAdd={onAddFollow} />,
     [follows, onAddFollow],
   );
-  // Endless paging would download a whole archive to find one writer's columns.
   const isPagingManual =
-    state.nextPageStatus === "available" && findShortestList(lists)?.isSparse;
+    state.nextPageStatus === "available" &&
+    findShortestList(lists)?.isPagingManual;
 
   return (
     <FeedList
@@ -60,17 +59,6 @@ function MergedFeed({
             className="mt-2 self-center"
           />
         ) : undefined
-      }
-      emptyView={
-        <MessageView
-          icon="newspaper"
-          title={translate("following.emptyTitle")}
-          message={translate("following.emptyMessage")}
-          action={{
-            label: translate("feed.refresh"),
-            onPress: () => void state.refresh(),
-          }}
-        />
       }
     />
   );
