@@ -1,4 +1,4 @@
-import { type ApiError, isNotFoundError } from "@/api/api-error";
+import type { ApiError } from "@/api/api-error";
 import {
   unwrapBody,
   unwrapBreakingBody,
@@ -48,7 +48,7 @@ export class ApiChecker {
     try {
       body = await this.httpClient.sendRequest({ url });
     } catch (error) {
-      if (!(resource.isOptional && isNotFoundError(error))) {
+      if (!resource.isEmptyResult?.(error as ApiError)) {
         this.addProblems(url, [(error as ApiError).message]);
         return undefined;
       }

@@ -1,3 +1,4 @@
+import { isNotFoundError } from "@/api/api-error";
 import {
   createArticleEndpoint,
   createArticleListEndpoint,
@@ -101,7 +102,7 @@ async function checkDetails(
   await checker.checkCall(
     {
       ...createArticleEndpoint(UNKNOWN_ID),
-      isOptional: true,
+      isEmptyResult: isNotFoundError,
       decode: (body) => body,
     },
     (body) => (body === null ? [] : ["an unknown id must answer 404 or 410"]),

@@ -17,7 +17,7 @@ import { weatherResource } from "@/api/resources/weather";
 
 import { ApiChecker, createNextPageEndpoint } from "./api-checker";
 import { checkArticles } from "./check-articles";
-import { findHeaderProblems } from "./check-headers";
+import { findCacheProblems, findHeaderProblems } from "./check-headers";
 import { describeRecord, getField, getItems, isAbsent } from "./inspect-body";
 import { formatList, type Report } from "./report";
 
@@ -47,13 +47,12 @@ async function checkHeaders(
   resource: EndpointResource<unknown>,
 ): Promise<void> {
   const response = await checker.fetchRawResponse(resource);
-  checker.addProblems(resource.key, findHeaderProblems(response));
+  checker.addProblems(resource.key, [
+    ...findHeaderProblems(response),
+    ...findCacheProblems(response),
+  ]);
   const headers = response?.headers;
   checker.recordFeature("ETag header", Boolean(headers?.etag));
-  checker.recordFeature(
-    "Cache-Control: no-cache",
-    /no-cache/i.test(String(headers?.["cache-control"])),
-  );
   checker.recordFeature("Date header", Boolean(headers?.date));
 }
 
@@ -90,7 +89,7 @@ async function checkReview(
   serverRef: string,
 ): Promise<void> {
   await checker.checkCall(
-    { ...createReviewResource(serverRef), isOptional: false },
+    { ...createReviewResource(serverRef), isEmptyResult: undefined },
     (_, body) =>
       isAbsent(getField(body, "status")) ? ["status is missing"] : [],
   );

@@ -1,5 +1,6 @@
 import axios, { type AxiosResponse } from "axios";
 
+import { isReplayable, readDateInterval } from "@/api/http-client";
 import { MINUTE_MS, SECOND_MS } from "@/lib/durations";
 
 // Servers leave smaller responses uncompressed by default.
@@ -32,14 +33,13 @@ function findGzipProblems({ headers, data }: RawResponse): string[] {
     : [`${data.byteLength} bytes came without gzip, which readers on 2G need`];
 }
 
-/** Beside Age, the server's time is anywhere from Date to Date plus Age. */
 function findDateProblems({ headers }: RawResponse): string[] {
   if (!headers.date) return [];
-  const earliest = Date.parse(headers.date);
-  if (Number.isNaN(earliest))
+  const serverTime = readDateInterval(headers);
+  if (!serverTime)
     return [`Date is invalid, received ${JSON.stringify(headers.date)}`];
 
-  const latest = earliest + Number(headers.age ?? 0) * SECOND_MS;
+  const { earliest, latest } = serverTime;
   const errorMs = Math.max(earliest - Date.now(), Date.now() - latest);
   if (errorMs < MAX_CLOCK_ERROR_MS) return [];
   const direction = earliest > Date.now() ? "ahead of" : "behind";
@@ -53,5 +53,11 @@ export function findHeaderProblems(
 ): string[] {
   return response
     ? [...findGzipProblems(response), ...findDateProblems(response)]
+    : [];
+}
+
+export function findCacheProblems(response: RawResponse | undefined): string[] {
+  return response && isReplayable(response.headers)
+    ? ["Cache-Control lacks no-cache, so a phone may show an old response"]
     : [];
 }

@@ -50,9 +50,9 @@ class SiteChecker {
     };
     const context: LoadContext = {
       contentApiUrl: undefined,
-      fetchJson: (url, method) => {
+      fetchJson: (url, options) => {
         if (!this.firstUrls.has(call)) this.firstUrls.set(call, url);
-        return this.httpClient.sendRequest({ url, method });
+        return this.httpClient.sendRequest({ url, ...options });
       },
       loadLookup,
       readLookup: (lookup) => loadLookup(lookup).catch(() => undefined),
@@ -114,18 +114,18 @@ export async function checkWordPress(
   report.notes.push(...describeCategories(categories));
 
   const latestList = news.createArticleListResource({});
-  const latest = await checker.checkCall("latest posts", latestList.load);
+  const firstPage = await checker.checkCall("latest posts", latestList.load);
   const response = await fetchRawResponse(
     checker.firstUrls.get("latest posts") ?? homeUrl,
   );
   addProblems(report, "latest posts", findHeaderProblems(response));
-  if (latest?.nextCursor) {
+  if (firstPage?.nextCursor) {
     await checker.checkCall("latest posts, page 2", (context) =>
-      latestList.load(context, latest.nextCursor),
+      latestList.load(context, firstPage.nextCursor),
     );
   }
 
-  const [sample] = latest?.items ?? [];
+  const [sample] = firstPage?.items ?? [];
   if (sample) {
     await checker.checkCall(
       `post ${sample.id}`,

@@ -31,8 +31,11 @@ async function isWordPressSite(url: string): Promise<boolean> {
   if (typeof (await fetchBody(`${baseUrl}/articles`)) === "object")
     return false;
   // WordPress's error codes start with "rest_", also when its API is blocked.
+  // After a PHP notice, the body is not parsed.
   const error = await fetchBody(`${baseUrl}/?rest_route=/unknown`);
-  return String(getField(error, "code")).startsWith("rest_");
+  return typeof error === "string"
+    ? error.includes('{"code":"rest_')
+    : String(getField(error, "code")).startsWith("rest_");
 }
 
 /** Resolves to the exit code. */

@@ -40,8 +40,10 @@ export function getFailureKind(error: unknown): FailureKind {
   return error instanceof ApiError ? error.kind : "server";
 }
 
+/** A 404 that is a web page comes from the host, and says nothing about the record. */
 export function isNotFoundError(error: unknown): boolean {
   return (
-    error instanceof ApiError && (error.status === 404 || error.status === 410)
+    error instanceof ApiError &&
+    (error.status === 410 || (error.status === 404 && !error.isHtmlPage))
   );
 }

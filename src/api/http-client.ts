@@ -1,15 +1,18 @@
 import { type AxiosResponse, create as createAxios } from "axios";
 
+import { countUtf8Bytes, MEGABYTE } from "@/lib/byte-size";
 import { SECOND_MS } from "@/lib/durations";
 
 import { ApiError } from "./api-error";
-import { parseResponseText } from "./parse-response-text";
 
 const DEFAULT_TIMEOUT_MS = 10 * SECOND_MS;
+const MAX_RESPONSE_BYTES = 5 * MEGABYTE;
 const NETWORK_AUTHENTICATION_REQUIRED = 511;
 const FORBIDS_REPLAY = /no-store|no-cache|max-age=0\b/i;
 
-interface HttpRequest {
+type Headers = AxiosResponse["headers"];
+
+export interface HttpRequest {
   method?: "GET" | "POST" | "DELETE";
   /** The encoded path and query, relative to baseUrl, or an absolute URL. */
   url: string;
@@ -17,6 +20,8 @@ interface HttpRequest {
   headers?: Record<string, string>;
   signal?: AbortSignal;
   timeoutMs?: number;
+  /** Removes what the server prints around its JSON. */
+  extractJson?: (bodyText: string) => string;
 }
 
 export interface HttpClient {
@@ -46,14 +51,22 @@ interface HttpClientOptions {
   signal?: AbortSignal;
 }
 
+/** Whether the phone's HTTP cache may answer a later GET with this response. */
+export function isReplayable(headers: Headers): boolean {
+  return !FORBIDS_REPLAY.test(String(headers["cache-control"]));
+}
+
 /** undefined if the phone's HTTP cache may have replayed the Date header. */
 function readServerTime(
-  { method = "GET", headers: requestHeaders }: HttpRequest,
+  { method = "GET" }: HttpRequest,
   { headers }: AxiosResponse,
 ): ServerTime | undefined {
-  const directives = `${requestHeaders?.["Cache-Control"]},${headers["cache-control"]}`;
-  if (method === "GET" && !FORBIDS_REPLAY.test(directives)) return undefined;
+  if (method === "GET" && isReplayable(headers)) return undefined;
+  return readDateInterval(headers);
+}
 
+/** undefined without a valid Date header. */
+export function readDateInterval(headers: Headers): ServerTime | undefined {
   // Beside Age, some CDNs repeat the origin's Date and others send their own.
   const earliest = Date.parse(headers.date);
   const latest = earliest + Number(headers.age ?? 0) * SECOND_MS;
@@ -69,9 +82,27 @@ function readRetryAfterMs({ headers }: AxiosResponse): number | undefined {
   return delayMs >= 0 ? delayMs : undefined;
 }
 
+function parseJson(text: string): unknown {
+  if (countUtf8Bytes(text) > MAX_RESPONSE_BYTES)
+    throw new ApiError(
+      "server",
+      `response exceeds ${MAX_RESPONSE_BYTES} bytes`,
+    );
+  if (text === "") return undefined;
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw new ApiError("server", "response is not JSON");
+  }
+}
+
 /** Throws an ApiError unless response is a success with a JSON or empty body. */
-function readBody(response: AxiosResponse<string>): unknown {
-  const { status, data: bodyText } = response;
+function readBody(
+  { extractJson }: HttpRequest,
+  response: AxiosResponse<string>,
+): unknown {
+  const { status, data } = response;
+  const bodyText = extractJson?.(data) ?? data;
   const isSuccess = status >= 200 && status <= 299;
   const isHtmlPage = /^\s*</.test(bodyText);
 
@@ -86,7 +117,7 @@ function readBody(response: AxiosResponse<string>): unknown {
       isHtmlPage,
       bodyText,
     });
-  return parseResponseText(bodyText);
+  return parseJson(bodyText);
 }
 
 export function createHttpClient(options: HttpClientOptions): HttpClient {
@@ -100,10 +131,12 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
   // Pass no progress callback: Android then decodes the body in increments,
   // which keeps a byte order mark.
   async function fetchResponse({
+    method,
+    url,
     body,
+    headers,
     signal,
     timeoutMs = DEFAULT_TIMEOUT_MS,
-    ...request
   }: HttpRequest): Promise<AxiosResponse<string>> {
     // The timeout option of axios is unreliable on Android.
     const timeout = new AbortController();
@@ -112,7 +145,9 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
 
     try {
       return await axios.request<string>({
-        ...request,
+        method,
+        url,
+        headers,
         data: body,
         timeout: timeoutMs,
         signal: AbortSignal.any(signals.filter((item) => item !== undefined)),
@@ -131,7 +166,7 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
       const sentAt = performance.now();
       const response = await fetchResponse(request);
       try {
-        const body = readBody(response);
+        const body = readBody(request, response);
         const serverTime = readServerTime(request, response);
         options.onResponse?.({ sentAt, isSuccess: true, serverTime });
         return body;

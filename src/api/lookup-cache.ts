@@ -32,7 +32,7 @@ interface LookupCacheOptions {
 }
 
 interface Lookup<Value> {
-  latest: Promise<Fetched<Value> | null>;
+  response: Promise<Fetched<Value> | null>;
   /** Shared by every caller, so no caller's signal aborts it. */
   request?: Promise<Value>;
 }
@@ -42,7 +42,7 @@ export function createLookupCache(options: LookupCacheOptions): LookupCache {
 
   function getLookup<Value>(resource: Resource<Value>): Lookup<Value> {
     const lookup = lookups.get(resource.key) ?? {
-      latest: options.readCachedResource(resource),
+      response: options.readCachedResource(resource),
     };
     lookups.set(resource.key, lookup);
     return lookup as Lookup<Value>;
@@ -56,7 +56,7 @@ export function createLookupCache(options: LookupCacheOptions): LookupCache {
     lookup.request ??= options
       .fetchResource(resource, { timeoutMs })
       .then((fetched) => {
-        lookup.latest = Promise.resolve(fetched);
+        lookup.response = Promise.resolve(fetched);
         return fetched.value;
       })
       .finally(() => (lookup.request = undefined));
@@ -76,11 +76,13 @@ export function createLookupCache(options: LookupCacheOptions): LookupCache {
     timeoutMs?: number,
     maxAgeMs = Infinity,
   ): Promise<Value | undefined> {
-    const latest = await getLookup(resource).latest;
+    const response = await getLookup(resource).response;
     // The next use repeats a failed request.
-    if (!latest || !isYoungerThan(latest, resource.staleTimeMs))
+    if (!response || !isYoungerThan(response, resource.staleTimeMs))
       requestValue(resource, timeoutMs).catch(() => undefined);
-    return latest && isYoungerThan(latest, maxAgeMs) ? latest.value : undefined;
+    return response && isYoungerThan(response, maxAgeMs)
+      ? response.value
+      : undefined;
   }
 
   return {

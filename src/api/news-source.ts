@@ -29,11 +29,19 @@ export interface ArticleChanges {
   outdatedIds: string[];
 }
 
+/** The namespace of every article that storage format 1 could hold. */
+export const DEFAULT_ID_NAMESPACE = "";
+
 /** The publisher's news, whichever kind of server holds it. */
 export interface NewsSource {
   /** The server's address. Media on its origin keeps its URL scheme. */
   baseUrl: string;
-  /** Newest first. Without filter.section, opinion is left out. */
+  /** Under another idNamespace, the same id may name another article. */
+  idNamespace: string;
+  /**
+   * Newest first. Without filter.section, opinion is left out. The key of every
+   * list starts with the key of the unfiltered one.
+   */
   createArticleListResource(filter: ArticleFilter): Resource<ArticlePage>;
   /**
    * The same list, with the same cursors, as whole articles. An item lacks
@@ -49,7 +57,7 @@ export interface NewsSource {
    * The published articles among at most 20 ids. Never stored. Absent when the
    * server cannot select articles by id.
    */
-  createArticleBatchResource?(articleIds: string[]): Resource<Article[]>;
+  createArticleBatchResource?(articleIds: string[]): Resource<Page<Article>>;
   /** The cheapest way to compare stored articles with the server. Never stored. */
   createChangesResource(query: ChangeQuery): Resource<ArticleChanges>;
   /** Never stored, because it reveals what the reader typed. */

@@ -8,17 +8,19 @@ import type { HttpClient } from "./http-client";
 import { createLookupCache } from "./lookup-cache";
 import type { LoadContext, Resource } from "./resource";
 
-interface FetchOptions {
+interface FetchOptions<Value> {
   signal?: AbortSignal;
   /** The timeout of each request. The default is the HTTP client's. */
   timeoutMs?: number;
+  /** Receives the response again if details arrive after it has resolved. */
+  onUpdate?: (response: Fetched<Value>) => void;
 }
 
 export interface ResourceLoader {
   /** Requests, decodes and stores resource, or rejects with an ApiError. */
   fetchResource<Value>(
     resource: Resource<Value>,
-    options?: FetchOptions,
+    options?: FetchOptions<Value>,
   ): Promise<Fetched<Value>>;
   readCachedResource<Value>(
     resource: Resource<Value>,
@@ -57,16 +59,17 @@ export function createResourceLoader({
 
   async function loadValue<Value>(
     resource: Resource<Value>,
-    options: FetchOptions,
+    { signal, timeoutMs }: FetchOptions<Value>,
+    onUpdate: (value: Value) => void,
   ): Promise<Value> {
     const call = resource.name;
     const context: LoadContext = {
       contentApiUrl,
-      fetchJson: (url, method) =>
-        httpClient.sendRequest({ url, method, ...options }),
+      fetchJson: (url, options) =>
+        httpClient.sendRequest({ url, signal, timeoutMs, ...options }),
       loadLookup: (lookup, maxAgeMs) =>
-        lookups.load(lookup, options.timeoutMs, maxAgeMs),
-      readLookup: (lookup) => lookups.read(lookup, options.timeoutMs),
+        lookups.load(lookup, timeoutMs, maxAgeMs),
+      readLookup: (lookup) => lookups.read(lookup, timeoutMs),
       getCurrentTime,
       onInvalidRecord: ({ index, fields }) =>
         logger.logError("record_dropped", {
@@ -77,7 +80,7 @@ export function createResourceLoader({
     };
 
     try {
-      return await resource.load(context);
+      return await resource.load(context, undefined, onUpdate);
     } catch (error) {
       if (error instanceof ApiError) throw error;
       const reason = describeDecodingError(error);
@@ -88,31 +91,35 @@ export function createResourceLoader({
 
   async function fetchResource<Value>(
     resource: Resource<Value>,
-    options: FetchOptions = {},
+    options: FetchOptions<Value> = {},
   ): Promise<Fetched<Value>> {
-    let value: Value = await loadValue(resource, options);
-    if (resource.mergeStored) {
-      const stored = await readCachedResource(resource);
-      if (stored) value = resource.mergeStored(value, stored.value);
+    const sentAt = Date.now();
+
+    function storeValue(value: Value): Fetched<Value> {
+      // Counted back from now, because the response may have corrected the clock.
+      const fetchedAt = getCurrentTime() - (Date.now() - sentAt);
+      const response = { value, fetchedAt };
+      if (resource.storedSchema) void responses.write(resource.key, response);
+      resource.onResponse?.(response);
+      return response;
     }
-    const fetchedAt = getCurrentTime();
-    if (resource.storedSchema) {
-      void responses.write(resource.key, {
-        value,
-        fetchedAt,
-        usedAt: fetchedAt,
-      });
-    }
-    return { value, fetchedAt };
+
+    const value = await loadValue(resource, options, (updatedValue) => {
+      const response = storeValue(updatedValue);
+      options.onUpdate?.(response);
+    });
+    if (!resource.mergeStored) return storeValue(value);
+    const stored = await readCachedResource(resource);
+    return storeValue(
+      stored ? resource.mergeStored(value, stored.value) : value,
+    );
   }
 
   async function readCachedResource<Value>({
     key,
     storedSchema,
   }: Resource<Value>): Promise<Fetched<Value> | null> {
-    if (!storedSchema) return null;
-    const entry = await responses.read(key, storedSchema.parse);
-    return entry && { value: entry.value, fetchedAt: entry.fetchedAt };
+    return storedSchema ? responses.read(key, storedSchema.parse) : null;
   }
 
   return { fetchResource, readCachedResource };

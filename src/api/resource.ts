@@ -1,6 +1,9 @@
 import { z } from "zod/v3";
 
+import type { Fetched } from "@/storage/entry-store";
+
 import { dropInvalidValue, idSchema } from "./field-schemas";
+import type { HttpRequest } from "./http-client";
 
 export type Schema<Value> = z.ZodType<Value, z.ZodTypeDef, unknown>;
 
@@ -16,7 +19,10 @@ export interface LoadContext {
   /** Undefined when the publisher has no content API. */
   contentApiUrl: string | undefined;
   /** Resolves to the unvalidated JSON body, or rejects with an ApiError. */
-  fetchJson(url: string, method?: "GET" | "POST"): Promise<unknown>;
+  fetchJson(
+    url: string,
+    options?: Pick<HttpRequest, "method" | "extractJson">,
+  ): Promise<unknown>;
   /**
    * Another resource's value, even if stale. Waits for the network only if none
    * is stored, or if the stored one is older than maxAgeMs.
@@ -37,8 +43,17 @@ export interface Resource<Value> {
   name: string;
   /** Identifies the value in the query cache and in storage. */
   key: string;
-  /** Requests and decodes the value. cursor selects a later page of a list. */
-  load(context: LoadContext, cursor?: string): Promise<Value>;
+  /**
+   * Requests and decodes the value. cursor selects a later page of a list.
+   * onUpdate receives the value again if details arrive after it has resolved.
+   */
+  load(
+    context: LoadContext,
+    cursor?: string,
+    onUpdate?: (value: Value) => void,
+  ): Promise<Value>;
+  /** Receives each response, for a store that keeps it under its own rules. */
+  onResponse?(response: Fetched<Value>): void;
   /** Validates the stored value. Without it, the value is never stored. */
   storedSchema?: Schema<Value>;
   /** Carries part of the stored value over to the value that replaces it. */

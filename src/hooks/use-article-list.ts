@@ -1,5 +1,6 @@
 import { useCallback, useMemo, useState } from "react";
 import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
 
 import { queryKeys } from "@/api/query-keys";
 import type {
@@ -8,9 +9,16 @@ import type {
   ArticleSummary,
 } from "@/api/resources/articles";
 import type { Fetched } from "@/storage/entry-store";
-import type { ArticleState } from "@/stores/articles/article-records";
-import { listIndexEntries } from "@/stores/articles/article-store";
-import { matchesFilter, mergeList } from "@/stores/articles/merge-list";
+import {
+  type ArticleIndexes,
+  isScopeLoaded,
+  listIndexEntries,
+} from "@/stores/articles/article-index";
+import {
+  findCorrections,
+  matchesFilter,
+  mergeList,
+} from "@/stores/articles/merge-list";
 import type { IndexEntry } from "@/stores/articles/stored-article";
 
 import { type PagedListState, usePagedList } from "./use-paged-list";
@@ -38,7 +46,7 @@ function isStalled({
 /** Whether the download holds news from after the page that is being refreshed. */
 function isBehindDownload(
   { fetchedAt = 0, isFetching }: ArticleList,
-  { downloaded }: ArticleState,
+  { downloaded }: ArticleIndexes,
   matches: ArticleMatcher,
 ): boolean {
   if (!isFetching || !downloaded) return false;
@@ -49,40 +57,45 @@ function isBehindDownload(
 }
 
 /**
- * The stored articles that belong in list while the server has not confirmed
- * it. undefined while more may be found. A confirmed list reads none.
+ * The stored articles that satisfy matches, while the server's rows are missing,
+ * stalled or behind the download. Otherwise null.
  */
-function useStoredEntries(
+function useFallbackEntries(
   list: ArticleList,
   matches: ArticleMatcher,
-): IndexEntry[] | undefined {
-  const hasStalled = isStalled(list);
-  const state = useStore(useRuntime().articles.state, (articleState) =>
-    hasStalled || !list.data || isBehindDownload(list, articleState, matches)
-      ? articleState
-      : null,
+): IndexEntry[] | null {
+  const entries = useStore(
+    useRuntime().articles.state,
+    useShallow((indexes) =>
+      !list.data || isStalled(list) || isBehindDownload(list, indexes, matches)
+        ? listIndexEntries(indexes, matches)
+        : null,
+    ),
   );
-  const { opened = null, downloaded = null, saved = null } = state ?? {};
-  const entries = useMemo(() => {
-    const found = listIndexEntries({ opened, downloaded, saved }, matches);
-    return found.length > 0 ? found : NO_ENTRIES;
-  }, [downloaded, matches, opened, saved]);
-
   // There can be 1,000 saved articles, so they are read only when they matter.
-  const needsSaved =
-    hasStalled || (!list.data && opened !== null && entries === NO_ENTRIES);
-  useLoadArticleIndexes(needsSaved ? "all" : "recent");
+  const hasNoRows = !list.data && entries?.length === 0;
+  useLoadArticleIndexes(isStalled(list) || hasNoRows ? "all" : "recent");
+  return entries;
+}
 
-  // Stored rows that extended the list stay until the list is replaced, so that
-  // a reconnection does not take away the row that the reader has reached.
-  const [retained, setRetained] = useState({ revision: "", entries });
-  const shouldRetain =
-    hasStalled || (state !== null && list.data !== undefined);
-  if (shouldRetain && retained.entries !== entries)
-    setRetained({ revision: list.revision, entries });
+/**
+ * entries, or else those that last extended this revision of list, so that a
+ * reconnection does not remove the row that the reader has reached.
+ */
+function useRetainedEntries(
+  list: ArticleList,
+  entries: IndexEntry[] | null,
+): IndexEntry[] {
+  const { revision } = list;
+  const [retained, setRetained] = useState({ revision, entries: NO_ENTRIES });
+  if (!entries)
+    return retained.revision === revision ? retained.entries : NO_ENTRIES;
 
-  if (state) return entries === NO_ENTRIES && !saved ? undefined : entries;
-  return retained.revision === list.revision ? retained.entries : NO_ENTRIES;
+  // Rows that only stand in for a loading page 1 give way to it.
+  const isExtending = list.data !== undefined || isStalled(list);
+  if (isExtending && retained.entries !== entries)
+    setRetained({ revision, entries });
+  return entries;
 }
 
 /** list with the stored articles that satisfy matches, and without withdrawn ones. */
@@ -90,20 +103,32 @@ export function useMergedList(
   list: ArticleList,
   matches: ArticleMatcher,
 ): ArticleList {
-  const entries = useStoredEntries(list, matches);
-  const withdrawals = useWithdrawals();
+  const { state } = useRuntime().articles;
   const { data: listed, fetchedAt: listedAt = 0 } = list;
-  const stored = entries ?? NO_ENTRIES;
-
-  const rows = useMemo(
-    () =>
-      stored.length === 0 && withdrawals.size === 0
-        ? listed
-        : mergeList({ listed: listed ?? [], listedAt, stored, withdrawals }),
-    [listed, listedAt, stored, withdrawals],
+  const stored = useRetainedEntries(list, useFallbackEntries(list, matches));
+  const corrections = useStore(
+    state,
+    useShallow((indexes) => findCorrections(listed ?? [], listedAt, indexes)),
   );
+  const withdrawals = useWithdrawals();
+  const isFailureDeferred = useStore(
+    state,
+    (indexes) => list.failure !== null && !isScopeLoaded(indexes, "all"),
+  );
+
+  const rows = useMemo(() => {
+    if (stored.length + corrections.length + withdrawals.size === 0)
+      return listed;
+    return mergeList({
+      listed: listed ?? [],
+      listedAt,
+      stored: [...stored, ...corrections],
+      withdrawals,
+    });
+  }, [corrections, listed, listedAt, stored, withdrawals]);
+  // A saved article may still fill the list, so its failure waits for their index.
   if (!rows || (!listed && rows.length === 0))
-    return entries ? list : { ...list, failure: null };
+    return isFailureDeferred ? { ...list, failure: null } : list;
 
   const firstEntry = stored.find(({ summary }) => summary === rows[0]);
   const fetchedAt = Math.max(listedAt, firstEntry?.fetchedAt ?? 0);

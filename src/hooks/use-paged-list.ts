@@ -21,7 +21,7 @@ export interface PagedListState<Item> extends QueryState<Item[]> {
   refresh: () => Promise<void>;
 }
 
-/** The first page that the reader is looking at. */
+/** The page 1 that is on screen, which may be older than the last response. */
 interface ShownPage<Item> extends Fetched<Page<Item>> {
   resourceKey: string;
   /** When the list began. The later pages belong to this time. */

@@ -4,7 +4,7 @@ import { useStore } from "zustand";
 import {
   type IndexScope,
   isScopeLoaded,
-} from "@/stores/articles/article-records";
+} from "@/stores/articles/article-index";
 import type { Withdrawals } from "@/stores/articles/stored-article";
 
 import { useRuntime } from "./use-runtime";

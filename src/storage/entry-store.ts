@@ -5,40 +5,37 @@ import { createTaskQueue } from "@/lib/task-queue";
 
 import { MAX_RECORD_BYTES, type RecordStorage } from "./record-storage";
 
-const entrySchema = z.object({
-  value: z.unknown(),
-  fetchedAt: z.number(),
-  usedAt: z.number(),
-});
+const entrySchema = z.object({ value: z.unknown(), fetchedAt: z.number() });
 
-const metadataSchema = z.object({ byteCount: z.number(), usedAt: z.number() });
+const metadataSchema = z.object({
+  byteCount: z.number(),
+  fetchedAt: z.number(),
+});
 const indexSchema = z.array(z.tuple([z.string(), metadataSchema]));
 
 export interface Fetched<Value> {
   value: Value;
-  /** When the server sent value, in epoch milliseconds. */
+  /**
+   * When value was requested, in epoch milliseconds. The time of arrival would
+   * let a slow response replace a newer one.
+   */
   fetchedAt: number;
-}
-
-interface Entry<Value> extends Fetched<Value> {
-  /** Orders the entries. The lowest is evicted first. */
-  usedAt: number;
 }
 
 type EntryMetadata = z.infer<typeof metadataSchema>;
 
-/** The size and last use of each entry, by entry key. */
+/** The size and age of each entry, by entry key. */
 type EntryIndex = ReadonlyMap<string, EntryMetadata>;
 
-/** A cache of entries under one key each, within a byte limit. */
+/** A cache of entries under one key each. Above a byte limit, the oldest go. */
 export interface EntryStore {
   loadIndex(): Promise<EntryIndex>;
   read<Value>(
     key: string,
     parse: (value: unknown) => Value,
-  ): Promise<Entry<Value> | null>;
+  ): Promise<Fetched<Value> | null>;
   /** Resolves to whether entry was stored. */
-  write(key: string, entry: Entry<unknown>): Promise<boolean>;
+  write(key: string, entry: Fetched<unknown>): Promise<boolean>;
   /** Until the app stops, these keys are neither evicted nor cleared. */
   pin(keys: string[]): void;
   /** The size of what clear would remove. */
@@ -53,10 +50,10 @@ interface EntryStoreOptions {
   maxBytes: number;
 }
 
-function measureEntry(entry: { usedAt: number }): EntryMetadata {
+function measureEntry(entry: { fetchedAt: number }): EntryMetadata {
   return {
     byteCount: countUtf8Bytes(JSON.stringify(entry)),
-    usedAt: entry.usedAt,
+    fetchedAt: entry.fetchedAt,
   };
 }
 
@@ -71,7 +68,7 @@ export function createEntryStore({
 }: EntryStoreOptions): EntryStore {
   const enqueue = createTaskQueue();
   const prefix = `${namespace}/`;
-  const indexKey = `index/${namespace}`;
+  const indexKey = `${namespace}-index`;
   let loadedIndex: EntryIndex | undefined;
   let pinnedKeys = new Set<string>();
 
@@ -111,7 +108,7 @@ export function createEntryStore({
     const index = new Map(await getIndex());
     if (sumBytes(index) <= maxBytes) return;
     const oldestFirst = listUnpinned(index).sort(
-      ([, first], [, second]) => first.usedAt - second.usedAt,
+      ([, first], [, second]) => first.fetchedAt - second.fetchedAt,
     );
     for (const [key] of oldestFirst) {
       if (sumBytes(index) <= maxBytes) break;
@@ -122,7 +119,7 @@ export function createEntryStore({
 
   async function writeEntry(
     key: string,
-    entry: Entry<unknown>,
+    entry: Fetched<unknown>,
   ): Promise<boolean> {
     const metadata = measureEntry(entry);
     if (metadata.byteCount > Math.min(MAX_RECORD_BYTES, maxBytes)) return false;
@@ -150,8 +147,8 @@ export function createEntryStore({
     loadIndex: () => enqueue(getIndex),
     read: (key, parse) =>
       storage.read(prefix + key, (data) => {
-        const { value, fetchedAt, usedAt } = entrySchema.parse(data);
-        return { value: parse(value), fetchedAt, usedAt };
+        const { value, fetchedAt } = entrySchema.parse(data);
+        return { value: parse(value), fetchedAt };
       }),
     write: (key, entry) => enqueue(() => writeEntry(key, entry)),
     pin(keys) {

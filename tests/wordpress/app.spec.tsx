@@ -12,35 +12,18 @@ import {
   tap,
   typeText,
 } from "../support/reader-actions";
-import { advanceTime, setUpApp } from "../support/render-app";
-import { setUpSite, sumBytes } from "./set-up-site";
+import { advanceTime } from "../support/render-app";
+import {
+  download,
+  renderWordPressApp,
+  setUpWordPressApp,
+  site,
+} from "./set-up-app";
 
-const site = setUpSite({ isSeeded: true });
 const FIXTURES = createArticles(0, 0);
-
-async function setUpWordPressApp({ hasContentApi = false, ...options } = {}) {
-  // WordPress dates its posts by the real clock.
-  jest.setSystemTime(jest.getRealSystemTime());
-  const app = await setUpApp(options);
-  app.sources.news = site.createNews();
-  if (!hasContentApi) app.sources.contentApiUrl = undefined;
-  return app;
-}
-
-async function renderWordPressApp(options?) {
-  const app = await setUpWordPressApp(options);
-  await app.launch();
-  await findListedTitles();
-  return app;
-}
 
 function findFixture(title) {
   return FIXTURES.find((fixture) => fixture.title === title);
-}
-
-async function download() {
-  await tap("button", "تنزيل");
-  await screen.findByText("جاهز للقراءة دون إنترنت");
 }
 
 describe("acceptance", () => {
@@ -134,6 +117,27 @@ it("shows no breaking bar for a post older than 6 hours", async () => {
   expect(screen.queryByTestId("breaking-bar")).not.toBeOnTheScreen();
 });
 
+it("labels a row with its tag's state on the first launch", async () => {
+  await site.publishPost({ title: "موسم المانجو", tags: ["ولاية كسلا"] });
+  const app = await setUpWordPressApp();
+
+  await app.launchScreen("Home");
+
+  expect(
+    await screen.findByLabelText(/^موسم المانجو؛.*كسلا/),
+  ).toBeOnTheScreen();
+});
+
+it("completes a download although a post has no title", async () => {
+  await site.publishPost({ title: "", content: "ملاحظة بلا عنوان" });
+  const app = await setUpWordPressApp();
+  await app.launchScreen("SavedArticles");
+
+  await tap("button", "تنزيل");
+
+  expect(await screen.findByText("جاهز للقراءة دون إنترنت")).toBeOnTheScreen();
+});
+
 it("says that a region's articles mention it when the site has no term for it", async () => {
   await site.publishPost({ title: "بعثة إلى المكسيك" });
   const app = await setUpWordPressApp();
@@ -217,65 +221,6 @@ it("keeps a read article when the site blocks its API", async () => {
 
   await screen.findByText(/تعذّر التحديث/);
   expect(screen.getByText("نص باق")).toBeOnTheScreen();
-});
-
-describe("budgets", () => {
-  /** 500 words each, which no neighbour repeats within gzip's window. */
-  function buildLongPosts(count) {
-    const words = FIXTURES.flatMap(({ bodyHtml }) =>
-      bodyHtml.match(/[\u0621-\u0652]+/g),
-    ).filter(Boolean);
-    return FIXTURES.slice(0, count).map(({ title, tags }, index) => ({
-      title,
-      tags,
-      minutesAgo: 1 + index / 10,
-      content: Array.from(
-        { length: 500 },
-        (_, offset) => words[(index * 500 + offset) % words.length],
-      ).join(" "),
-    }));
-  }
-
-  it("shows the first headline after one round trip and 8 KB", async () => {
-    const app = await setUpWordPressApp();
-    let firstRequests;
-    site.proxy.beforeResponse = async (request) => {
-      // Only what was sent before any response arrived is ever answered.
-      firstRequests ??= [...site.proxy.requests];
-      if (!firstRequests.includes(request)) await new Promise(() => undefined);
-    };
-
-    await app.launch();
-
-    await screen.findByText(LEAD_TITLE);
-    expect(
-      sumBytes(firstRequests.filter(({ byteCount }) => byteCount)),
-    ).toBeLessThanOrEqual(8000);
-  });
-
-  it("downloads 60 articles of 500 words in 200 KB", async () => {
-    await site.publishPosts(buildLongPosts(60));
-    await renderWordPressApp();
-    site.proxy.requests = [];
-
-    await download();
-
-    expect(sumBytes(site.proxy.requests)).toBeLessThanOrEqual(200_000);
-  });
-
-  it("checks the downloaded articles for changes in 2 KB", async () => {
-    await site.publishPosts(buildLongPosts(60));
-    await renderWordPressApp();
-    await download();
-    await tap("button", "على هاتفك");
-    site.proxy.requests = [];
-
-    await tap("button", "تحديث الآن");
-
-    await screen.findByRole("button", { name: "تحديث الآن" });
-    expect(site.proxy.requests).not.toEqual([]);
-    expect(sumBytes(site.proxy.requests)).toBeLessThanOrEqual(2000);
-  });
 });
 
 describe("with WordPress alone", () => {

@@ -16,7 +16,7 @@ beforeEach(() => {
   news = site.createNews();
   loader = createResourceLoader({
     httpClient: createHttpClient({}),
-    responses: { read: async () => null, write: async () => "stored" },
+    responses: { read: async () => null, write: async () => true },
     logger: { logError: jest.fn() },
     getCurrentTime: () => Date.now() + clockOffsetMs,
   });
@@ -229,6 +229,13 @@ describe("an article", () => {
       expect(isWithdrawalError(error, true)).toBe(false);
     },
   );
+
+  it("loads although a plugin prints a PHP notice", async () => {
+    const id = await site.publishPost({ title: "خبر" });
+    await site.setPlugins(["print-notice"]);
+
+    expect((await loadArticle(id)).title).toBe("خبر");
+  });
 
   it("is not withdrawn when its id comes from another source", async () => {
     const error = await loadArticle("a-1001").catch((reason) => reason);

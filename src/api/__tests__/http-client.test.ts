@@ -113,3 +113,9 @@ it("sends nothing for an aborted signal", async () => {
 
   expect(events).toEqual([]);
 });
+
+it("refuses a response over 5 MB before parsing it", async () => {
+  const { error } = await exchange({ body: `"${"س".repeat(2_600_000)}` });
+
+  expect(error.message).toBe("response exceeds 5000000 bytes");
+});

@@ -3,8 +3,10 @@ import {
   breakingEndpoint,
   createArticleEndpoint,
   createArticleListEndpoint,
+  regionCountsEndpoint,
   writersEndpoint,
 } from "../content-api/news-endpoints";
+import { controlLayerResource } from "../resources/control-layer";
 import { ratesResource } from "../resources/rates";
 import { createReviewResource, postSubmission } from "../resources/verify";
 
@@ -42,8 +44,11 @@ function loadResource(resource, response) {
   });
 }
 
-function createStatusError(status) {
-  return new ApiError("server", `response has status ${status}`, { status });
+function createStatusError(status, isHtmlPage = false) {
+  return new ApiError("server", `response has status ${status}`, {
+    status,
+    isHtmlPage,
+  });
 }
 
 describe("an envelope", () => {
@@ -119,9 +124,22 @@ describe("GET /breaking", () => {
 
   it.each([
     ["a 503", createStatusError(503)],
+    ["the host's own 404 page", createStatusError(404, true)],
     ["an error message", { error: "database is down" }],
   ])("fails on %s, so that the known item stays", async (_, response) => {
     await expect(loadResource(breakingEndpoint, response)).rejects.toThrow();
+  });
+});
+
+describe("the host's own 404 page", () => {
+  const error = createStatusError(404, true);
+
+  it("fails the control layer, so that the stored one stays", async () => {
+    await expect(loadResource(controlLayerResource, error)).rejects.toBe(error);
+  });
+
+  it("means that the server lacks the optional region counts", async () => {
+    expect(await loadResource(regionCountsEndpoint, error)).toBeNull();
   });
 });
 

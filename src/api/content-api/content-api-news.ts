@@ -2,6 +2,7 @@ import { type ApiError, isNotFoundError } from "../api-error";
 import {
   type ArticleChanges,
   type ChangeQuery,
+  DEFAULT_ID_NAMESPACE,
   MissingArticleError,
   type NewsSource,
 } from "../news-source";
@@ -30,11 +31,7 @@ function createArticleResource(articleId: string): Resource<Article> {
     ...endpoint,
     load: (context) =>
       endpoint.load(context).catch((error: ApiError) => {
-        if (
-          !isNotFoundError(error) ||
-          (error.status === 404 && error.isHtmlPage)
-        )
-          throw error;
+        if (!isNotFoundError(error)) throw error;
         throw new MissingArticleError(error.status === 410);
       }),
   };
@@ -60,8 +57,8 @@ async function loadChanges(
   }
 
   const outdatedArticles = storedArticles.filter((stored) => {
-    const latest = listed.get(stored.id);
-    if (latest) return isArticleChanged(stored, latest);
+    const listedSummary = listed.get(stored.id);
+    if (listedSummary) return isArticleChanged(stored, listedSummary);
     return !cursor || stored.publishedAt > oldestListedTime;
   });
   return {
@@ -73,6 +70,7 @@ async function loadChanges(
 export function createContentApiNews(baseUrl: string): NewsSource {
   return {
     baseUrl,
+    idNamespace: DEFAULT_ID_NAMESPACE,
     createArticleListResource: createArticleListEndpoint,
     createFullArticleListResource: createFullArticleListEndpoint,
     createArticleResource,

@@ -1,4 +1,4 @@
-import { ApiError, isNotFoundError } from "../api-error";
+import { ApiError } from "../api-error";
 import {
   buildUrl,
   createPageSchema,
@@ -20,8 +20,8 @@ interface Endpoint<Value> extends Pick<
   params?: QueryParams;
   /** Converts a response body to the value, and throws if it is unusable. */
   decode(body: unknown, context: DecodeContext): Value;
-  /** A 404 is passed to decode as null instead of failing. */
-  isOptional?: boolean;
+  /** Selects the failures that mean "none", for which decode receives null. */
+  isEmptyResult?: (error: ApiError) => boolean;
 }
 
 export type EndpointResource<Value> = Endpoint<Value> & Resource<Value>;
@@ -30,7 +30,7 @@ export type EndpointResource<Value> = Endpoint<Value> & Resource<Value>;
 export function createEndpointResource<Value>(
   endpoint: Endpoint<Value>,
 ): EndpointResource<Value> {
-  const { path, name = path, params, isOptional } = endpoint;
+  const { path, name = path, params, isEmptyResult } = endpoint;
   return {
     ...endpoint,
     name,
@@ -42,7 +42,7 @@ export function createEndpointResource<Value>(
         cursor,
       });
       const body = await fetchJson(url).catch((error) => {
-        if (isOptional && isNotFoundError(error)) return null;
+        if (isEmptyResult?.(error)) return null;
         throw error;
       });
       return endpoint.decode(body, { baseUrl, onInvalidRecord });

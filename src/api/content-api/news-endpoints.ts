@@ -1,3 +1,4 @@
+import { isNotFoundError } from "../api-error";
 import type { Page } from "../resource";
 import {
   type Article,
@@ -83,7 +84,7 @@ export const breakingEndpoint = createEndpointResource({
   path: "/breaking",
   decode: (body, context) =>
     decodePage(breakingItemSchema, unwrapBreakingBody(body), context),
-  isOptional: true,
+  isEmptyResult: isNotFoundError,
 });
 
 export const writersEndpoint = createEndpointResource({
@@ -97,5 +98,6 @@ export const regionCountsEndpoint = createEndpointResource({
   path: "/region-counts",
   decode: (body, context) =>
     body === null ? null : decodePage(regionCountSchema, body, context),
-  isOptional: true,
+  // A server that lacks this optional call answers with its own 404 page.
+  isEmptyResult: ({ status }) => status === 404,
 });

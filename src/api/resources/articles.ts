@@ -65,7 +65,7 @@ export const ARTICLE_LIST_OPTIONS = {
   staleTimeMs: 2 * MINUTE_MS,
 };
 
-/** No storedSchema, because the article stores decide which articles are kept. */
+/** No storedSchema, because the article store decides which articles are kept. */
 export const ARTICLE_OPTIONS = {
   name: "/articles/{id}",
   // Each opening checks for a correction or withdrawal.
@@ -81,19 +81,19 @@ export const CHANGES_OPTIONS = {
 /** A field that either side lacks is no evidence of a change. */
 export function isArticleChanged(
   stored: ArticleSummary,
-  latest: Partial<ArticleSummary>,
+  listed: Partial<ArticleSummary>,
 ): boolean {
   // A CDN can go on listing the text from before a correction.
   if (
     stored.updatedAt &&
-    latest.updatedAt &&
-    stored.updatedAt !== latest.updatedAt
+    listed.updatedAt &&
+    stored.updatedAt !== listed.updatedAt
   )
-    return latest.updatedAt > stored.updatedAt;
+    return listed.updatedAt > stored.updatedAt;
   return (["title", "excerpt"] as const).some(
     (field) =>
       stored[field] !== undefined &&
-      latest[field] !== undefined &&
-      stored[field] !== latest[field],
+      listed[field] !== undefined &&
+      stored[field] !== listed[field],
   );
 }

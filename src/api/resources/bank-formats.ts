@@ -3,8 +3,12 @@ import { z } from "zod/v3";
 import { DAY_MS } from "@/lib/durations";
 
 import { createListResource } from "../content-api/endpoint";
-import { idSchema, dropInvalidValue, textSchema } from "../field-schemas";
-import { countSchema } from "../number-schemas";
+import {
+  countSchema,
+  dropInvalidValue,
+  idSchema,
+  textSchema,
+} from "../field-schemas";
 
 // ISO 13616 limits a BBAN to 30 characters.
 const MAX_BBAN_LENGTH = 30;

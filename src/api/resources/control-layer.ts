@@ -3,6 +3,7 @@ import { z } from "zod/v3";
 import { MINUTE_MS } from "@/lib/durations";
 import { overlapsSudan } from "@/regions/sudan-extent";
 
+import { isNotFoundError } from "../api-error";
 import { decodeRecord } from "../content-api/decode-response";
 import { createEndpointResource } from "../content-api/endpoint";
 import {
@@ -69,5 +70,5 @@ export const controlLayerResource = createEndpointResource({
   decode: (body, context) => decodeRecord(publishedLayerSchema, body, context),
   storedSchema: publishedLayerSchema,
   staleTimeMs: 5 * MINUTE_MS,
-  isOptional: true,
+  isEmptyResult: isNotFoundError,
 });

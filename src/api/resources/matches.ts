@@ -4,12 +4,12 @@ import { MINUTE_MS } from "@/lib/durations";
 
 import { createListResource } from "../content-api/endpoint";
 import {
+  countSchema,
   datetimeSchema,
-  idSchema,
   dropInvalidValue,
+  idSchema,
   textSchema,
 } from "../field-schemas";
-import { countSchema } from "../number-schemas";
 
 const matchSchema = z.object({
   id: idSchema,

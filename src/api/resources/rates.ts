@@ -4,8 +4,12 @@ import { DAY_MS, MINUTE_MS } from "@/lib/durations";
 
 import { decodePage, decodeRecord } from "../content-api/decode-response";
 import { createEndpointResource } from "../content-api/endpoint";
-import { datetimeSchema, dropInvalidValue, textSchema } from "../field-schemas";
-import { decimalSchema } from "../number-schemas";
+import {
+  datetimeSchema,
+  decimalSchema,
+  dropInvalidValue,
+  textSchema,
+} from "../field-schemas";
 import { createPageSchema, type Page } from "../resource";
 
 const rateValueSchema = decimalSchema.refine((rate) => Number(rate) > 0);
@@ -41,7 +45,7 @@ export interface RateTable extends Page<CurrencyRate> {
 /** The update time of the newest rate, or "" without rates. */
 export function getLatestUpdateTime(rates: CurrencyRate[]): string {
   return rates.reduce(
-    (latest, { updatedAt }) => (updatedAt > latest ? updatedAt : latest),
+    (maxTime, { updatedAt }) => (updatedAt > maxTime ? updatedAt : maxTime),
     "",
   );
 }

@@ -2,8 +2,7 @@ import { z } from "zod/v3";
 
 import { MINUTE_MS } from "@/lib/durations";
 
-import { regionCodeSchema } from "../field-schemas";
-import { countSchema } from "../number-schemas";
+import { countSchema, regionCodeSchema } from "../field-schemas";
 import { createPageSchema } from "../resource";
 
 export const regionCountSchema = z.object({

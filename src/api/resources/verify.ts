@@ -1,6 +1,6 @@
 import { z } from "zod/v3";
 
-import { ApiError } from "../api-error";
+import { ApiError, isNotFoundError } from "../api-error";
 import { decodeRecord, unwrapBody } from "../content-api/decode-response";
 import {
   createEndpointResource,
@@ -70,6 +70,6 @@ export function createReviewResource(
     decode: (body, context) =>
       decodeRecord(reviewSchema.nullable(), body, context),
     staleTimeMs: 0,
-    isOptional: true,
+    isEmptyResult: isNotFoundError,
   });
 }

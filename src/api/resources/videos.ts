@@ -7,9 +7,9 @@ import {
   datetimeSchema,
   httpUrlSchema,
   idSchema,
+  numberSchema,
   textSchema,
 } from "../field-schemas";
-import { numberSchema } from "../number-schemas";
 
 const videoSchema = z.object({
   id: idSchema,

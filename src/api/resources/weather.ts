@@ -3,8 +3,12 @@ import { z } from "zod/v3";
 import { HOUR_MS, MINUTE_MS } from "@/lib/durations";
 
 import { createListResource } from "../content-api/endpoint";
-import { datetimeSchema, regionCodeSchema, textSchema } from "../field-schemas";
-import { numberSchema } from "../number-schemas";
+import {
+  datetimeSchema,
+  numberSchema,
+  regionCodeSchema,
+  textSchema,
+} from "../field-schemas";
 
 const MAX_CURRENT_AGE_MS = 12 * HOUR_MS;
 

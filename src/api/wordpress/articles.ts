@@ -68,7 +68,7 @@ async function loadTerms(
   const commonTags = await context.readLookup(
     createCommonTagsResource(site.url),
   );
-  return { categories, commonTags: commonTags ?? [] };
+  return { categories, commonTags };
 }
 
 /** Continues past pages of which the app's own filtering leaves nothing. */
@@ -84,11 +84,17 @@ async function skipEmptyPages<Result extends Page<unknown>>(
   return page;
 }
 
+interface ListRequest {
+  filter: ArticleFilter;
+  cursor?: string;
+  /** Receives the page again with its regions, if the tags arrive after it. */
+  onUpdate?: (page: ArticlePage) => void;
+}
+
 async function loadSummaryPage(
   context: LoadContext,
   site: Site,
-  filter: ArticleFilter,
-  cursor: string | undefined,
+  { filter, cursor, onUpdate }: ListRequest,
 ): Promise<ArticlePage> {
   const postFilter = await buildPostFilter(context, site, filter);
   if (!postFilter) return { items: [] };
@@ -97,25 +103,41 @@ async function loadSummaryPage(
 
   const view = isOpinion || accepts ? EXCERPT_VIEW : HEADLINE_VIEW;
   const query = { params, pageSize: PAGE_SIZE, cursor };
-  const page = await fetchPostPage(context, site, view, query);
-  const terms = await loadTerms(context, site, page.items);
-  const items = page.items
-    .map((post) => decodeSummary(post, terms))
-    .filter(({ section }) => isOpinion || section !== "opinion")
-    .filter((summary) => accepts?.(summary) ?? true)
-    .map((summary) => ({ ...summary, ...labels }));
-  return { items, nextCursor: page.nextCursor, isRegionSearch };
+  const { items: posts, nextCursor } = await fetchPostPage(
+    context,
+    site,
+    view,
+    query,
+  );
+
+  function decodePage(terms: Terms): ArticlePage {
+    const items = posts
+      .map((post) => decodeSummary(post, terms))
+      .filter(({ section }) => isOpinion || section !== "opinion")
+      .filter((summary) => accepts?.(summary) ?? true)
+      .map((summary) => ({ ...summary, ...labels }));
+    return { items, nextCursor, isRegionSearch };
+  }
+
+  const terms = await loadTerms(context, site, posts);
+  const page = decodePage(terms);
+  if (!terms.commonTags && page.items.length > 0) {
+    context.loadLookup(createCommonTagsResource(site.url)).then(
+      (commonTags) => onUpdate?.(decodePage({ ...terms, commonTags })),
+      () => undefined,
+    );
+  }
+  return page;
 }
 
 export function loadSummaries(
   context: LoadContext,
   site: Site,
-  filter: ArticleFilter,
-  firstCursor?: string,
+  request: ListRequest,
 ): Promise<ArticlePage> {
   return skipEmptyPages(
-    (cursor) => loadSummaryPage(context, site, filter, cursor),
-    firstCursor,
+    (cursor) => loadSummaryPage(context, site, { ...request, cursor }),
+    request.cursor,
   );
 }
 

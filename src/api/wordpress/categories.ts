@@ -4,12 +4,7 @@ import { HOUR_MS } from "@/lib/durations";
 import { convertHtmlToText } from "@/lib/html-to-text";
 import { type Section, SECTIONS } from "@/lib/sections";
 
-import {
-  buildUrl,
-  type LoadContext,
-  parseRecords,
-  type Resource,
-} from "../resource";
+import { type LoadContext, parseRecords, type Resource } from "../resource";
 import { fetchRecords, MAX_PAGE_SIZE } from "./rest-api";
 import { findNamedRegion, normalizeTermName, type Region } from "./term-names";
 
@@ -131,7 +126,7 @@ export function createCategoriesResource(
 ): Resource<Category[]> {
   return {
     name: "/categories",
-    key: buildUrl("/categories", { site: siteUrl }),
+    key: `${siteUrl}/categories`,
     load: (context) => loadCategories(context, siteUrl),
     storedSchema: z.array(categorySchema),
     staleTimeMs: HOUR_MS,

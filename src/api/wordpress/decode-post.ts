@@ -97,8 +97,14 @@ export type FullPost = z.infer<typeof fullPostSchema>;
 
 export interface Terms {
   categories: CategoryIndex;
-  /** The site's tags that are known without asking for the post's. */
-  commonTags: Tag[];
+  /** The site's most used tags. undefined until they first arrive. */
+  commonTags: Tag[] | undefined;
+}
+
+/** A post such as an aside has no title, so the app has no headline for it. */
+export function isUntitledPost(record: unknown): boolean {
+  const { title } = (record ?? {}) as { title?: { rendered?: unknown } };
+  return title?.rendered === "";
 }
 
 /** WordPress lists a post that needs a password, without its text. */
@@ -134,7 +140,7 @@ export function decodeSummary(post: Post, terms: Terms): ArticleSummary {
   const section = findSection(terms.categories, post.categories);
   const tags = [
     ...listEmbeddedTags(post),
-    ...terms.commonTags.filter(({ id }) => post.tags.includes(id)),
+    ...(terms.commonTags ?? []).filter(({ id }) => post.tags.includes(id)),
   ];
   const regions = [
     ...post.categories.map((id) => terms.categories.get(id)?.region),

@@ -9,7 +9,12 @@ import {
   type QueryParams,
   type Schema,
 } from "../resource";
-import { isPublicPost, POST_STUB_FIELDS, type PostStub } from "./decode-post";
+import {
+  isPublicPost,
+  isUntitledPost,
+  POST_STUB_FIELDS,
+  type PostStub,
+} from "./decode-post";
 import { fetchRecords, fetchRecordsById, type RestRequest } from "./rest-api";
 import type { Site } from "./site";
 
@@ -49,7 +54,8 @@ function parsePublicPosts<Item extends PostStub>(
   { schema }: PostView<Item>,
   records: unknown[],
 ): Item[] {
-  return parseRecords(schema, records, context.onInvalidRecord).filter(
+  const titledRecords = records.filter((record) => !isUntitledPost(record));
+  return parseRecords(schema, titledRecords, context.onInvalidRecord).filter(
     isPublicPost,
   );
 }

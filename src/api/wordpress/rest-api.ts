@@ -8,13 +8,22 @@ export const MAX_PAGE_SIZE = 100;
 export interface RestRequest {
   route: "posts" | "categories" | "tags";
   params: QueryParams;
-  /** Keeps the request out of the phone's HTTP cache and any CDN. */
+  /** Sends a POST, whose URL and response no HTTP cache stores. */
   isUncacheable?: boolean;
+}
+
+const JSON_START = /\[\{"|\[\]$|\{"code":/;
+
+/** A plugin's PHP notice precedes the JSON. A web page does not end in a bracket. */
+function removePhpNotices(bodyText: string): string {
+  const text = bodyText.trimEnd();
+  const isJson = text.endsWith("]") || text.endsWith("}");
+  return isJson ? text.slice(Math.max(text.search(JSON_START), 0)) : text;
 }
 
 /** Resolves to the unvalidated records of one page of a collection. */
 export async function fetchRecords(
-  { fetchJson }: LoadContext,
+  { fetchJson, getCurrentTime }: LoadContext,
   siteUrl: string,
   { route, params, isUncacheable }: RestRequest,
 ): Promise<unknown[]> {
@@ -22,10 +31,15 @@ export async function fetchRecords(
   const url = buildUrl(`${siteUrl}/`, {
     rest_route: `/wp/v2/${route}`,
     ...params,
-    // WordPress sends no Cache-Control, and no cache stores a POST.
+    // WordPress sends no Cache-Control, so iOS may replay a URL for hours, and
+    // a host's default Expires makes Android do the same.
+    _: getCurrentTime(),
     _method: isUncacheable ? "GET" : undefined,
   });
-  const body = await fetchJson(url, isUncacheable ? "POST" : "GET");
+  const body = await fetchJson(url, {
+    method: isUncacheable ? "POST" : "GET",
+    extractJson: removePhpNotices,
+  });
   return z.array(z.unknown()).parse(body);
 }
 

@@ -30,7 +30,7 @@ function createTagsResource(
 ): Resource<Tag[]> {
   return {
     name: "/tags",
-    key: buildUrl("/tags", { search, site: siteUrl }),
+    key: buildUrl(`${siteUrl}/tags`, { search }),
     async load(context) {
       const records = await fetchRecords(context, siteUrl, {
         route: "tags",

@@ -28,9 +28,9 @@ export function createWordPressNews(
 ): NewsSource {
   const site = createSite(homeUrl, categoryMapping);
 
-  /** Holds the site's address, so that no other source's stored value matches. */
+  /** Starts with the site's address, so that no other source's stored value matches. */
   function buildKey(path: string, params?: QueryParams): string {
-    return buildUrl(path, { ...params, site: site.url });
+    return buildUrl(site.url + path, params);
   }
 
   function buildListKey(filter: ArticleFilter): string {
@@ -45,10 +45,12 @@ export function createWordPressNews(
 
   return {
     baseUrl: site.url,
+    idNamespace: site.url,
     createArticleListResource: (filter) => ({
       ...ARTICLE_LIST_OPTIONS,
       key: buildListKey(filter),
-      load: (context, cursor) => loadSummaries(context, site, filter, cursor),
+      load: (context, cursor, onUpdate) =>
+        loadSummaries(context, site, { filter, cursor, onUpdate }),
     }),
     createArticleResource: (articleId) => ({
       ...ARTICLE_OPTIONS,
@@ -58,7 +60,9 @@ export function createWordPressNews(
     createArticleBatchResource: (articleIds) => ({
       ...ARTICLE_OPTIONS,
       key: buildKey("/article-batch", { articleIds: articleIds.join() }),
-      load: (context) => loadArticlesById(context, site, articleIds),
+      load: async (context) => ({
+        items: await loadArticlesById(context, site, articleIds),
+      }),
     }),
     createChangesResource: (query) => ({
       ...CHANGES_OPTIONS,

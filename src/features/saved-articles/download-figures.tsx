@@ -45,9 +45,9 @@ export function DownloadFigures(): ReactElement {
 
   return (
     <View className={cx(!isLargeText && "flex-row gap-3")}>
-      {figures.map(([value, caption], position) => (
-        <Fragment key={position}>
-          {position > 0 && !isLargeText && (
+      {figures.map(([value, caption], figureIndex) => (
+        <Fragment key={figureIndex}>
+          {figureIndex > 0 && !isLargeText && (
             <View className="w-px bg-on-blue opacity-20" />
           )}
           <View

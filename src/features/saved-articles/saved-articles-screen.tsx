@@ -129,11 +129,11 @@ export function SavedArticlesScreen(): ReactElement {
         testID="saved-list"
         data={summaries}
         keyExtractor={({ id }) => id}
-        renderItem={({ item, index: position }) => (
+        renderItem={({ item, index: rowIndex }) => (
           <StoredArticleRow
             article={item}
-            isFirst={position === 0}
-            isLast={position === summaries.length - 1}
+            isFirst={rowIndex === 0}
+            isLast={rowIndex === summaries.length - 1}
             isReadMarkShown={segment === "downloaded"}
             onSetSaved={setSaved}
           />

@@ -24,7 +24,7 @@ export function SettingsScreen(): ReactElement {
   const { offers } = useRuntime();
   const isDataSaverEnabled = useSetting("isDataSaverEnabled");
   const updateSettings = useUpdateSettings();
-  const readerState = useSelectedSudanState();
+  const selectedState = useSelectedSudanState();
   const eraseData = useEraseData();
   const [openSheet, setOpenSheet] = useState<"state" | "erase" | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
@@ -51,7 +51,7 @@ export function SettingsScreen(): ReactElement {
             icon="map-pin"
             accent="amber"
             title={translate("settings.state")}
-            subtitle={readerState.nameAr}
+            subtitle={selectedState.nameAr}
             onPress={() => setOpenSheet("state")}
           />
         </RowGroup>

@@ -2,12 +2,18 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { RecordStorage } from "@/storage/record-storage";
 
+import {
+  type ArticleIndexes,
+  getIndexKey,
+  type IndexScope,
+  isScopeLoaded,
+  parseIndex,
+  updateIndex,
+} from "./article-index";
 import { migrateFormat1Articles } from "./migrate-format-1";
 import {
   type ArticleIndex,
-  extractSummary,
   getArticleKey,
-  type IndexEntry,
   KEEP_REASONS,
   type KeepReason,
   type KeepReasons,
@@ -15,14 +21,10 @@ import {
   storedArticleSchema,
 } from "./stored-article";
 
-/** An index is null until it is loaded. The saved one is loaded last. */
-export interface ArticleState extends Record<KeepReason, ArticleIndex | null> {
+export interface ArticleState extends ArticleIndexes {
   /** The articles that screens have shown. null: not on the phone. */
   loadedArticles: ReadonlyMap<string, StoredArticle | null>;
 }
-
-/** "recent" is the opened and downloaded articles, whose number is small. */
-export type IndexScope = "recent" | "all";
 
 /**
  * One record for each article, and one index for each reason to keep it. The
@@ -42,47 +44,12 @@ export interface ArticleRecords {
    */
   writeArticle(
     article: StoredArticle,
-    changedReasons: KeepReason[],
+    changedReasons: readonly KeepReason[],
   ): Promise<boolean>;
   /** Takes reason from an article whose record is unreadable. */
   removeUnreadable(articleId: string, reason: KeepReason): Promise<boolean>;
   /** Writes the indexes that have changed. */
   flushIndexes(): Promise<void>;
-}
-
-export function isScopeLoaded(state: ArticleState, scope: IndexScope): boolean {
-  return (scope === "all" ? state.saved : state.opened) !== null;
-}
-
-function getIndexKey(reason: KeepReason): string {
-  return `article-index/${reason}`;
-}
-
-// The summaries were validated before they were stored, and zod takes too long
-// on 1,000 of them.
-function parseIndex(data: unknown): ArticleIndex {
-  return new Map(
-    (data as IndexEntry[]).map((entry) => {
-      const { id, title, publishedAt } = entry.summary;
-      if ([id, title, publishedAt].some((field) => typeof field !== "string"))
-        throw new Error("index entry has no id, title or publishedAt");
-      return [id, entry];
-    }),
-  );
-}
-
-function updateIndex(
-  index: Map<string, IndexEntry>,
-  reason: KeepReason,
-  { value, fetchedAt, byteCount, reasons }: StoredArticle,
-): ArticleIndex {
-  const addedAt = reasons[reason];
-  index.delete(value.id);
-  if (addedAt !== undefined) {
-    const summary = extractSummary(value);
-    index.set(value.id, { summary, fetchedAt, byteCount, addedAt });
-  }
-  return index;
 }
 
 export function createArticleRecords(storage: RecordStorage): ArticleRecords {
@@ -186,7 +153,7 @@ export function createArticleRecords(storage: RecordStorage): ArticleRecords {
 
   async function writeArticle(
     article: StoredArticle,
-    changedReasons: KeepReason[],
+    changedReasons: readonly KeepReason[],
   ): Promise<boolean> {
     await loadIndexes(changedReasons.includes("saved") ? "all" : "recent");
     if (!(await invalidateIndexes(changedReasons))) return false;

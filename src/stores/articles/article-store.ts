@@ -1,27 +1,28 @@
 import { z } from "zod/v3";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import { DEFAULT_ID_NAMESPACE } from "@/api/news-source";
 import type { Article, ArticleSummary } from "@/api/resources/articles";
 import { createTaskQueue } from "@/lib/task-queue";
 import type { Fetched } from "@/storage/entry-store";
 import type { RecordStorage } from "@/storage/record-storage";
 
+import { type IndexScope, listIndexEntries } from "./article-index";
+import { type ArticleState, createArticleRecords } from "./article-records";
 import {
-  type ArticleState,
-  createArticleRecords,
-  type IndexScope,
-} from "./article-records";
+  renameCollidingArticles,
+  renameCollidingIds,
+} from "./change-id-namespace";
 import { keepArticle, type KeepResult, removeReason } from "./keep-reasons";
 import {
   type IndexEntry,
-  KEEP_REASONS,
   type KeepReason,
-  selectNewestSummaries,
   type StoredArticle,
   type Withdrawals,
 } from "./stored-article";
 
 const WITHDRAWALS_KEY = "withdrawn-articles";
+const ID_NAMESPACE_KEY = "article-id-namespace";
 const MAX_WITHDRAWAL_COUNT = 200;
 
 const withdrawalsSchema = z.array(z.tuple([z.string(), z.number()]));
@@ -35,7 +36,7 @@ export interface ArticleStore {
   /** Every stored article once. */
   loadIndex(): Promise<IndexEntry[]>;
   readArticle(articleId: string): Promise<Fetched<Article> | null>;
-  /** Puts the article in state.loadedArticles, which then follows its changes. */
+  /** Puts the article in state.loadedArticles, where each later write updates it. */
   loadArticle(articleId: string): Promise<void>;
   /** Holds the summary of a tapped row, for its screen, until the app stops. */
   rememberSummary(summary: ArticleSummary): void;
@@ -64,29 +65,16 @@ export interface ArticleStore {
   ): Promise<boolean>;
 }
 
-/** The entries of the loaded indexes that satisfy matches, each article once. */
-export function listIndexEntries(
-  indexes: Pick<ArticleState, KeepReason>,
-  matches: (summary: ArticleSummary) => boolean = () => true,
-): IndexEntry[] {
-  return selectNewestSummaries(
-    KEEP_REASONS.flatMap((reason) =>
-      [...(indexes[reason]?.values() ?? [])].filter(({ summary }) =>
-        matches(summary),
-      ),
-    ),
-  );
-}
-
-/** Reads one small record. Indexes and articles are read when they are needed. */
+/** Reads two small records. Indexes and articles are read when they are needed. */
 export async function loadArticleStore(
   storage: RecordStorage,
   getCurrentTime: () => number,
+  idNamespace: string,
 ): Promise<ArticleStore> {
-  const storedWithdrawals = await storage.read(
-    WITHDRAWALS_KEY,
-    withdrawalsSchema.parse,
-  );
+  const [storedWithdrawals, storedNamespace] = await Promise.all([
+    storage.read(WITHDRAWALS_KEY, withdrawalsSchema.parse),
+    storage.read(ID_NAMESPACE_KEY, z.string().parse),
+  ]);
   const withdrawals = createStore<Withdrawals>(
     () => new Map(storedWithdrawals),
   );
@@ -141,6 +129,17 @@ export async function loadArticleStore(
 
   function loadIndexes(scope: IndexScope): Promise<void> {
     return enqueue(() => records.loadIndexes(scope));
+  }
+
+  const formerNamespace = storedNamespace ?? DEFAULT_ID_NAMESPACE;
+  if (formerNamespace !== idNamespace) {
+    void applyChange(async () => {
+      await writeWithdrawals(
+        renameCollidingIds(withdrawals.getState(), formerNamespace),
+      );
+      if (await renameCollidingArticles(records, formerNamespace))
+        await storage.write(ID_NAMESPACE_KEY, idNamespace);
+    });
   }
 
   return {

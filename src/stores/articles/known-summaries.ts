@@ -7,10 +7,12 @@ import { type KnownSummary, selectNewestSummaries } from "./stored-article";
 /** The stored articles and the headlines of the cached lists, none withdrawn. */
 export async function listKnownSummaries({
   articles,
+  news,
   responses,
 }: Runtime): Promise<KnownSummary[]> {
+  const keyPrefix = news.createArticleListResource({}).key;
   const listKeys = [...(await responses.loadIndex()).keys()].filter((key) =>
-    key.startsWith(ARTICLE_LIST_OPTIONS.name),
+    key.startsWith(keyPrefix),
   );
   const [entries, ...pages] = await Promise.all([
     articles.loadIndex(),

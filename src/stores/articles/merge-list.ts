@@ -1,7 +1,13 @@
-import type { ArticleFilter, ArticleSummary } from "@/api/resources/articles";
+import {
+  type ArticleFilter,
+  type ArticleSummary,
+  isArticleChanged,
+} from "@/api/resources/articles";
 import { HOUR_MS } from "@/lib/durations";
 
+import type { ArticleIndexes } from "./article-index";
 import {
+  type IndexEntry,
   isOlderText,
   type KnownSummary,
   type Withdrawals,
@@ -15,7 +21,7 @@ interface ListSources {
   listed: ArticleSummary[];
   /** When the server sent listed. */
   listedAt: number;
-  /** The stored articles that belong in the list, each once. */
+  /** The stored articles that belong in the list. Of two with one id, the last counts. */
   stored: KnownSummary[];
   withdrawals: Withdrawals;
 }
@@ -41,6 +47,23 @@ export function isStillWithdrawn(
 ): boolean {
   const withdrawnAt = withdrawals.get(articleId) ?? -Infinity;
   return listedAt < withdrawnAt + STALE_LIST_LIFETIME_MS;
+}
+
+/** The stored articles whose text is a correction of their row in listed. */
+export function findCorrections(
+  listed: ArticleSummary[],
+  listedAt: number,
+  { opened, downloaded, saved }: ArticleIndexes,
+): IndexEntry[] {
+  return listed.flatMap((summary) => {
+    const { id } = summary;
+    const entry = opened?.get(id) ?? downloaded?.get(id) ?? saved?.get(id);
+    const isCorrection =
+      entry &&
+      isArticleChanged(summary, entry.summary) &&
+      isOlderText({ summary, fetchedAt: listedAt }, entry);
+    return isCorrection ? entry : [];
+  });
 }
 
 export function compareNewestFirst(

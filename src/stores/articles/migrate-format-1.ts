@@ -11,13 +11,15 @@ import {
   storedArticleSchema,
 } from "./stored-article";
 
-// Format 1 kept a copy of an article, and an index, for each reason.
+// Format 1 kept a copy of an article for each reason. Its indexes, including
+// that of the responses, are rebuilt under other keys.
 const COPY_KEY = /^(?:opened|downloaded|saved)-articles\/(.*)/s;
-const INDEX_KEY = /^index\/(?:opened|downloaded|saved)-articles$/;
+const INDEX_PREFIX = "index/";
 
 const copySchema = z.object({
   value: articleSchema,
   fetchedAt: z.number(),
+  /** When the copy was opened or saved. For a download, its publication time. */
   usedAt: z.number(),
 });
 
@@ -45,11 +47,12 @@ async function migrateArticle(
     if (!copy) continue;
     const { value, fetchedAt } =
       article && article.fetchedAt >= copy.fetchedAt ? article : copy;
+    const addedAt = reason === "downloaded" ? copy.fetchedAt : copy.usedAt;
     article = {
       value,
       fetchedAt,
       byteCount: measureArticle(value),
-      reasons: { [reason]: copy.usedAt, ...article?.reasons },
+      reasons: { [reason]: addedAt, ...article?.reasons },
     };
     sourceKeys.push(sourceKey);
   }
@@ -78,6 +81,6 @@ export async function migrateFormat1Articles(
     if (result) migrated.push(result);
   }
   for (const key of storageKeys)
-    if (INDEX_KEY.test(key)) await storage.remove(key);
+    if (key.startsWith(INDEX_PREFIX)) await storage.remove(key);
   return migrated;
 }

@@ -7,18 +7,16 @@ import type { Runtime } from "../runtime/runtime";
 
 /** The request for an article, which stores its text or its withdrawal. */
 export function createOpenedArticleResource(
-  { articles, clock, news }: Runtime,
+  { articles, news }: Runtime,
   articleId: string,
 ): Resource<Article> {
   const resource = news.createArticleResource(articleId);
   return {
     ...resource,
+    onResponse: (copy) => void articles.addOpened(copy),
     async load(context) {
-      const fetchedAt = clock.getCurrentTime();
       try {
-        const value = await resource.load(context);
-        void articles.addOpened({ value, fetchedAt });
-        return value;
+        return await resource.load(context);
       } catch (error) {
         const known =
           articles.getRememberedSummary(articleId) ??

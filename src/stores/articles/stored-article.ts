@@ -28,7 +28,7 @@ export const storedArticleSchema = z.object({
   reasons: z.record(z.enum(KEEP_REASONS), z.number()),
 });
 
-/** A headline, and when the server last sent it. */
+/** A headline, and when it was requested. */
 export interface KnownSummary {
   summary: ArticleSummary;
   fetchedAt: number;

@@ -34,6 +34,10 @@ export function fetchForDownload<Value>(
   });
 }
 
+export function isRateLimitError(error: unknown): boolean {
+  return error instanceof ApiError && error.status === 429;
+}
+
 /** Runs step, and rejects only for a failure that every later step would meet. */
 export async function runStep(
   context: DownloadContext,
@@ -45,7 +49,7 @@ export async function runStep(
     const isIsolated =
       error instanceof ApiError &&
       error.kind === "server" &&
-      error.status !== 429;
+      !isRateLimitError(error);
     if (!isIsolated) throw error;
     context.failureCount += 1;
   }

@@ -5,7 +5,7 @@ import {
   isArticleChanged,
 } from "@/api/resources/articles";
 
-import { listIndexEntries } from "../articles/article-store";
+import { listIndexEntries } from "../articles/article-index";
 import { matchesFilter } from "../articles/merge-list";
 import {
   createFollowResource,
@@ -16,6 +16,8 @@ import { downloadBodies, storeBodies } from "./download-bodies";
 import { type DownloadContext, fetchForDownload } from "./download-context";
 
 const FOLLOWED_ARTICLE_COUNT = 10;
+// Each 100 can cost a request. The others are checked when they are opened.
+const MAX_CHECKED_SAVED_COUNT = 100;
 
 interface ListUpdate {
   filter: ArticleFilter;
@@ -26,18 +28,24 @@ interface ListUpdate {
   onProgress?: (storedCount: number, totalCount: number) => void;
 }
 
-/** The opened and downloaded articles. A saved one is checked when it is opened. */
+/** The opened, downloaded and recently saved articles that are not withdrawn. */
 async function listCheckedArticles({
   runtime: { articles },
 }: DownloadContext): Promise<ArticleSummary[]> {
-  await articles.loadIndexes("recent");
-  return listIndexEntries({ ...articles.state.getState(), saved: null }).map(
-    ({ summary, fetchedAt }) => ({
-      ...summary,
-      // A server may send updatedAt only once an article has been edited.
-      updatedAt: summary.updatedAt ?? new Date(fetchedAt).toISOString(),
-    }),
-  );
+  await articles.loadIndexes("all");
+  const { opened, downloaded, saved } = articles.state.getState();
+  const recentlySaved = [...(saved ?? [])]
+    .sort(([, first], [, second]) => second.addedAt - first.addedAt)
+    .slice(0, MAX_CHECKED_SAVED_COUNT);
+
+  return listIndexEntries(
+    { opened, downloaded, saved: new Map(recentlySaved) },
+    ({ id }) => !articles.withdrawals.getState().has(id),
+  ).map(({ summary, fetchedAt }) => ({
+    ...summary,
+    // A server may send updatedAt only once an article has been edited.
+    updatedAt: summary.updatedAt ?? new Date(fetchedAt).toISOString(),
+  }));
 }
 
 /** Makes latestIds part of the download, and fetches only what the phone lacks. */
@@ -46,15 +54,16 @@ async function applyUpdate(
   { filter, latestIds, outdatedIds, onProgress }: ListUpdate,
 ): Promise<void> {
   const { completedIds, keptIds, runtime } = context;
-  const { opened, downloaded } = runtime.articles.state.getState();
+  const { opened, downloaded, saved } = runtime.articles.state.getState();
+  const withdrawals = runtime.articles.withdrawals.getState();
   latestIds.forEach((id) => keptIds.add(id));
 
   for (const id of latestIds) {
-    if (outdatedIds.includes(id)) continue;
+    if (outdatedIds.includes(id) || withdrawals.has(id)) continue;
     if (downloaded?.has(id)) completedIds.add(id);
-    else if (opened?.has(id)) {
+    else if (opened?.has(id) || saved?.has(id)) {
       const copy = await runtime.articles.readArticle(id);
-      if (copy) await storeBodies(context, [copy.value], copy.fetchedAt);
+      if (copy) await storeBodies(context, [copy]);
     }
   }
 
@@ -110,14 +119,14 @@ export async function downloadFollowed(
   const page = await fetchForDownload(context, resource);
   queryClient.setQueryData(queryKeys.resource(resource), page);
 
-  const latest = page.value.items.slice(0, FOLLOWED_ARTICLE_COUNT);
+  const summaries = page.value.items.slice(0, FOLLOWED_ARTICLE_COUNT);
   const outdatedIds = (await listCheckedArticles(context))
     .filter((stored) =>
-      latest.some(
+      summaries.some(
         (item) => item.id === stored.id && isArticleChanged(stored, item),
       ),
     )
     .map(({ id }) => id);
-  const latestIds = latest.map(({ id }) => id);
+  const latestIds = summaries.map(({ id }) => id);
   await applyUpdate(context, { filter, latestIds, outdatedIds });
 }

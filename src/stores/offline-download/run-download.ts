@@ -41,8 +41,8 @@ async function downloadExtras(context: DownloadContext): Promise<void> {
 
   const index = await responses.loadIndex();
   for (const resource of resources) {
-    const storedAt = index.get(resource.key)?.usedAt ?? -Infinity;
-    if (Math.abs(clock.getCurrentTime() - storedAt) < resource.staleTimeMs)
+    const fetchedAt = index.get(resource.key)?.fetchedAt ?? -Infinity;
+    if (Math.abs(clock.getCurrentTime() - fetchedAt) < resource.staleTimeMs)
       continue;
     await runStep(context, async () => {
       const response = await fetchForDownload(context, resource);

@@ -7,12 +7,17 @@ import type { Fetched } from "@/storage/entry-store";
 import type { RuntimeCore } from "./runtime-core";
 
 export function createResourceQuery<Value>(
-  { resourceLoader }: RuntimeCore,
+  { queryClient, resourceLoader }: RuntimeCore,
   resource: Resource<Value>,
 ): UseQueryOptions<Fetched<Value>> & { staleTime: number } {
+  const queryKey = queryKeys.resource(resource);
   return {
-    queryKey: queryKeys.resource(resource),
-    queryFn: ({ signal }) => resourceLoader.fetchResource(resource, { signal }),
+    queryKey,
+    queryFn: ({ signal }) =>
+      resourceLoader.fetchResource(resource, {
+        signal,
+        onUpdate: (response) => queryClient.setQueryData(queryKey, response),
+      }),
     staleTime: resource.staleTimeMs,
   };
 }

@@ -58,7 +58,11 @@ export async function loadRuntime(
     visit,
   ] = await Promise.all([
     loadRuntimeCore(dependencies, storage, signal),
-    loadArticleStore(storage, (): number => runtime.clock.getCurrentTime()),
+    loadArticleStore(
+      storage,
+      (): number => runtime.clock.getCurrentTime(),
+      dependencies.sources.news.idNamespace,
+    ),
     loadFollowStore(storage),
     loadOfflineDownload(storage),
     loadPushStore(storage),

@@ -3,7 +3,6 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { listRequests } from "../../../../tests/support/api-requests";
 import {
   getListedIds,
-  tap,
   tapLabel,
 } from "../../../../tests/support/reader-actions";
 import { renderScreen } from "../../../../tests/support/render-app";
@@ -178,9 +177,11 @@ describe("the status card", () => {
   });
 
   it("keeps automatic updates off across a restart", async () => {
-    const app = await renderDownloaded();
+    const app = await renderScreen("SavedArticles", {
+      storedRecords: { "offline-download": { isRequested: true } },
+    });
 
-    await tap("switch", /^تحديث تلقائي/);
+    await tapLabel(/^تحديث تلقائي/);
     await app.launchScreen("SavedArticles");
 
     expect(await screen.findByLabelText(/^تحديث تلقائي/)).not.toBeChecked();

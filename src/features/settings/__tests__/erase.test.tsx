@@ -5,26 +5,21 @@ import {
   listNotificationTitles,
   renderAppWithPush,
 } from "../../../../tests/support/push-actions";
-import {
-  LEAD_TITLE,
-  openArticle,
-  tap,
-} from "../../../../tests/support/reader-actions";
-import { renderApp } from "../../../../tests/support/render-app";
+import { LEAD_TITLE, tapLabel } from "../../../../tests/support/reader-actions";
+import { renderApp, renderScreen } from "../../../../tests/support/render-app";
+import { buildStoredArticles } from "../../../../tests/support/stored-articles";
 
 const ERASED_MESSAGE = "مُحيت كل بياناتك من هذا الهاتف";
 const FAILED_MESSAGE = "تعذّر محو بعض بياناتك";
 const PAYLOAD = { type: "breaking", articleId: "a-1001", title: "الجسر" };
 
-async function openSettings(options) {
-  const app = await renderApp(options);
-  await tap("button", "الإعدادات");
-  return app;
+function openSettings(options) {
+  return renderScreen("Settings", options);
 }
 
 async function confirmErase() {
-  await tap("button", "محو كل بياناتي");
-  await tap("button", "محو نهائي");
+  await tapLabel("محو كل بياناتي");
+  await tapLabel("محو نهائي");
 }
 
 async function eraseData() {
@@ -35,20 +30,21 @@ async function eraseData() {
 it("erases nothing when the reader cancels", async () => {
   const app = await openSettings({ storedRecords: { draft: "نص" } });
 
-  await tap("button", "محو كل بياناتي");
-  await tap("button", "إلغاء");
+  await tapLabel("محو كل بياناتي");
+  await tapLabel("إلغاء");
 
   expect(app.storage.values.has("draft")).toBe(true);
 });
 
 it("leaves storage empty, including keys that it does not know", async () => {
-  const app = await renderApp({ storedRecords: { "unknown-key": "نص" } });
-  await openArticle(LEAD_TITLE);
-  await tap("button", "رجوع");
-  await tap("button", "الإعدادات");
-  await tap("radio", "داكن");
+  const app = await openSettings({
+    isOnline: false,
+    storedRecords: {
+      "unknown-key": "نص",
+      ...buildStoredArticles("saved-articles", 1),
+    },
+  });
   app.logger.logError("record_dropped");
-  await app.setIsOnline(false);
 
   await eraseData();
 
@@ -59,14 +55,15 @@ it("resets the settings in memory", async () => {
   await openSettings({ storedRecords: { settings: { theme: "dark" } } });
 
   await eraseData();
-  await tap("button", "الإعدادات");
 
-  expect(screen.getByRole("radio", { name: "حسب الجهاز" })).toBeChecked();
+  expect(screen.getByLabelText("حسب الجهاز")).toBeChecked();
 });
 
 it("forgets what the reader followed", async () => {
   const follows = [{ kind: "state", code: "GZ", name: "الجزيرة" }];
-  await openSettings({ storedRecords: { follows: { follows } } });
+  await renderApp({ storedRecords: { follows: { follows } } });
+  await screen.findByLabelText("أتابع");
+  await tapLabel("الإعدادات");
 
   await eraseData();
 
@@ -93,19 +90,20 @@ it("dismisses the delivered notifications", async () => {
 it("stores no response that was in flight", async () => {
   const app = await renderApp();
   app.api.setFault({ type: "hang" }, "article");
-  await tap("link", LEAD_TITLE);
-  await tap("button", "رجوع");
-  await tap("button", "الإعدادات");
+  await tapLabel(LEAD_TITLE);
+  await tapLabel("رجوع");
+  await tapLabel("الإعدادات");
 
   await eraseData();
   app.api.clearFaults();
-  await screen.findByRole("link", { name: LEAD_TITLE });
+  await screen.findByText(LEAD_TITLE);
 
   expect(app.storage.dump()).not.toContain("bodyHtml");
 });
 
 it("does not cover its result with the first-launch sheet", async () => {
-  await openSettings();
+  await renderApp();
+  await tapLabel("الإعدادات");
 
   await eraseData();
   await screen.findByText(LEAD_TITLE);
@@ -185,7 +183,7 @@ describe("when a step fails", () => {
     await confirmErase();
     await screen.findByText(FAILED_MESSAGE);
 
-    await tap("button", "إعادة المحاولة");
+    await tapLabel("إعادة المحاولة");
 
     expect(await screen.findByText(ERASED_MESSAGE)).toBeOnTheScreen();
   });

@@ -11,7 +11,7 @@ export function buildCopy(id, overrides = {}, fetchedAt = NOW - 1000) {
 }
 
 /** A launch on device. It is killed after changeLimit writes and removals. */
-export function launchStore(device, changeLimit = Infinity) {
+export function launchStore(device, changeLimit = Infinity, idNamespace = "") {
   const controller = new AbortController();
   let changeCount = 0;
   const limitChanges =
@@ -29,7 +29,7 @@ export function launchStore(device, changeLimit = Infinity) {
     logger: { logError: jest.fn() },
     signal: controller.signal,
   });
-  return loadArticleStore(storage, () => NOW);
+  return loadArticleStore(storage, () => NOW, idNamespace);
 }
 
 export async function setUpStore(records = {}) {
@@ -38,8 +38,8 @@ export async function setUpStore(records = {}) {
 }
 
 /** The ids that a new launch on device keeps for each reason. */
-export async function listKeptIds(device) {
-  const articles = await launchStore(device);
+export async function listKeptIds(device, idNamespace = "") {
+  const articles = await launchStore(device, Infinity, idNamespace);
   await articles.loadIndexes("all");
   const { opened, downloaded, saved } = articles.state.getState();
   return {
