@@ -59,7 +59,7 @@ export function createDraftStore(storage: RecordStorage): DraftStore {
   // Keystrokes that arrive during a write share the next write.
   let pendingWrite: Promise<boolean> | undefined;
 
-  async function writeLatestDraft(): Promise<boolean> {
+  async function writeCurrentDraft(): Promise<boolean> {
     pendingWrite = undefined;
     const { draft } = state.getState();
     const isSaved = await (hasDraftText(draft.fields)
@@ -74,7 +74,7 @@ export function createDraftStore(storage: RecordStorage): DraftStore {
     readStoredDraft: () => storage.read(STORAGE_KEY, draftSchema.parse),
     saveDraft(draft) {
       state.setState({ draft });
-      pendingWrite ??= enqueue(writeLatestDraft);
+      pendingWrite ??= enqueue(writeCurrentDraft);
       return pendingWrite;
     },
   };

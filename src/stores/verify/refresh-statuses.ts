@@ -12,26 +12,49 @@ import {
 } from "./verify-request";
 
 const MIN_POLL_INTERVAL_MS = HOUR_MS;
+// Their sum limits the HTTP requests of one refresh.
+const NEWEST_REQUEST_COUNT = 10;
+const OLDER_REQUEST_COUNT = 5;
 
-type Review = Pick<AcceptedRequest, "status" | "verdictNote">;
+type Review = Partial<Pick<AcceptedRequest, "status" | "verdictNote">>;
 
-/** A verdict counts as new again when its status or its note changes. */
+/**
+ * A verdict is unseen again when its status or its note changes. A review that
+ * is null or has an unknown status changes only checkedAt.
+ */
 function applyReview(
   request: AcceptedRequest,
-  review: Review,
+  review: Review | null,
   now: number,
 ): AcceptedRequest {
-  const updatedRequest = { ...request, ...review, checkedAt: now };
+  const { status, verdictNote } = review ?? {};
   const isChanged =
-    review.status !== request.status ||
-    review.verdictNote !== request.verdictNote;
-  return isChanged
-    ? {
-        ...updatedRequest,
-        changedAt: now,
-        isVerdictUnseen: hasVerdict(updatedRequest),
-      }
-    : { ...updatedRequest, changedAt: request.changedAt ?? request.checkedAt };
+    status !== request.status || verdictNote !== request.verdictNote;
+  if (!status || !isChanged) {
+    const changedAt = request.changedAt ?? request.checkedAt;
+    return { ...request, changedAt, checkedAt: now };
+  }
+  const changedRequest = { ...request, status, verdictNote };
+  return {
+    ...changedRequest,
+    changedAt: now,
+    checkedAt: now,
+    isVerdictUnseen: hasVerdict(changedRequest),
+  };
+}
+
+/**
+ * Of requests, which is sorted newest first, the newest ones and the least
+ * recently checked of the rest. Repeated calls reach every request.
+ */
+function selectRequestsToCheck(requests: AcceptedRequest[]): AcceptedRequest[] {
+  const olderRequests = requests
+    .slice(NEWEST_REQUEST_COUNT)
+    .sort((first, second) => first.checkedAt - second.checkedAt);
+  return [
+    ...requests.slice(0, NEWEST_REQUEST_COUNT),
+    ...olderRequests.slice(0, OLDER_REQUEST_COUNT),
+  ];
 }
 
 /** Resolves to the kind of failure, if any. A failure keeps the last status. */
@@ -47,10 +70,8 @@ async function fetchReviews(
       const { value, fetchedAt } = await resourceLoader.fetchResource(
         createReviewResource(serverRef),
       );
-      if (!value?.status) continue;
-      const review = { status: value.status, verdictNote: value.verdictNote };
       await requestStore.updateAccepted(localId, (request) =>
-        applyReview(request, review, fetchedAt),
+        applyReview(request, value, fetchedAt),
       );
     } catch (error) {
       failure = getFailureKind(error);
@@ -61,13 +82,15 @@ async function fetchReviews(
   return failure;
 }
 
-/** Asks about every accepted request, since an editor can correct a verdict. */
+/** Also asks about requests that have a verdict, since an editor can correct it. */
 export async function refreshStatuses(
   core: RuntimeCore,
   requestStore: RequestStore,
 ): Promise<FailureKind | null> {
   await requestStore.loadAccepted();
-  const requests = requestStore.state.getState().requests.filter(isAccepted);
+  const requests = selectRequestsToCheck(
+    requestStore.state.getState().requests.filter(isAccepted),
+  );
   return fetchReviews(core, requestStore, [
     ...requests.filter(isAwaitingVerdict),
     ...requests.filter(hasVerdict),
@@ -81,7 +104,9 @@ export async function pollVerdicts(
 ): Promise<void> {
   await requestStore.loadAccepted();
   const { requests } = requestStore.state.getState();
-  const awaitingRequests = requests.filter(isAwaitingVerdict);
+  const awaitingRequests = selectRequestsToCheck(
+    requests.filter(isAwaitingVerdict),
+  );
   const now = core.clock.getCurrentTime();
   const isRecent = requests
     .filter(isAccepted)
@@ -91,7 +116,7 @@ export async function pollVerdicts(
   if (isRecent || awaitingRequests.length === 0) return;
 
   const failure = await fetchReviews(core, requestStore, awaitingRequests);
-  // An attempt in airplane mode does not use up the hour.
+  // An attempt in airplane mode does not start the interval.
   if (failure === "connection" && !core.deviceStatus.getState().isOnline)
     return;
   for (const { localId } of awaitingRequests) {

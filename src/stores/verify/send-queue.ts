@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { ApiError } from "@/api/api-error";
 import { postSubmission } from "@/api/resources/verify";
+import { MINUTE_MS } from "@/lib/durations";
 import { createTaskQueue } from "@/lib/task-queue";
 
 import { subscribeToRecovery } from "../runtime/device-status-store";
@@ -14,10 +15,13 @@ import {
   type UnsentRequest,
 } from "./verify-request";
 
+// A network monitor that wrongly says offline reports no reconnection.
+const OFFLINE_RETRY_DELAY_MS = MINUTE_MS;
+
 interface QueueState {
   /** The localId of the request in flight. */
   sendingId: string | null;
-  /** When the backoff that holds the queue ends, in epoch milliseconds. */
+  /** When the backoff that blocks the queue ends, in epoch milliseconds. */
   resumeTime: number | null;
 }
 
@@ -56,7 +60,7 @@ export function createSendQueue(
     resumeTime: null,
   }));
   let attemptController: AbortController | undefined;
-  let backoffTimer: ReturnType<typeof setTimeout> | undefined;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
   // Whether the phone was offline or in the background during the attempt.
   let isInterrupted = false;
 
@@ -100,24 +104,28 @@ export function createSendQueue(
     return true;
   }
 
-  async function drainQueue(): Promise<void> {
-    clearTimeout(backoffTimer);
-    state.setState({ resumeTime: null });
-    let shouldContinue = true;
+  function scheduleOfflineRetry(): void {
+    if (signal.aborted || !deviceStatus.getState().isForeground) return;
+    retryTimer = setTimeout(sendQueuedRequests, OFFLINE_RETRY_DELAY_MS);
+  }
 
-    while (shouldContinue && !signal.aborted) {
+  async function drainQueue(): Promise<void> {
+    clearTimeout(retryTimer);
+    state.setState({ resumeTime: null });
+
+    while (!signal.aborted) {
       const { isOnline, isForeground } = deviceStatus.getState();
       const queued = listQueued();
       const oldestRequest = queued.at(-1);
       if (!oldestRequest) return;
 
-      // A backoff holds every request, since they all go to the same server.
+      // A backoff delays every request, since they all go to the same server.
       const now = clock.getCurrentTime();
       const delayMs = Math.max(
         ...queued.map((request) => getRemainingBackoffMs(request, now)),
       );
       if (delayMs > 0) {
-        backoffTimer = setTimeout(sendQueuedRequests, delayMs);
+        retryTimer = setTimeout(sendQueuedRequests, delayMs);
         state.setState({ resumeTime: now + delayMs });
         return;
       }
@@ -126,11 +134,12 @@ export function createSendQueue(
       isInterrupted = !isOnline || !isForeground;
       attemptController = new AbortController();
       state.setState({ sendingId: oldestRequest.localId });
-      shouldContinue = await attemptDelivery(
+      const isCompleted = await attemptDelivery(
         oldestRequest,
         attemptController.signal,
       );
       state.setState({ sendingId: null });
+      if (!isCompleted) return scheduleOfflineRetry();
     }
   }
 
@@ -142,7 +151,7 @@ export function createSendQueue(
     if (!status.isOnline || !status.isForeground) isInterrupted = true;
   });
   subscribeToRecovery(deviceStatus, () => void sendQueuedRequests());
-  signal.addEventListener("abort", () => clearTimeout(backoffTimer));
+  signal.addEventListener("abort", () => clearTimeout(retryTimer));
 
   return {
     state,

@@ -30,7 +30,7 @@ export const acceptedRequestSchema = identitySchema.extend({
   submission: submissionSchema.pick({ claimText: true, source: true }),
   serverRef: textSchema,
   verdictNote: dropInvalidValue(textSchema),
-  /** When the server last confirmed status, in epoch milliseconds. */
+  /** When the server last answered about it, in epoch milliseconds. */
   checkedAt: z.number(),
   /** When the phone received the current status and note. */
   changedAt: dropInvalidValue(z.number()),

@@ -81,6 +81,21 @@ it("sends although the network monitor wrongly says offline", async () => {
   expect(phone.getStatuses()).toEqual(["submitted"]);
 });
 
+it("sends within a minute of a reconnection that the network monitor misses", async () => {
+  const phone = await setUpService({ isOnline: false });
+  await phone.submit();
+  phone.isMonitorWrong = true;
+  await advanceTime(60_000);
+  expect(phone.getStatuses()).toEqual(["submitted"]);
+});
+
+it("makes no further attempt in the background", async () => {
+  const phone = await submitWithOutcome("hang");
+  await phone.setDeviceStatus({ isForeground: false });
+  await advanceTime(HOUR_MS);
+  expect(phone.server.postCount).toBe(1);
+});
+
 it("ends a backoff when the clock is set back", async () => {
   const phone = await submitWithOutcome({ status: 503 });
   phone.server.outcome = "accept";

@@ -25,9 +25,9 @@ function createServer() {
     bodiesByKey: new Map(),
     postCount: 0,
     review: { status: "in_review" },
-    reviewCount: 0,
-    async fetchResource() {
-      server.reviewCount += 1;
+    reviewKeys: [],
+    async fetchResource({ key }) {
+      server.reviewKeys.push(key);
       if (!server.review)
         throw new ApiError("server", "fault", { status: 503 });
       return { value: server.review, fetchedAt: Date.now() };
@@ -91,9 +91,9 @@ export async function setUpService({ isOnline = true } = {}) {
         deviceStatus,
         httpClient,
         resourceLoader: {
-          async fetchResource() {
+          async fetchResource(resource) {
             if (!isLinkUp()) throw new ApiError("connection", "no route");
-            return server.fetchResource();
+            return server.fetchResource(resource);
           },
         },
         offers: { verify: true },
