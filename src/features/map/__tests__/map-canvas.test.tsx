@@ -16,11 +16,11 @@ const FRAME_COUNT = 60;
 const PINCH_FRAME = { scaleChange: 1.02 };
 const PAN_FRAME = { changeX: -1, changeY: -0.5 };
 
-beforeEach(() =>
-  Dimensions.set({
-    window: { width: 390, height: 844, scale: 2, fontScale: 1 },
-  }),
-);
+function setWindowSize(width, height) {
+  Dimensions.set({ window: { width, height, scale: 2, fontScale: 1 } });
+}
+
+beforeEach(() => setWindowSize(390, 844));
 
 function renderCanvas(kind = "state") {
   const onRender = jest.fn();
@@ -120,13 +120,42 @@ it.each([
 ])(
   "names all 18 states in the first view of a %d by %d window",
   (width, height) => {
-    Dimensions.set({ window: { width, height, scale: 2, fontScale: 1 } });
+    setWindowSize(width, height);
 
     renderCanvas();
 
     expect(screen.getAllByTestId(/^map-label-/, IN_MAP)).toHaveLength(18);
   },
 );
+
+it("names Sudan in the world's first view of a 320 by 568 window", () => {
+  setWindowSize(320, 568);
+
+  renderCanvas("country");
+
+  expect(screen.getByText("السودان", IN_MAP)).toBeOnTheScreen();
+});
+
+describe("when the map's height changes", () => {
+  it("keeps the zoom that the reader chose", async () => {
+    renderCanvas();
+    await pinchOpen();
+    const { x } = getLabelPosition("KN");
+
+    act(() => setWindowSize(390, 600));
+
+    expect(getLabelPosition("KN").x).toBe(x);
+  });
+
+  it("fits an unmoved map to the new height", () => {
+    renderCanvas();
+    const { x } = getLabelPosition("RS");
+
+    act(() => setWindowSize(390, 500));
+
+    expect(getLabelPosition("RS").x).toBeLessThan(x);
+  });
+});
 
 it("draws the rivers on the map of Sudan", () => {
   renderCanvas();

@@ -28,6 +28,7 @@ it.each([
   ["يوغندا", "UG"],
   ["ارتريا", "ER"],
   ["الامارات", "AE"],
+  ["نيروبي", "KE"],
 ])("finds the country called %s first", (query, expectedCode) => {
   expect(searchCountries(query)[0].code).toBe(expectedCode);
 });

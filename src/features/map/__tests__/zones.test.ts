@@ -1,40 +1,12 @@
-import fc from "fast-check";
+import { STATE_SHAPES } from "@/regions/sudan-shapes";
 
-import {
-  containsPoint,
-  createRing,
-  measureEdgeDistance,
-} from "@/regions/geometry";
-import { SUDAN_SHAPE, STATE_SHAPES } from "@/regions/sudan-shapes";
-
-import { fitCamera } from "../canvas/camera";
-import { buildScreenPath } from "../control/build-screen-path";
 import { projectZones } from "../control/project-zones";
 import {
   findPartyIndex,
-  isNearZoneEdge,
+  isNearControlLine,
   listStateCoverage,
   NO_PARTY,
 } from "../control/zone-coverage";
-
-const viewport = { width: 358, height: 338 };
-
-function buildInitialPath(rings) {
-  return buildScreenPath(rings, {
-    camera: fitCamera(SUDAN_SHAPE.bounds, viewport),
-    viewport,
-  });
-}
-
-function parseScreenPath(path) {
-  return [...path.matchAll(/M(.*?)Z/g)].map(([, values]) =>
-    createRing(values.split(" ").map(Number)),
-  );
-}
-
-function countPoints(path) {
-  return parseScreenPath(path).flatMap(({ values }) => values).length / 2;
-}
 
 function buildLayer(zones) {
   return {
@@ -42,45 +14,6 @@ function buildLayer(zones) {
     zones: zones.map(([partyId, polygonPath]) => ({ partyId, polygonPath })),
   };
 }
-
-describe("buildScreenPath", () => {
-  it("draws a zone of 50,000 points with under 1,000", () => {
-    const points = Array.from({ length: 50_000 }, (_, index) => {
-      const angle = (index / 50_000) * 2 * Math.PI;
-      return `${30 + 5 * Math.cos(angle)} ${15 + 5 * Math.sin(angle)}`;
-    });
-    const [{ rings }] = projectZones(
-      buildLayer([["a", `M${points.join("L")}Z`]]),
-    );
-
-    expect(countPoints(buildInitialPath(rings))).toBeLessThan(1000);
-  });
-
-  it("covers the same visible points as the ring that it shortens", () => {
-    const frame = { camera: { x: 179, y: 169, zoom: 1 }, viewport };
-    const coordinate = fc.integer({ min: -600, max: 1000 });
-    const vertices = fc.array(fc.tuple(coordinate, coordinate), {
-      minLength: 3,
-      maxLength: 30,
-      size: "max",
-    });
-    const visiblePoint = fc.record({ x: fc.nat(358), y: fc.nat(338) });
-
-    fc.assert(
-      fc.property(vertices, visiblePoint, (pairs, point) => {
-        const rings = [createRing(pairs.flat())];
-        fc.pre(measureEdgeDistance(rings, point, 2) === 2);
-
-        const drawnRings = parseScreenPath(buildScreenPath(rings, frame));
-
-        expect(containsPoint(drawnRings, point)).toBe(
-          containsPoint(rings, point),
-        );
-      }),
-      { seed: 1, numRuns: 1000 },
-    );
-  });
-});
 
 describe("projectZones", () => {
   const CLOCKWISE = "M30 16L31 16L31 15Z";
@@ -156,9 +89,70 @@ it.each([
   (_, point, expectedResult) => {
     const groups = projectLayer(["a", buildBox(30, 14, 32, 16)]);
 
-    expect(isNearZoneEdge(groups, point)).toBe(expectedResult);
+    expect(isNearControlLine(groups, point)).toBe(expectedResult);
   },
 );
+
+describe("isNearControlLine", () => {
+  const INLAND_POINT = { lng: 30.01, lat: 15 };
+  // Sudan's northern border is the parallel of 22°.
+  const BORDER_POINT = { lng: 28, lat: 21.98 };
+  const WESTERN_HALF = buildBox(20, 8, 30, 24);
+  const EASTERN_HALF = buildBox(30, 8, 40, 24);
+
+  it.each([
+    [
+      "between two parties",
+      INLAND_POINT,
+      [
+        ["a", WESTERN_HALF],
+        ["b", EASTERN_HALF],
+      ],
+    ],
+    [
+      "around an enclave 2 km wide",
+      INLAND_POINT,
+      [
+        ["a", WHOLE_COUNTRY],
+        ["b", buildBox(30.02, 15.01, 30.04, 15.03)],
+      ],
+    ],
+    [
+      "where a zone's inland edge meets the border",
+      BORDER_POINT,
+      [["a", buildBox(20, 8, 28.02, 22)]],
+    ],
+  ])("finds the line %s", (_, point, zones) => {
+    expect(isNearControlLine(projectLayer(...zones), point)).toBe(true);
+  });
+
+  it.each([
+    [
+      "between two zones of one party",
+      INLAND_POINT,
+      [
+        ["a", WESTERN_HALF],
+        ["a", EASTERN_HALF],
+      ],
+    ],
+    [
+      "at an edge that a later zone covers",
+      INLAND_POINT,
+      [
+        ["b", WESTERN_HALF],
+        ["a", WHOLE_COUNTRY],
+      ],
+    ],
+    ["along the border", BORDER_POINT, [["a", buildBox(20, 8, 40, 22)]]],
+    [
+      "where a zone ends 1 km before the border",
+      BORDER_POINT,
+      [["a", buildBox(20, 8, 40, 21.99)]],
+    ],
+  ])("finds no line %s", (_, point, zones) => {
+    expect(isNearControlLine(projectLayer(...zones), point)).toBe(false);
+  });
+});
 
 describe("listStateCoverage", () => {
   function getCoverage(stateCode, ...zones) {

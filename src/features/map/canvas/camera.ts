@@ -68,14 +68,15 @@ function getPanRange(zoom: number, limits: CameraLimits): Point {
   };
 }
 
-function clampPosition({ x, y, zoom }: Camera, limits: CameraLimits): Camera {
+export function clampCamera(camera: Camera, limits: CameraLimits): Camera {
   "worklet";
+  const zoom = clampValue(camera.zoom, limits.minZoom, limits.maxZoom);
   const range = getPanRange(zoom, limits);
   const centerX = (limits.bounds.left + limits.bounds.right) / 2;
   const centerY = (limits.bounds.top + limits.bounds.bottom) / 2;
   return {
-    x: clampValue(x, centerX - range.x, centerX + range.x),
-    y: clampValue(y, centerY - range.y, centerY + range.y),
+    x: clampValue(camera.x, centerX - range.x, centerX + range.x),
+    y: clampValue(camera.y, centerY - range.y, centerY + range.y),
     zoom,
   };
 }
@@ -121,7 +122,7 @@ export function panCamera(
   limits: CameraLimits,
 ): Camera {
   "worklet";
-  return clampPosition(
+  return clampCamera(
     { x: x - offset.x / zoom, y: y - offset.y / zoom, zoom },
     limits,
   );
@@ -137,7 +138,7 @@ export function zoomCamera(
   "worklet";
   const zoom = clampValue(camera.zoom * factor, limits.minZoom, limits.maxZoom);
   const ratio = camera.zoom / zoom;
-  return clampPosition(
+  return clampCamera(
     {
       x: focus.x + (camera.x - focus.x) * ratio,
       y: focus.y + (camera.y - focus.y) * ratio,

@@ -3,6 +3,7 @@ import {
   type ReactNode,
   useDeferredValue,
   useMemo,
+  useState,
 } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
@@ -24,7 +25,12 @@ import {
 import { GestureSurface } from "./gesture-surface";
 import { type LabelColors, MapLabels } from "./map-labels";
 import { MapMarks } from "./map-marks";
-import { type MapArea, type MapCamera, useMapCamera } from "./use-map-camera";
+import {
+  type MapArea,
+  type MapCamera,
+  type MovedCameraState,
+  useMapCamera,
+} from "./use-map-camera";
 import { ZoomControls } from "./zoom-controls";
 
 const BACKDROP_ZOOM_FACTOR = 1 / 3;
@@ -130,8 +136,9 @@ function SizedMapCanvas({
   getLabelColors,
   onTap,
   renderOverlay,
-}: MapCanvasProps): ReactElement {
-  const mapCamera = useMapCamera(area, viewport);
+  movedCameraState,
+}: MapCanvasProps & { movedCameraState: MovedCameraState }): ReactElement {
+  const mapCamera = useMapCamera(area, viewport, movedCameraState);
   const { camera, initialCamera, liveCamera, limits } = mapCamera;
   const frame = useMemo(() => ({ camera, viewport }), [camera, viewport]);
   const visibleLabels = useMemo(
@@ -183,10 +190,17 @@ function SizedMapCanvas({
   );
 }
 
-/** A map with pinch, pan, tap and zoom buttons. A new viewport size resets its camera. */
+/** A map with pinch, pan, tap and zoom buttons. It keeps its zoom and position when viewport changes. */
 export function MapCanvas(props: MapCanvasProps): ReactElement {
   const { width, height } = props.viewport;
-  return <SizedMapCanvas key={`${width}x${height}`} {...props} />;
+  const movedCameraState = useState<Camera>();
+  return (
+    <SizedMapCanvas
+      key={`${width}x${height}`}
+      {...props}
+      movedCameraState={movedCameraState}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,9 @@
-import { useCallback, useMemo, useState } from "react";
+import {
+  type Dispatch,
+  type SetStateAction,
+  useCallback,
+  useMemo,
+} from "react";
 import {
   Easing,
   type SharedValue,
@@ -11,6 +16,7 @@ import type { Bounds } from "@/regions/geometry";
 import {
   type Camera,
   type CameraLimits,
+  clampCamera,
   fitCamera,
   isSameCamera,
   type Viewport,
@@ -38,7 +44,18 @@ export interface MapCamera {
   animateCamera: (target: Camera) => void;
 }
 
-export function useMapCamera(area: MapArea, viewport: Viewport): MapCamera {
+/** The camera that the reader chose, which is undefined in the initial view. */
+export type MovedCameraState = [
+  Camera | undefined,
+  Dispatch<SetStateAction<Camera | undefined>>,
+];
+
+/** area and viewport must keep their values while the caller is mounted. */
+export function useMapCamera(
+  area: MapArea,
+  viewport: Viewport,
+  [movedCamera, setMovedCamera]: MovedCameraState,
+): MapCamera {
   const { limits, initialCamera } = useMemo(() => {
     const { bounds, initialBounds, maxZoom } = area;
     const minZoom = fitCamera(bounds, viewport).zoom;
@@ -47,16 +64,23 @@ export function useMapCamera(area: MapArea, viewport: Viewport): MapCamera {
       initialCamera: fitCamera(initialBounds, viewport),
     };
   }, [area, viewport]);
-  const liveCamera = useSharedValue(initialCamera);
-  const [camera, setCamera] = useState(initialCamera);
+  // movedCamera can come from a viewport with other limits.
+  const camera = useMemo(
+    () => (movedCamera ? clampCamera(movedCamera, limits) : initialCamera),
+    [movedCamera, limits, initialCamera],
+  );
+  const liveCamera = useSharedValue(camera);
 
-  // The simultaneous gestures of one pinch all end with the same camera.
   const commitCamera = useCallback(
     (nextCamera: Camera) =>
-      setCamera((current) =>
-        isSameCamera(current, nextCamera) ? current : nextCamera,
-      ),
-    [],
+      setMovedCamera((current) => {
+        if (isSameCamera(nextCamera, initialCamera)) return undefined;
+        // The simultaneous gestures of one pinch all end with the same camera.
+        return current && isSameCamera(current, nextCamera)
+          ? current
+          : nextCamera;
+      }),
+    [initialCamera, setMovedCamera],
   );
 
   return useMemo(
@@ -67,7 +91,7 @@ export function useMapCamera(area: MapArea, viewport: Viewport): MapCamera {
       camera,
       commitCamera,
       animateCamera(target) {
-        setCamera(target);
+        commitCamera(target);
         liveCamera.set(withTiming({ ...target }, TRANSITION));
       },
     }),

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
@@ -10,9 +10,9 @@ import type { Town } from "@/regions/towns";
 
 import { type PartyPaint, PartySwatch } from "./party-paint";
 import type { ZoneGroup } from "./project-zones";
-import { findPartyIndex, isNearZoneEdge, NO_PARTY } from "./zone-coverage";
+import { findPartyIndex, isNearControlLine, NO_PARTY } from "./zone-coverage";
 
-/** The sentence has this word already. */
+/** map.control.inZone already contains this word. */
 const AREAS_PREFIX = /^مناطق /;
 
 interface ZoneStatusProps {
@@ -21,12 +21,12 @@ interface ZoneStatusProps {
   paints: PartyPaint[];
 }
 
-function ZoneStatus({
+const ZoneStatus = memo(function ZoneStatus({
   town,
   zoneGroups,
   paints,
 }: ZoneStatusProps): ReactElement {
-  if (isNearZoneEdge(zoneGroups, town)) {
+  if (isNearControlLine(zoneGroups, town)) {
     return (
       <Text variant="tabBold" color="on-amber">
         {translate("map.control.nearLine")}
@@ -48,7 +48,7 @@ function ZoneStatus({
       </Text>
     </View>
   );
-}
+});
 
 export function TownCard({
   onOpenState,

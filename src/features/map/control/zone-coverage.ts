@@ -1,8 +1,4 @@
-import {
-  containsPoint,
-  measureEdgeDistance,
-  type Ring,
-} from "@/regions/geometry";
+import { containsPoint, createBoundsAround } from "@/regions/geometry";
 import {
   type Coordinates,
   getKilometersPerUnit,
@@ -12,19 +8,21 @@ import { parseRings } from "@/regions/region-shape";
 import { STATE_SHAPES, SUDAN_SHAPE } from "@/regions/sudan-shapes";
 import { SUDAN_TOWNS } from "@/regions/towns";
 
+import { type CellGrid, createCellGrid, visitSpans } from "./cell-grid";
 import type { ZoneGroup } from "./project-zones";
 
 /** The party index of land that no zone covers. Array.at(-1) gives its paint. */
 export const NO_PARTY = -1;
 
-const LINE_DISTANCE_KM = 5;
 const MIN_LISTED_SHARE = 0.01;
+/** Shares are counted in cells that are about 5 km wide. */
+const SHARE_CELLS_PER_UNIT = 20;
 
-// Shares are counted on a grid whose cells are about 5 km wide.
-const CELLS_PER_UNIT = 20;
-const { left, top, right, bottom } = SUDAN_SHAPE.bounds;
-const COLUMN_COUNT = Math.ceil((right - left) * CELLS_PER_UNIT);
-const ROW_COUNT = Math.ceil((bottom - top) * CELLS_PER_UNIT);
+const LINE_CELLS_PER_KM = 10;
+/** Neither zones nor towns are exact enough to name a party this near a line. */
+const LINE_DISTANCE_CELLS = 5 * LINE_CELLS_PER_KM;
+/** How far the publisher's coast or border may lie inside the app's. */
+const BORDER_TOLERANCE_CELLS = 2 * LINE_CELLS_PER_KM;
 
 export interface PartyCoverage {
   partyIndex: number;
@@ -41,60 +39,52 @@ export function findPartyIndex(
   return group?.partyIndex ?? NO_PARTY;
 }
 
-/** Neither zones nor towns are exact enough to name a party this near an edge. */
-export function isNearZoneEdge(
+/** The index of the party that is drawn on top, for each cell of grid. */
+function rasterizeZones(grid: CellGrid, zoneGroups: ZoneGroup[]): Int32Array {
+  const cells = new Int32Array(grid.columnCount * grid.rowCount).fill(NO_PARTY);
+  for (const { partyIndex, rings } of zoneGroups) {
+    visitSpans(grid, rings, (start, end) => cells.fill(partyIndex, start, end));
+  }
+  return cells;
+}
+
+/**
+ * Whether two parties, or a party and uncovered land, lie within 5 km of
+ * coordinates. The sea and the neighbouring countries are not uncovered land.
+ */
+export function isNearControlLine(
   zoneGroups: ZoneGroup[],
   coordinates: Coordinates,
 ): boolean {
   const point = projectCoordinates(coordinates);
-  const radius = LINE_DISTANCE_KM / getKilometersPerUnit(point.y);
-  return zoneGroups.some(
-    ({ rings }) => measureEdgeDistance(rings, point, radius) < radius,
+  const cellsPerUnit = LINE_CELLS_PER_KM * getKilometersPerUnit(point.y);
+  const center = LINE_DISTANCE_CELLS + BORDER_TOLERANCE_CELLS;
+  const grid = createCellGrid(
+    createBoundsAround(point, center / cellsPerUnit),
+    cellsPerUnit,
   );
-}
+  const partyCells = rasterizeZones(grid, zoneGroups);
+  const sudanCells = new Uint8Array(partyCells.length);
+  visitSpans(grid, parseRings(SUDAN_SHAPE), (start, end) =>
+    sudanCells.fill(1, start, end),
+  );
+  const isInland = (cell: number): boolean =>
+    [-1, 1, -grid.columnCount, grid.columnCount].every(
+      (step) => sudanCells[cell + step * BORDER_TOLERANCE_CELLS],
+    );
 
-/** The index of the first cell whose centre lies at or after offset map units. */
-function findCellIndex(offset: number, cellCount: number): number {
-  const index = Math.ceil(offset * CELLS_PER_UNIT - 0.5);
-  return Math.min(cellCount, Math.max(0, index));
-}
-
-/** Scanline fill with the nonzero rule. Each span is a range of cell indexes in one row. */
-function visitSpans(
-  rings: Ring[],
-  visitSpan: (start: number, end: number) => void,
-): void {
-  const crossingsByRow = new Map<number, { x: number; winding: number }[]>();
-  for (const { values } of rings) {
-    let [startX, startY] = [values.at(-2)!, values.at(-1)!];
-    for (let index = 0; index < values.length; index += 2) {
-      const endX = values[index]!;
-      const endY = values[index + 1]!;
-      const firstRow = findCellIndex(Math.min(startY, endY) - top, ROW_COUNT);
-      const endRow = findCellIndex(Math.max(startY, endY) - top, ROW_COUNT);
-      for (let row = firstRow; row < endRow; row++) {
-        const y = top + (row + 0.5) / CELLS_PER_UNIT;
-        if (!crossingsByRow.has(row)) crossingsByRow.set(row, []);
-        crossingsByRow.get(row)!.push({
-          x: startX + ((y - startY) / (endY - startY)) * (endX - startX),
-          winding: endY > startY ? 1 : -1,
-        });
-      }
-      startX = endX;
-      startY = endY;
-    }
-  }
-
-  crossingsByRow.forEach((crossings, row) => {
-    let windingNumber = 0;
-    let previousCell = 0;
-    for (const { x, winding } of crossings.sort((a, b) => a.x - b.x)) {
-      const cell = row * COLUMN_COUNT + findCellIndex(x - left, COLUMN_COUNT);
-      if (windingNumber !== 0) visitSpan(previousCell, cell);
-      windingNumber += winding;
-      previousCell = cell;
-    }
+  const nearbyParties = new Set<number>();
+  partyCells.forEach((partyIndex, cell) => {
+    if (nearbyParties.has(partyIndex)) return;
+    const distance = Math.hypot(
+      (cell % grid.columnCount) + 0.5 - center,
+      Math.floor(cell / grid.columnCount) + 0.5 - center,
+    );
+    if (distance > LINE_DISTANCE_CELLS) return;
+    if (partyIndex !== NO_PARTY || isInland(cell))
+      nearbyParties.add(partyIndex);
   });
+  return nearbyParties.size > 1;
 }
 
 /**
@@ -102,10 +92,8 @@ function visitSpans(
  * one of its towns, with the largest share first.
  */
 export function listStateCoverage(zoneGroups: ZoneGroup[]): PartyCoverage[][] {
-  const grid = new Int32Array(COLUMN_COUNT * ROW_COUNT).fill(NO_PARTY);
-  for (const { partyIndex, rings } of zoneGroups) {
-    visitSpans(rings, (start, end) => grid.fill(partyIndex, start, end));
-  }
+  const grid = createCellGrid(SUDAN_SHAPE.bounds, SHARE_CELLS_PER_UNIT);
+  const partyCells = rasterizeZones(grid, zoneGroups);
 
   return STATE_SHAPES.map((shape) => {
     const townParties = SUDAN_TOWNS.filter(
@@ -114,12 +102,12 @@ export function listStateCoverage(zoneGroups: ZoneGroup[]): PartyCoverage[][] {
 
     const cellCounts = new Map(townParties.map((party) => [party, 0]));
     let stateCellCount = 0;
-    visitSpans(parseRings(shape), (start, end) => {
+    visitSpans(grid, parseRings(shape), (start, end) => {
       stateCellCount += end - start;
       let runStart = start;
       for (let cell = start + 1; cell <= end; cell++) {
-        const party = grid[runStart]!;
-        if (cell < end && grid[cell] === party) continue;
+        const party = partyCells[runStart]!;
+        if (cell < end && partyCells[cell] === party) continue;
         cellCounts.set(party, (cellCounts.get(party) ?? 0) + cell - runStart);
         runStart = cell;
       }
