@@ -37,6 +37,8 @@ const RIVER_CLEARANCE_ZOOM = 40;
 
 /** A country's label gains nothing by fitting below this zoom. */
 const MIN_COUNTRY_ZOOM = 3;
+/** Below the zooms of its neighbours' labels, so that it wins a collision. */
+const SUDAN_ZOOM = 2;
 /** A name that does not fit its country by this zoom becomes a callout. */
 const CALLOUT_ZOOM = 30;
 const CALLOUT_GAP = 6;
@@ -59,7 +61,7 @@ function listNameLabels(
   return listFittedLabels(variants, rings, acceptableZoom);
 }
 
-/** A label with a leader gives way to one inside the state, once that fits. */
+/** A label inside the state replaces one with a leader, from the zoom at which it fits. */
 function createLabelsOfState(
   state: Region,
   rivers: LabelBox[],
@@ -110,7 +112,7 @@ function createCountryLabel(
   createLabel: LabelFactory,
 ): MapLabel {
   const label = listNameLabels(country, MIN_COUNTRY_ZOOM, createLabel)[0]!;
-  if (country.code === "SD") return { ...label, minZoom: MIN_COUNTRY_ZOOM };
+  if (country.code === "SD") return { ...label, minZoom: SUDAN_ZOOM };
   const callout = COUNTRY_CALLOUTS[country.code];
   if (!callout && label.minZoom <= CALLOUT_ZOOM) return label;
 
