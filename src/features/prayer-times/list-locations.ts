@@ -1,9 +1,9 @@
-import { normalizeArabic } from "@/lib/normalize-arabic";
 import {
   describePrayerLocation,
   type NamedPrayerLocation,
   PRAYER_LOCATIONS,
 } from "@/regions/prayer-locations";
+import { getRegionAliases, getSearchKey } from "@/regions/region-search";
 
 export type LocationGroup = "sudan" | "abroad";
 
@@ -33,21 +33,20 @@ export function suggestLocations(
   return [...new Set(candidates)].slice(0, SUGGESTION_COUNTS[group]);
 }
 
-// Names such as «أم درمان» and «أبوظبي» are written with and without a space.
-function normalizeName(text: string): string {
-  return normalizeArabic(text).replace(/\s/g, "");
-}
-
 /** The locations whose name, state or country contains each word of query. */
 export function searchGroup(
   group: LocationGroup,
   query: string,
 ): NamedPrayerLocation[] {
-  const words = query.split(/[\s,،]+/).map(normalizeName);
+  const words = query.split(/[\s,،]+/).map(getSearchKey);
   return listGroup(group).filter((location) => {
-    const text = normalizeName(
-      `${location.nameAr}،${describePrayerLocation(location)}`,
-    );
-    return words.every((word) => text.includes(word));
+    const keys = [
+      location.nameAr,
+      describePrayerLocation(location),
+      ...(group === "abroad"
+        ? getRegionAliases("country", location.regionCode)
+        : []),
+    ].map(getSearchKey);
+    return words.every((word) => keys.some((key) => key.includes(word)));
   });
 }

@@ -120,7 +120,7 @@ export function LocationSheet({
   const stateCode = useSetting("stateCode");
   const updateSettings = useUpdateSettings();
   const [query, setQuery] = useState("");
-  const [hasSearched, setHasSearched] = useState(false);
+  const [hasFocusedSearch, setHasFocusedSearch] = useState(false);
   const [openGroup, setOpenGroup] = useState<LocationGroup>();
   const isSearching = query.trim() !== "";
 
@@ -146,14 +146,14 @@ export function LocationSheet({
   return (
     <BottomSheet
       title={translate("services.prayers.picker.title")}
-      isExpanded={hasSearched || openGroup !== undefined}
+      isExpanded={hasFocusedSearch || openGroup !== undefined}
       onClose={onClose}
       header={
         <SearchField
           label={translate("services.prayers.picker.search")}
           value={query}
           onChangeText={setQuery}
-          onFocus={() => setHasSearched(true)}
+          onFocus={() => setHasFocusedSearch(true)}
         />
       }
     >

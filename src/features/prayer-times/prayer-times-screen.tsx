@@ -24,7 +24,7 @@ import { PrayerRow } from "./prayer-row";
 export function PrayerTimesScreen(): ReactElement {
   const now = useCurrentTime();
   const location = usePrayerLocation();
-  // null follows the location's current date across midnight.
+  // null selects the location's current date, which changes at midnight.
   const [selectedDate, setSelectedDate] = useState<string | null>(null);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = useCallback(() => setIsSheetOpen(false), []);

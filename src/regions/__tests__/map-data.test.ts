@@ -56,12 +56,14 @@ describe("labels", () => {
   });
 
   it("point into their own state", () => {
-    const strayLabels = STATE_LABELS.filter(({ x, y, leader, targetId }) => {
-      const point = leader ? { x: leader[0], y: leader[1] } : { x, y };
-      return findRegionAt(STATE_SHAPES, point) !== targetId;
-    });
+    const misplacedLabels = STATE_LABELS.filter(
+      ({ x, y, leader, targetId }) => {
+        const point = leader ? { x: leader[0], y: leader[1] } : { x, y };
+        return findRegionAt(STATE_SHAPES, point) !== targetId;
+      },
+    );
 
-    expect(strayLabels).toEqual([]);
+    expect(misplacedLabels).toEqual([]);
   });
 
   it.each([

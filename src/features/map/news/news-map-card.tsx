@@ -51,12 +51,12 @@ export const NewsMapCard = memo(function NewsMapCard({
 }: NewsMapCardProps): ReactElement {
   const colors = useThemeColors();
   // The size is known before layout, so the first render draws the map.
-  const window = useWindowDimensions();
-  const width = Math.round(window.width - 2 * PAGE_GUTTER);
+  const windowSize = useWindowDimensions();
+  const width = Math.round(windowSize.width - 2 * PAGE_GUTTER);
   const height = Math.round(
     Math.min(
       width * (isCompact ? COMPACT_HEIGHT_RATIO : 1),
-      window.height * MAX_WINDOW_HEIGHT_FRACTION,
+      windowSize.height * MAX_WINDOW_HEIGHT_FRACTION,
     ),
   );
   const viewport = useMemo(() => ({ width, height }), [width, height]);

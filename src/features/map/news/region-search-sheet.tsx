@@ -93,6 +93,7 @@ export function RegionSearchSheet({
             {translate("common.noMatches")}
           </Text>
         }
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom: insets.bottom + 16 }}
       />

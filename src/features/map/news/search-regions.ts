@@ -1,45 +1,7 @@
-import { normalizeArabic } from "@/lib/normalize-arabic";
+import { DIASPORA_CITIES } from "@/regions/diaspora-cities";
+import { getRegionAliases, getSearchKey } from "@/regions/region-search";
 import { getRegionName, type RegionKind } from "@/regions/regions";
 import { SUDAN_TOWNS } from "@/regions/towns";
-
-/** Model-written everyday names and spellings, by region code. */
-const ALIASES: Record<RegionKind, Record<string, string[]>> = {
-  state: {
-    KH: ["الخرطوم بحري"],
-    NW: ["بحر أبيض"],
-  },
-  country: {
-    AE: ["الإمارات العربية المتحدة", "دبي", "أبوظبي", "الشارقة"],
-    AU: ["أوستراليا"],
-    CD: ["الكنغو", "زائير"],
-    CF: ["جمهورية أفريقيا الوسطى"],
-    CG: ["الكنغو"],
-    CI: ["كوت ديفوار"],
-    EG: ["جمهورية مصر العربية", "القاهرة"],
-    ER: ["إرتريا", "إرتيريا", "إريتيريا"],
-    ET: ["الحبشة", "أثيوبية"],
-    GB: [
-      "إنجلترا",
-      "إنكلترا",
-      "إنقلترا",
-      "المملكة المتحدة",
-      "اسكتلندا",
-      "ويلز",
-      "لندن",
-    ],
-    IE: ["إرلندا"],
-    MM: ["بورما"],
-    OM: ["سلطنة عمان"],
-    QA: ["الدوحة"],
-    RW: ["روندا"],
-    SA: ["المملكة العربية السعودية", "الرياض", "جدة"],
-    SS: ["الجنوب", "جوبا"],
-    SY: ["سورية"],
-    TD: ["شاد", "أنجمينا"],
-    UG: ["يوغندا", "يوغاندا", "أوغاندا", "كمبالا"],
-    US: ["أمريكا", "أميركا", "الولايات المتحدة الأمريكية"],
-  },
-};
 
 /** «ولاية» or «الولاية», as getSearchKey writes it. */
 const STATE_PREFIX = /^(ال)?ولايه/;
@@ -50,9 +12,10 @@ interface RegionMatch {
   matchedName?: string;
 }
 
-/** «أم درمان» and «امدرمان» have the same key, and punctuation is ignored. */
-function getSearchKey(text: string): string {
-  return normalizeArabic(text).replace(/[\s.,،؟?!"«»-]/g, "");
+function listTowns(kind: RegionKind, code: string): { nameAr: string }[] {
+  return kind === "state"
+    ? SUDAN_TOWNS.filter(({ stateCode }) => stateCode === code)
+    : DIASPORA_CITIES.filter(({ countryCode }) => countryCode === code);
 }
 
 /**
@@ -65,16 +28,12 @@ export function createRegionSearch(
 ): (query: string) => RegionMatch[] {
   const entries = codes.map((code) => {
     const name = getRegionName(kind, code)!;
-    const towns =
-      kind === "state"
-        ? SUDAN_TOWNS.filter(({ stateCode }) => stateCode === code)
-        : [];
     return {
       code,
       key: getSearchKey(name),
       otherNames: [
-        ...towns.map(({ nameAr }) => nameAr),
-        ...(ALIASES[kind][code] ?? []),
+        ...listTowns(kind, code).map(({ nameAr }) => nameAr),
+        ...getRegionAliases(kind, code),
       ].map((otherName) => ({ otherName, key: getSearchKey(otherName) })),
     };
   });
