@@ -1,8 +1,9 @@
-import { expect, type Page } from "@playwright/test";
+import { expect } from "@playwright/test";
 
 import { DAY_MS, HOUR_MS } from "../../src/lib/durations";
 import { expectText, START_TIME, tap } from "../support/app-test";
 import { defineScreenshots } from "../support/screenshot-test";
+import { fillField, openHub, openService } from "../support/service-actions";
 
 const DATA_SCREENS = [
   {
@@ -30,24 +31,6 @@ const DATA_SCREENS = [
     emptyText: "لم تُنشر قائمة البنوك بعد",
   },
 ];
-
-async function openHub(page: Page): Promise<void> {
-  await page.goto("/");
-  await tap(page, "tab", "خدمات");
-}
-
-async function openService(page: Page, title: string): Promise<void> {
-  await openHub(page);
-  await tap(page, "button", new RegExp(`^${title}،`));
-}
-
-async function fillField(
-  page: Page,
-  name: string,
-  text: string,
-): Promise<void> {
-  await page.getByRole("textbox", { name, exact: true }).fill(text);
-}
 
 defineScreenshots("services hub", async ({ page, capture }) => {
   await page.goto("/");

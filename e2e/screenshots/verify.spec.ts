@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 
+import { HOUR_MS } from "../../src/lib/durations";
 import {
   expectText,
   START_TIME,
@@ -7,8 +8,8 @@ import {
   tap,
 } from "../support/app-test";
 import { defineScreenshots } from "../support/screenshot-test";
+import { fillField, openHub, openService } from "../support/service-actions";
 
-const HOUR_MS = 3_600_000;
 const CLAIM_TEXT = "رسالة متداولة عن إغلاق الطريق القومي ابتداءً من الغد";
 
 /** Stored requests, newest first. Their claims are fictional. */
@@ -31,20 +32,6 @@ function buildRecords(requests: Record<string, unknown>[]): StoredRecords {
   );
 }
 
-async function openVerifyScreen(page: Page): Promise<void> {
-  await page.goto("/");
-  await tap(page, "tab", "خدمات");
-  await tap(page, "button", /^تحقق من خبر/);
-}
-
-async function fillField(
-  page: Page,
-  name: string,
-  text: string,
-): Promise<void> {
-  await page.getByRole("textbox", { name }).fill(text);
-}
-
 async function scrollToText(page: Page, text: string | RegExp): Promise<void> {
   await page.mouse.move(160, 400);
   const target = page.getByText(text).last();
@@ -54,7 +41,7 @@ async function scrollToText(page: Page, text: string | RegExp): Promise<void> {
 }
 
 defineScreenshots("verify form", async ({ page, capture }) => {
-  await openVerifyScreen(page);
+  await openService(page, "تحقق من خبر");
   await expectText(page, "0 من 2000");
   await capture("verify-form");
 
@@ -91,7 +78,7 @@ defineScreenshots("verify form", async ({ page, capture }) => {
 });
 
 defineScreenshots("verify confirmation", async ({ page, api, capture }) => {
-  await openVerifyScreen(page);
+  await openService(page, "تحقق من خبر");
   await fillField(page, "نص الخبر", CLAIM_TEXT);
   await page.context().setOffline(true);
   await tap(page, "button", "إرسال الطلب");
@@ -123,8 +110,7 @@ defineScreenshots("verify confirmation", async ({ page, api, capture }) => {
 defineScreenshots(
   "verify alerts",
   async ({ page, capture }) => {
-    await page.goto("/");
-    await tap(page, "tab", "خدمات");
+    await openHub(page);
     await expectText(page, "وصلت نتيجة طلبك");
     await capture("services-verify-alerts");
 
@@ -162,7 +148,7 @@ defineScreenshots(
 defineScreenshots(
   "verify long wait",
   async ({ page, capture }) => {
-    await openVerifyScreen(page);
+    await openService(page, "تحقق من خبر");
     await tap(page, "tab", "طلباتي");
     await expectText(page, /^الخادم مشغول/);
     await capture("verify-long-wait");
@@ -180,7 +166,7 @@ defineScreenshots(
 defineScreenshots(
   "verify accepted requests",
   async ({ page, api, capture }) => {
-    await openVerifyScreen(page);
+    await openService(page, "تحقق من خبر");
     await tap(page, "tab", "طلباتي");
     await expectText(page, "قيد المراجعة");
     await capture("verify-list");
@@ -234,7 +220,7 @@ defineScreenshots(
   "verify unsent requests",
   async ({ page, api, capture }) => {
     api.setFault({ type: "hang" }, "verify-submit");
-    await openVerifyScreen(page);
+    await openService(page, "تحقق من خبر");
     await page.context().setOffline(true);
     await expectText(page, "في انتظار الاتصال");
     await capture("verify-list-unsent");

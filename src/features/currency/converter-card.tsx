@@ -1,3 +1,4 @@
+import { cx } from "class-variance-authority";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
@@ -73,7 +74,11 @@ export function ConverterCard(props: ConverterCardProps): ReactElement {
   return (
     <Card className="p-3">
       <View
-        className={`gap-x-2 rounded-control border px-3.5 pt-1.5 ${isLargeText ? "items-start pb-6" : "flex-row items-center pb-1.5"} ${error ? "border-on-red" : "border-control-border"}`}
+        className={cx(
+          "gap-x-2 rounded-control border px-3.5 pt-1.5",
+          isLargeText ? "items-start pb-6" : "flex-row items-center pb-1.5",
+          error ? "border-on-red" : "border-control-border",
+        )}
       >
         <View className={isLargeText ? "self-stretch" : "flex-1"}>
           <Text aria-hidden variant="caption" color="muted">

@@ -20,7 +20,7 @@ import {
 import { ServiceTile } from "./service-tile";
 
 interface TileProps {
-  /** Fills the room that a hub without server tiles has to spare. */
+  /** Adds detail, for a hub that has no server tiles. */
   isDetailed: boolean;
 }
 

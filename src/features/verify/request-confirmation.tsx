@@ -17,7 +17,7 @@ interface RequestConfirmationProps {
   onOpenList: () => void;
 }
 
-/** Follows the request that was just submitted, from queued to accepted. */
+/** The current status of the request that was just submitted. */
 export function RequestConfirmation({
   request,
   onOpenForm,

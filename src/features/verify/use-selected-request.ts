@@ -4,7 +4,7 @@ import { useStore } from "zustand";
 import { useRuntime } from "@/hooks/use-runtime";
 import type { VerifyRequest } from "@/stores/verify/verify-request";
 
-/** Selects a request by localId, and follows it until it is deleted. */
+/** Selects a request by localId. request is its current version, or undefined once deleted. */
 export function useSelectedRequest(): [
   request: VerifyRequest | undefined,
   selectRequest: (localId: string | null) => void,

@@ -11,10 +11,6 @@ import {
   START_TIME,
 } from "../../../../tests/support/render-app";
 
-const DATA_SAVER_OPTIONS = {
-  storedRecords: { settings: { isDataSaverEnabled: true } },
-};
-
 describe("matches", () => {
   async function openMatches(options) {
     const app = await renderScreen("Matches", options);
@@ -124,7 +120,9 @@ describe("matches", () => {
   });
 
   it("shows the age of a live score that data saver does not poll", async () => {
-    await openMatches(DATA_SAVER_OPTIONS);
+    await openMatches({
+      storedRecords: { settings: { isDataSaverEnabled: true } },
+    });
 
     await advanceTime(15 * MINUTE_MS);
 

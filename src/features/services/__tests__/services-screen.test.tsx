@@ -7,7 +7,6 @@ import { openService } from "../../../../tests/support/open-service";
 import { LEAD_TITLE, tap } from "../../../../tests/support/reader-actions";
 import {
   advanceTime,
-  renderApp,
   renderScreen,
   resumeAt,
   setUpApp,
@@ -20,7 +19,9 @@ const DATA_SAVER_OPTIONS = {
 
 describe("Home's header and the hub", () => {
   it("shows the weather of the reader's state", async () => {
-    await renderApp({ storedRecords: { settings: { stateCode: "RS" } } });
+    await renderScreen("Home", {
+      storedRecords: { settings: { stateCode: "RS" } },
+    });
 
     expect(
       await screen.findByLabelText(/^البحر الأحمر .27°.، أمطار$/),
@@ -28,16 +29,16 @@ describe("Home's header and the hub", () => {
   });
 
   it("shows the headlines while the weather request hangs", async () => {
-    const { api, launch } = await setUpApp();
+    const { api, launchScreen } = await setUpApp();
     api.setFault({ type: "hang" }, "weather");
 
-    await launch();
+    await launchScreen("Home");
 
     expect(await screen.findByText(LEAD_TITLE)).toBeOnTheScreen();
   });
 
   it("omits a temperature that is a day old", async () => {
-    const app = await renderApp();
+    const app = await renderScreen("Home");
     await screen.findByText(/31°/);
     await app.setIsOnline(false);
 
@@ -48,7 +49,7 @@ describe("Home's header and the hub", () => {
   });
 
   it("requests no tile value under data saver", async () => {
-    const { api } = await renderApp(DATA_SAVER_OPTIONS);
+    const { api } = await renderScreen("Home", DATA_SAVER_OPTIONS);
     await screen.findByText(LEAD_TITLE);
 
     await openService("رقم BBAN");
@@ -58,11 +59,10 @@ describe("Home's header and the hub", () => {
   });
 
   it("shows cached weather under data saver", async () => {
-    const app = await renderApp(DATA_SAVER_OPTIONS);
-    await openService("الطقس");
+    const app = await renderScreen("Weather", DATA_SAVER_OPTIONS);
     await screen.findByText("بقية الولايات");
 
-    await app.launch();
+    await app.launchScreen("Home");
 
     expect(await screen.findByText(/31°/)).toBeOnTheScreen();
   });
