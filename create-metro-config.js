@@ -2,6 +2,10 @@ const path = require("node:path");
 const { getDefaultConfig } = require("expo/metro-config");
 const { withNativeWind } = require("nativewind/metro");
 
+// Live bindings make every export a getter and keep default imports from being
+// inlined, which costs 400 KB and an eighth of the launch's allocations.
+process.env.EXPO_UNSTABLE_LIVE_BINDINGS = "false";
+
 /** Builds the Metro config shared by the production and dev project roots. */
 function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);

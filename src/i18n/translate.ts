@@ -79,10 +79,16 @@ i18n.pluralization.register("ar", (_, count) => [
   "other",
 ]);
 
+// i18n-js copies its options and walks the key on every call.
+const constantStrings = new Map<TranslationKey, string>();
+
 /** Returns the string at key. `values.count` selects its plural form. */
 export function translate(
   key: TranslationKey,
   values?: Record<string, string | number>,
 ): string {
-  return i18n.t(key, values);
+  if (values) return i18n.t(key, values);
+  const text: string = constantStrings.get(key) ?? i18n.t(key);
+  constantStrings.set(key, text);
+  return text;
 }

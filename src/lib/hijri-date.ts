@@ -1,12 +1,6 @@
-import {
-  type Calendar,
-  CalendarDate,
-  GregorianCalendar,
-  IslamicUmalquraCalendar,
-  toCalendar,
-} from "@internationalized/date";
-
 import type { DateFields } from "./calendar-date";
+import { DAY_MS } from "./durations";
+import HIJRI_MONTHS from "./generated/hijri-months.json";
 
 export type CalendarName = "gregorian" | "hijri";
 
@@ -24,28 +18,60 @@ export const DATE_RANGES: Record<
   },
 };
 
-const CALENDARS: Record<CalendarName, Calendar> = {
-  gregorian: new GregorianCalendar(),
-  hijri: new IslamicUmalquraCalendar(),
-};
-
-function createDate(
-  calendarName: CalendarName,
-  { year, month, day }: DateFields,
-): CalendarDate {
-  return new CalendarDate(CALENDARS[calendarName], year, month, day);
+/** An epoch day counts the days since 1970-01-01. */
+interface Calendar {
+  /** month may be 13, for the next year's first. NaN outside the table. */
+  getMonthStart(year: number, month: number): number;
+  getDate(epochDay: number): DateFields;
 }
 
+const CALENDARS: Record<CalendarName, Calendar> = {
+  gregorian: {
+    // Date.UTC would read the years 0 to 99 as 1900 to 1999.
+    getMonthStart: (year, month) =>
+      new Date(0).setUTCFullYear(year, month - 1) / DAY_MS,
+    getDate(epochDay) {
+      const date = new Date(epochDay * DAY_MS);
+      return {
+        year: date.getUTCFullYear(),
+        month: date.getUTCMonth() + 1,
+        day: date.getUTCDate(),
+      };
+    },
+  },
+  hijri: {
+    getMonthStart(year, month) {
+      const { firstYear, monthStarts } = HIJRI_MONTHS;
+      return monthStarts[(year - firstYear) * 12 + month - 1] ?? NaN;
+    },
+    getDate(epochDay) {
+      const { firstYear, monthStarts } = HIJRI_MONTHS;
+      const index = monthStarts.findLastIndex((start) => start <= epochDay);
+      return {
+        year: firstYear + Math.floor(index / 12),
+        month: (index % 12) + 1,
+        day: epochDay - monthStarts[index]! + 1,
+      };
+    },
+  },
+};
+
+function getEpochDay(
+  calendarName: CalendarName,
+  { year, month, day }: DateFields,
+): number {
+  return CALENDARS[calendarName].getMonthStart(year, month) + day - 1;
+}
+
+/** NaN for a Hijri year outside DATE_RANGES. */
 export function countDaysInMonth(
   calendarName: CalendarName,
   { year, month }: Omit<DateFields, "day">,
 ): number {
-  return CALENDARS[calendarName].getDaysInMonth(
-    createDate(calendarName, { year, month, day: 1 }),
-  );
+  const { getMonthStart } = CALENDARS[calendarName];
+  return getMonthStart(year, month + 1) - getMonthStart(year, month);
 }
 
-// CalendarDate clamps an invalid field silently, so each is checked first.
 function isSupportedDate(
   calendarName: CalendarName,
   fields: DateFields,
@@ -56,10 +82,10 @@ function isSupportedDate(
   if (day < 1 || day > countDaysInMonth(calendarName, fields)) return false;
 
   const { first, last } = DATE_RANGES[calendarName];
-  const date = createDate(calendarName, fields);
+  const epochDay = getEpochDay(calendarName, fields);
   return (
-    date.compare(createDate(calendarName, first)) >= 0 &&
-    date.compare(createDate(calendarName, last)) <= 0
+    epochDay >= getEpochDay(calendarName, first) &&
+    epochDay <= getEpochDay(calendarName, last)
   );
 }
 
@@ -68,12 +94,9 @@ function convertDate(
   source: CalendarName,
   target: CalendarName,
 ): DateFields | null {
-  if (!isSupportedDate(source, fields)) return null;
-  const { year, month, day } = toCalendar(
-    createDate(source, fields),
-    CALENDARS[target],
-  );
-  return { year, month, day };
+  return isSupportedDate(source, fields)
+    ? CALENDARS[target].getDate(getEpochDay(source, fields))
+    : null;
 }
 
 /** The Umm al-Qura date, or null if date is invalid or outside DATE_RANGES. */

@@ -22,6 +22,8 @@ import { useBottomPadding } from "./use-bottom-padding";
 
 // Rows, and so their thumbnails, mount only this far beyond the viewport.
 const DRAW_DISTANCE = 200;
+// FlashList mounts the first screen in batches, with one commit each.
+const FIRST_SCREEN_BATCHES = { initialDrawBatchSize: 4 };
 const CARD_GAP = 10;
 const NO_SCROLL_ANCHORING = { disabled: true };
 
@@ -94,6 +96,7 @@ export function CardList<Item>({
       renderItem={renderItem}
       CellRendererComponent={CardCell}
       drawDistance={DRAW_DISTANCE}
+      overrideProps={FIRST_SCREEN_BATCHES}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

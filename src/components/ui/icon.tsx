@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 // eslint-disable-next-line no-restricted-imports -- An icon has no direction and no text size.
 import { Text as NativeText } from "react-native";
-import Svg, { Path } from "react-native-svg";
+import { Path, Svg } from "react-native-svg";
 
 import type { ColorToken } from "@/theme/colors";
 import GLYPHS from "@/theme/generated/icon-glyphs.json";
