@@ -70,10 +70,9 @@ function getPluralCategory(count: number): string {
   return remainder >= 11 ? "many" : "other";
 }
 
-const i18n = new I18n(
-  { ar: ARABIC_STRINGS },
-  { locale: "ar", defaultLocale: "ar" },
-);
+const i18n = new I18n({}, { locale: "ar", defaultLocale: "ar" });
+// The constructor would make a deep copy of every string at launch.
+i18n.translations = { ar: ARABIC_STRINGS };
 i18n.pluralization.register("ar", (_, count) => [
   getPluralCategory(count),
   "other",

@@ -57,6 +57,7 @@ export function Icon({
       allowFontScaling={false}
       cssInterop={false}
       style={{
+        width: size,
         color,
         fontFamily: FONT_FAMILIES.icons,
         fontSize: size,
