@@ -1,8 +1,9 @@
 import { readBlocks } from "./article-html/read-blocks";
-import { writeBlocks } from "./article-html/write-html";
+import { writeHtml } from "./article-html/write-html";
 
 /**
  * Rebuilds html from an allow-list, with one top-level element on each line.
+ * Article runs the same two steps, and calls writeHtml as each segment mounts.
  *
  * Relative URLs resolve against baseUrl. An http image is upgraded to https
  * unless it shares the origin of apiBaseUrl. An embed becomes
@@ -15,6 +16,5 @@ export function sanitizeArticleHtml(
   baseUrl: string,
   apiBaseUrl?: string,
 ): string {
-  const blocks = readBlocks(html, { baseUrl, apiBaseUrl });
-  return writeBlocks(blocks).join("\n");
+  return writeHtml(readBlocks(html, { baseUrl, apiBaseUrl }));
 }

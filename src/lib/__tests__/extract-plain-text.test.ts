@@ -1,4 +1,4 @@
-import { extractPlainText } from "../extract-plain-text";
+import { extractFirstParagraph, extractPlainText } from "../extract-plain-text";
 
 // prettier-ignore
 test.each([
@@ -13,4 +13,14 @@ test.each([
   ["returns nothing for a body that is too deep", `${"<div>".repeat(101)}أ`, ""],
 ])("%s", (_title, html, expectedText) => {
   expect(extractPlainText(html)).toBe(expectedText);
+});
+
+// prettier-ignore
+test.each([
+  ["bare text", "أ\nب\n\nج", "أ ب"],
+  ["a body that opens with a caption and a heading", '<p class="wp-caption-text">أ</p><h2>ب</h2><p>ج</p>', "ج"],
+  ["a body that opens with a shortcode", '<p>[gallery ids="1"]</p><p>أ</p>', "أ"],
+  ["a body without text", '<img src="https://a.example/a.jpg">', ""],
+])("extracts the first paragraph of %s", (_title, html, expectedText) => {
+  expect(extractFirstParagraph(html)).toBe(expectedText);
 });

@@ -56,6 +56,15 @@ export interface TableCell {
   blocks: Block[];
 }
 
+export interface ListBlock {
+  type: "list";
+  isOrdered: boolean;
+  start?: number;
+  /** The first item began in the previous block, so it has no marker. */
+  isContinued?: boolean;
+  items: Block[][];
+}
+
 /** The allow-list: only what this type can express survives sanitising. */
 export type Block =
   | TextBlock
@@ -63,9 +72,18 @@ export type Block =
   | EmbedBlock
   | { type: "rule" }
   | { type: "quote"; blocks: Block[] }
-  | { type: "list"; isOrdered: boolean; start?: number; items: Block[][] }
+  | ListBlock
   | { type: "table"; rows: TableCell[][] };
 
 export function getRunsText(runs: TextRun[]): string {
   return runs.map((run) => run.text).join("");
+}
+
+/** The paragraphs, images and table rows in blocks, at any depth. */
+export function countRows(blocks: Block[]): number {
+  return blocks.reduce((count, block) => {
+    if (block.type === "quote") return count + countRows(block.blocks);
+    if (block.type === "list") return count + countRows(block.items.flat());
+    return count + (block.type === "table" ? block.rows.length : 1);
+  }, 0);
 }

@@ -1,9 +1,10 @@
 import { type ChildNode, type Element, isTag } from "domhandler";
 
-import type { Block, TableCell } from "./blocks";
+import { type Block, countRows, type TableCell } from "./blocks";
 import { isNonContent, readInteger } from "./read-attributes";
 
 const MAX_CELL_SPAN = 50;
+const MAX_CELL_ROW_COUNT = 20;
 const ROW_GROUP_TAG_NAMES = ["thead", "tbody", "tfoot"];
 
 /** Returns the blocks of a table element. readBlocks reads a cell's content. */
@@ -43,11 +44,12 @@ export function readTable(
 
   readRows(table);
   const cellBlocks = rows.flat().flatMap((cell) => cell.blocks);
-  // A table with one column, or around another table, is page layout.
+  // A table with one column, or around another table or a long text, is page layout.
   const isDataTable =
     cellBlocks.length > 0 &&
     rows.some((cells) => cells.length > 1) &&
-    !cellBlocks.some(({ type }) => type === "table");
+    !cellBlocks.some(({ type }) => type === "table") &&
+    rows.flat().every(({ blocks }) => countRows(blocks) <= MAX_CELL_ROW_COUNT);
   const blocks: Block[] = isDataTable ? [{ type: "table", rows }] : cellBlocks;
   return blocks.concat(readBlocks(trailingNodes));
 }

@@ -81,7 +81,10 @@ function writeBlock(block: Block): string {
         block.items
           .map((item) => writeElement("li", writeItemContent(item)))
           .join(""),
-        { start: block.start },
+        {
+          start: block.start,
+          "data-continued": block.isContinued ? "true" : undefined,
+        },
       );
     case "table":
       return writeElement(
@@ -94,7 +97,7 @@ function writeBlock(block: Block): string {
 }
 
 /** Returns one HTML element per block. A caption joins its subject in a figure. */
-export function writeBlocks(blocks: Block[]): string[] {
+function writeBlocks(blocks: Block[]): string[] {
   const elements: string[] = [];
   blocks.forEach((block, index) => {
     if (block.type !== "text" || block.tagName !== "figcaption") {
@@ -107,4 +110,9 @@ export function writeBlocks(blocks: Block[]): string[] {
     elements.push(writeElement("figure", subject + writeBlock(block)));
   });
   return elements;
+}
+
+/** The sanitised HTML of blocks, with one top-level element on each line. */
+export function writeHtml(blocks: Block[]): string {
+  return writeBlocks(blocks).join("\n");
 }

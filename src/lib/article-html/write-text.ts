@@ -14,10 +14,12 @@ function getBlockText(block: Block): string {
     case "list":
       return block.items
         .map((item, index) => {
+          const text = getBlocksText(item, "\n");
+          if (index === 0 && block.isContinued) return text;
           const marker = block.isOrdered
             ? `${(block.start ?? 1) + index}.`
             : "•";
-          return `${marker} ${getBlocksText(item, "\n")}`;
+          return `${marker} ${text}`;
         })
         .join("\n");
     case "table":

@@ -42,6 +42,12 @@ export function ListRenderer({ tnode }: { tnode: TNode }): ReactElement {
   const start = Number(tnode.attributes.start ?? 1);
   const isOrdered = tnode.tagName === "ol";
   const bullet = tnode.parent?.tagName === "li" ? "–" : "•";
+  const isContinued = "data-continued" in tnode.attributes;
+
+  function getMarker(index: number): string {
+    if (index === 0 && isContinued) return "";
+    return isOrdered ? formatOrdinal(start + index) : bullet;
+  }
 
   return (
     <View role="list" className="gap-1.5">
@@ -54,7 +60,7 @@ export function ListRenderer({ tnode }: { tnode: TNode }): ReactElement {
             align="center"
             className="min-w-4"
           >
-            {isOrdered ? formatOrdinal(start + index) : bullet}
+            {getMarker(index)}
           </Text>
           <View className="flex-1 gap-1.5">
             <BlockContent tnode={item} />

@@ -9,7 +9,7 @@ import {
 import { memo, type ReactElement, type ReactNode } from "react";
 
 import type { Block } from "@/lib/article-html/blocks";
-import { writeBlocks } from "@/lib/article-html/write-html";
+import { writeHtml } from "@/lib/article-html/write-html";
 import { sanitizeArticleHtml } from "@/lib/sanitize-article-html";
 
 import { BlockContent } from "./block-content";
@@ -92,7 +92,7 @@ export const HtmlBlocks = memo(function HtmlBlocks({
     <RenderHTMLSource
       // Only the library's own image renderer, which is replaced, reads this.
       contentWidth={0}
-      source={{ html: writeBlocks(blocks).join("") }}
+      source={{ html: writeHtml(blocks) }}
     />
   );
 });

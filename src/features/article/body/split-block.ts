@@ -1,14 +1,30 @@
-import type { Block, TableCell } from "@/lib/article-html/blocks";
+import {
+  type Block,
+  countRows,
+  type ListBlock,
+  type TableCell,
+} from "@/lib/article-html/blocks";
 
-/** The most rows, items or quoted blocks in one part. */
+/** The most rows in one part, not counting a table's header. */
 const MAX_PART_SIZE = 20;
 
-function splitIntoParts<Item>(items: Item[]): Item[][] {
-  return Array.from(
-    { length: Math.ceil(items.length / MAX_PART_SIZE) },
-    (_, index) =>
-      items.slice(index * MAX_PART_SIZE, (index + 1) * MAX_PART_SIZE),
-  );
+/** Groups consecutive items into parts of at most MAX_PART_SIZE rows. */
+function groupIntoParts<Item>(
+  items: Item[],
+  getBlocks: (item: Item) => Block[],
+): Item[][] {
+  const parts: Item[][] = [];
+  let partRowCount = Infinity;
+  for (const item of items) {
+    const rowCount = countRows(getBlocks(item));
+    if (partRowCount + rowCount > MAX_PART_SIZE) {
+      parts.push([]);
+      partRowCount = 0;
+    }
+    parts.at(-1)?.push(item);
+    partRowCount += rowCount;
+  }
+  return parts;
 }
 
 /** Repeats the header rows in each part, and never splits a row span. */
@@ -38,25 +54,38 @@ function splitRows(rows: TableCell[][]): TableCell[][][] {
   return [...parts, part];
 }
 
+/** Splits the content of a quote or a list item. */
+function splitContent(blocks: Block[]): Block[][] {
+  return groupIntoParts(blocks.flatMap(splitBlock), (block) => [block]);
+}
+
+function splitList(list: ListBlock): ListBlock[] {
+  const itemParts = list.items.flatMap((item, itemIndex) =>
+    splitContent(item).map((blocks, partIndex) => ({
+      blocks,
+      ordinal: (list.start ?? 1) + itemIndex,
+      isContinued: partIndex > 0,
+    })),
+  );
+  // Two parts of one item exceed MAX_PART_SIZE, so a continued part comes first.
+  return groupIntoParts(itemParts, ({ blocks }) => blocks).map((parts) => ({
+    ...list,
+    items: parts.map(({ blocks }) => blocks),
+    start: parts[0]?.ordinal,
+    isContinued: parts[0]?.isContinued,
+  }));
+}
+
 /** Splits a long table, list or quote into blocks that can mount separately. */
 export function splitBlock(block: Block): Block[] {
+  if (countRows([block]) <= MAX_PART_SIZE) return [block];
   switch (block.type) {
     case "table":
       return splitRows(block.rows).map((rows) => ({ ...block, rows }));
     case "list":
-      return splitIntoParts(block.items).map((items, index) => ({
-        ...block,
-        items,
-        start: (block.start ?? 1) + index * MAX_PART_SIZE,
-      }));
-    case "quote": {
-      const innerBlocks = block.blocks.flatMap(splitBlock);
-      const parts =
-        innerBlocks.length > block.blocks.length
-          ? innerBlocks.map((innerBlock) => [innerBlock])
-          : splitIntoParts(innerBlocks);
-      return parts.map((blocks) => ({ ...block, blocks }));
-    }
+      return splitList(block);
+    case "quote":
+      return splitContent(block.blocks).map((blocks) => ({ ...block, blocks }));
     default:
       return [block];
   }

@@ -2,14 +2,16 @@ import { act, screen, within } from "@testing-library/react-native";
 import { openURL } from "expo-linking";
 import { Image } from "react-native";
 
-import { scrollTo, tap } from "../../../../../tests/support/reader-actions";
+import {
+  scrollTo,
+  tap,
+  tapLabel,
+} from "../../../../../tests/support/reader-actions";
 import { setUpApp } from "../../../../../tests/support/render-app";
 
 const CANONICAL_URL = "https://news.example/2027/bridge";
 const IMAGE_URL = "https://news.example/a.webp";
 const IMAGE_HTML = '<img src="/a.webp" alt="جسر" width="800" height="400">';
-
-beforeEach(() => jest.clearAllMocks());
 
 async function openBody(bodyHtml, settings = {}) {
   const app = await setUpApp({ storedRecords: { settings } });
@@ -117,6 +119,14 @@ describe("text", () => {
     expect(await screen.findAllByText("صف")).toHaveLength(20);
   });
 
+  test("numbers an item once when its nested list is split", async () => {
+    await openBody(`<ol><li>باب<ul>${"<li>بند".repeat(21)}</ul></ol>`);
+
+    await screen.findAllByText("بند");
+
+    expect(screen.getAllByText("\u200F1.")).toHaveLength(1);
+  });
+
   test("scales a table with the reader's text size", async () => {
     await openBody("<table><tr><td>السمسم<td>900</table>", { textScale: 1.5 });
 
@@ -144,7 +154,7 @@ describe("links", () => {
   test("opens a video-only body from its card", async () => {
     await openBody('<iframe src="http://youtube.com/embed/a1"></iframe>');
 
-    await tap("link", "شاهد الفيديو، youtube.com");
+    await tapLabel("شاهد الفيديو، youtube.com");
 
     expect(openURL).toHaveBeenCalledWith("https://www.youtube.com/watch?v=a1");
   });
@@ -189,7 +199,7 @@ describe("images", () => {
     await screen.findByText("تعليق");
     expect(queryBodyImage()).toBeUndefined();
 
-    await tap("button", "تحميل الصورة، جسر");
+    await tapLabel("تحميل الصورة، جسر");
 
     expect(queryBodyImage()).toBeDefined();
   });
@@ -199,7 +209,7 @@ describe("images", () => {
     await screen.findByText("تعليق");
     act(() => queryBodyImage().props.onError());
 
-    await tap("button", /^تعذّر تحميل الصورة/);
+    await tapLabel(/^تعذّر تحميل الصورة/);
 
     expect(queryBodyImage()).toBeDefined();
   });
@@ -215,7 +225,7 @@ test.each([
     await openBody(bodyHtml);
     await screen.findByText(expectedMessage);
 
-    await tap("button", "افتح الخبر في الموقع");
+    await tapLabel("افتح الخبر في الموقع");
 
     expect(openURL).toHaveBeenCalledWith(CANONICAL_URL);
   },

@@ -1,3 +1,6 @@
+import { writeHtml } from "@/lib/article-html/write-html";
+import { sanitizeArticleHtml } from "@/lib/sanitize-article-html";
+
 import { readBody } from "../read-body";
 
 const LEAD_IMAGE_URL = "https://news.example/uploads/2027/01/جسر-1024x576.jpg";
@@ -74,6 +77,12 @@ describe("chunks", () => {
   test.each([
     ["table", TABLE],
     ["list", LIST],
+    ["list in one item", `<ul><li>باب${LIST}</ul>`],
+    [
+      "list of short lists",
+      `<ul>${`<li>باب<ul>${"<li>بند".repeat(19)}</ul>`.repeat(50)}</ul>`,
+    ],
+    ["list in one cell", `<table><tr><td>باب<td>${LIST}</table>`],
     ["quoted list", `<blockquote>${LIST}</blockquote>`],
     ["quote", `<blockquote>${"<p>سطر</p>".repeat(1000)}</blockquote>`],
   ])("hold at most 80 rows of a 1,000-row %s", (_name, html) => {
@@ -94,6 +103,14 @@ describe("chunks", () => {
     expect(readHtml(LIST).segments[1].text).toMatch(/^25\. بند\n/);
   });
 
+  test("number the item after a split one in sequence", () => {
+    const { segments } = readHtml(
+      `<ol><li>أ<ul>${"<li>بند".repeat(25)}</ul><li>ب</ol>`,
+    );
+
+    expect(segments.at(-1).text).toBe(`${"• بند\n".repeat(5)}2. ب`);
+  });
+
   test("keep the rows of a row span together", () => {
     const { segments } = readHtml(
       `<table><tr><td rowspan="30">أ<td>1${"<tr><td>1".repeat(29)}<tr><td>ب<td>2</table>`,
@@ -101,4 +118,15 @@ describe("chunks", () => {
 
     expect(segments.at(-1).text).toBe("ب | 2");
   });
+});
+
+test("the segments draw what sanitizeArticleHtml returns", () => {
+  const html =
+    '<h1>أ</h1>ب <a href="/c">ج</a><script>run()</script>[caption caption="د"]<img src="/d.jpg">[/caption]<ol><li>هـ</ol>[vc_video link="https://youtu.be/a1"]';
+
+  const { segments } = readHtml(html);
+
+  expect(segments.map(({ blocks }) => writeHtml(blocks)).join("\n")).toBe(
+    sanitizeArticleHtml(html, "https://news.example/bridge/"),
+  );
 });
