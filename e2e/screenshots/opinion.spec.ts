@@ -96,3 +96,17 @@ defineScreenshots(
   },
   { settings: { isDataSaverEnabled: true } },
 );
+
+defineScreenshots("many writers", async ({ page, api, capture }) => {
+  for (const name of ["سلمى عوض", "عمر الفاضل", "نهى بابكر", "مازن الأمين"])
+    api.content.writers.push({ id: name, name });
+  await page.goto("/");
+  await tap(page, "tab", "رأي");
+  await tap(page, "button", "كتّاب آخرون");
+  await expectText(page, "كتّاب الرأي");
+  await capture("opinion-writers-sheet");
+
+  await tap(page, "radio", "مازن الأمين");
+  await expectText(page, "صفحة مازن الأمين");
+  await capture("opinion-writer-from-sheet");
+});

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import { memo, type ReactElement, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 
 import { Chip } from "./chip";
@@ -9,6 +9,8 @@ interface ChipRowProps<Value> {
   selectedValue: Value;
   /** While it is stable, a selection renders only the two chips that change. */
   onSelect: (value: Value) => void;
+  /** An action after the chips. */
+  children?: ReactNode;
 }
 
 function OptionChip<Value>({
@@ -37,6 +39,7 @@ export function ChipRow<Value extends string | undefined>({
   options,
   selectedValue,
   onSelect,
+  children,
 }: ChipRowProps<Value>): ReactElement {
   return (
     <View role="tablist">
@@ -55,6 +58,7 @@ export function ChipRow<Value extends string | undefined>({
             onSelect={onSelect}
           />
         ))}
+        {children}
       </ScrollView>
       <EndFade color="background" />
     </View>

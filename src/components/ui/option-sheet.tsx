@@ -82,7 +82,7 @@ export function OptionSheet<Value extends string | number>({
               {label}
             </Text>
             {detail ? (
-              <Text variant="caption" color="muted">
+              <Text variant="caption" color="muted" className="max-w-[45%]">
                 {detail}
               </Text>
             ) : null}

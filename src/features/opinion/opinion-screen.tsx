@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useMemo, useState } from "react";
+import { type ReactElement, useCallback, useState } from "react";
 import { View } from "react-native";
 
 import type { ArticleSummary } from "@/api/resources/articles";
@@ -7,7 +7,6 @@ import { PagedList } from "@/components/layout/paged-list";
 import { Screen } from "@/components/layout/screen";
 import { TabHeader } from "@/components/layout/tab-header";
 import { Button } from "@/components/ui/button";
-import { ChipRow } from "@/components/ui/chip-row";
 import { Text } from "@/components/ui/text";
 import { useArticleList } from "@/hooks/use-article-list";
 import { type QueryState, useResource } from "@/hooks/use-resource";
@@ -18,6 +17,7 @@ import { findWriter } from "@/lib/writer-identity";
 import { ColumnCard } from "./column-card";
 import { ColumnsSkeleton } from "./columns-skeleton";
 import { FilteredColumns } from "./filtered-columns";
+import { WriterChips } from "./writer-chips";
 
 const SKELETON = <ColumnsSkeleton />;
 
@@ -52,24 +52,6 @@ export function OpinionScreen(): ReactElement {
   const isWritersFailureShown =
     !writers && writerPage.failure && !columns.failure;
 
-  // Memoised, so that the chips do not render again as the columns load.
-  const chips = useMemo(
-    () => (
-      <ChipRow
-        options={[
-          { value: undefined, label: translate("opinion.allWriters") },
-          ...(writers ?? []).map(({ id, name }) => ({
-            value: id,
-            label: name,
-          })),
-        ]}
-        selectedValue={selectedWriter?.id}
-        onSelect={setWriterId}
-      />
-    ),
-    [selectedWriter, writers],
-  );
-
   const isOffline = columns.failure === "connection";
   const renderCard = useCallback(
     (column: ArticleSummary) => (
@@ -88,7 +70,15 @@ export function OpinionScreen(): ReactElement {
         title={translate("tabs.Opinion")}
         subtitle={translate("opinion.subtitle")}
       />
-      {isWritersFailureShown ? <WritersFailure state={writerPage} /> : chips}
+      {isWritersFailureShown ? (
+        <WritersFailure state={writerPage} />
+      ) : (
+        <WriterChips
+          writers={writers}
+          selectedWriter={selectedWriter}
+          onSelect={setWriterId}
+        />
+      )}
       {selectedWriter ? (
         <FilteredColumns
           writer={selectedWriter}

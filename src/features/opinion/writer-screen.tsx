@@ -27,12 +27,12 @@ function describeActivity(
   now: number,
 ): string | undefined {
   if (!data[0]) return undefined;
-  const latest = translate("opinion.latestColumn", {
+  const latestColumnText = translate("opinion.latestColumn", {
     time: formatElapsedTime(data[0].publishedAt, now),
   });
   return nextPageStatus === "ended"
-    ? `${translate("opinion.columnCount", { count: data.length })} · ${latest}`
-    : latest;
+    ? `${translate("opinion.columnCount", { count: data.length })} · ${latestColumnText}`
+    : latestColumnText;
 }
 
 function WriterProfile({

@@ -1,6 +1,8 @@
 export const opinionStrings = {
   subtitle: "أعمدة ومقالات بأقلام سودانية",
   allWriters: "كل الكتّاب",
+  moreWriters: "كتّاب آخرون",
+  searchWriters: "ابحث عن كاتب",
   emptyTitle: "لا توجد مقالات بعد",
   emptyMessage: "ستظهر مقالات الكتّاب هنا فور نشرها.",
   writerEmptyMessage: "لا توجد مقالات منشورة بقلم {{name}} حتى الآن.",

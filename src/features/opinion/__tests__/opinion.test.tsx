@@ -5,7 +5,7 @@ import {
   findListedTitles,
   openArticle,
   scrollToListEnd,
-  tap,
+  tapLabel,
 } from "../../../../tests/support/reader-actions";
 import { renderScreen, setUpApp } from "../../../../tests/support/render-app";
 
@@ -16,12 +16,12 @@ const TAYEB = { writerId: "w-2", authorName: "الطيب إدريس" };
 
 async function openOpinion(options) {
   const app = await renderScreen("Opinion", options);
-  await screen.findByRole("tab", { name: HALA.authorName });
+  await screen.findByLabelText(HALA.authorName);
   return app;
 }
 
 async function findCard(title) {
-  return within(await screen.findByRole("link", { name: title }));
+  return within(await screen.findByLabelText(title));
 }
 
 function listTitlesBy(api, writer) {
@@ -63,7 +63,7 @@ async function setUpArchive({ newerCount, isSpecOnly = false }) {
 async function selectHala(app) {
   await app.launchScreen("Opinion");
   await findListedTitles();
-  await tap("tab", HALA.authorName);
+  await tapLabel(HALA.authorName);
 }
 
 describe("a column's card", () => {
@@ -81,13 +81,17 @@ describe("a column's card", () => {
 
     const card = await findCard(/^تحويلات المغتربين/);
 
-    expect(card.getByText("م", { includeHiddenElements: true })).toBeTruthy();
+    expect(
+      card.getByText("م", { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
   });
 
   it("shows the author's name when the writers fail to load", async () => {
     await openWithFailedWriters();
 
-    expect((await findCard(FIRST_TITLE)).getByText("هالة النور")).toBeTruthy();
+    expect(
+      (await findCard(FIRST_TITLE)).getByText("هالة النور"),
+    ).toBeOnTheScreen();
   });
 
   it("opens Article with the writer's byline", async () => {
@@ -102,11 +106,11 @@ describe("a column's card", () => {
     await openOpinion();
     await openArticle(FIRST_TITLE);
 
-    await tap("button", "رجوع");
+    await tapLabel("رجوع");
 
     expect(
       await (await findCard(FIRST_TITLE)).findByText("مقروء"),
-    ).toBeTruthy();
+    ).toBeOnTheScreen();
   });
 
   it("is marked offline when its text is not on the phone", async () => {
@@ -134,7 +138,9 @@ describe("when the writers fail to load", () => {
   it("Opinion says so", async () => {
     await openWithFailedWriters();
 
-    expect(await screen.findByText("تعذّر تحميل قائمة الكتّاب")).toBeTruthy();
+    expect(
+      await screen.findByText("تعذّر تحميل قائمة الكتّاب"),
+    ).toBeOnTheScreen();
   });
 
   it("Retry brings their chips", async () => {
@@ -143,9 +149,11 @@ describe("when the writers fail to load", () => {
     await screen.findByText("تعذّر تحميل قائمة الكتّاب");
     api.clearFaults();
 
-    await tap("button", "إعادة المحاولة");
+    await tapLabel("إعادة المحاولة");
 
-    expect(await screen.findByRole("tab", { name: "هالة النور" })).toBeTruthy();
+    expect(
+      await screen.findByRole("tab", { name: "هالة النور" }),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -175,11 +183,11 @@ describe("a writer's chip", () => {
     const app = await setUpArchive({ newerCount: 25 });
     app.api.publishArticle({ title: "عمود جديد", section: "opinion", ...HALA });
     await app.launchScreen("Opinion");
-    await screen.findByRole("tab", { name: HALA.authorName });
+    await screen.findByLabelText(HALA.authorName);
     await findListedTitles();
     await app.setIsOnline(false);
 
-    await tap("tab", HALA.authorName);
+    await tapLabel(HALA.authorName);
 
     await waitFor(async () =>
       expect(await findListedTitles()).toEqual(["عمود جديد"]),
@@ -192,7 +200,7 @@ describe("a writer's chip", () => {
     await findListedTitles();
     app.api.setFault({ type: "status", status: 503 }, "articles");
 
-    await tap("tab", HALA.authorName);
+    await tapLabel(HALA.authorName);
 
     expect(await screen.findByText("تعذّر التحميل")).toBeOnTheScreen();
   });
@@ -200,9 +208,36 @@ describe("a writer's chip", () => {
   it("leads to the writer's page", async () => {
     await selectHala(await setUpApp());
 
-    await tap("button", "صفحة هالة النور");
+    await tapLabel("صفحة هالة النور");
 
     expect(await screen.findByText("عمود «على الضفاف»")).toBeOnTheScreen();
+  });
+});
+
+describe("with 60 writers", () => {
+  async function openWithManyWriters() {
+    const app = await setUpApp();
+    app.api.content.writers = Array.from({ length: 60 }, (_, index) => ({
+      id: `guest-${index}`,
+      name: `كاتب ${index + 1}`,
+    }));
+    await app.launchScreen("Opinion");
+    await screen.findByLabelText("كاتب 1");
+  }
+
+  it("only the first eight have a chip", async () => {
+    await openWithManyWriters();
+
+    expect(screen.getAllByLabelText(/^كاتب \d+$/)).toHaveLength(8);
+  });
+
+  it("one that is chosen from the sheet gets the selected chip", async () => {
+    await openWithManyWriters();
+    await tapLabel("كتّاب آخرون");
+
+    await tapLabel("كاتب 60");
+
+    expect(screen.getByLabelText("كاتب 60")).toBeSelected();
   });
 });
 
@@ -217,7 +252,7 @@ describe("a writer's chip on a spec-only server", () => {
     });
     await app.launchScreen("Opinion");
 
-    await tap("tab", "أحمد إبراهيم");
+    await tapLabel("أحمد إبراهيم");
 
     await expectTitles(["عمود جديد"]);
   });
@@ -234,11 +269,11 @@ describe("a writer's chip on a spec-only server", () => {
     const app = await setUpArchive({ newerCount: 100, isSpecOnly: true });
     publishColumns(app.api, HALA, 1);
     await selectHala(app);
-    await screen.findByRole("button", { name: SHOW_OLDER });
+    await screen.findByLabelText(SHOW_OLDER);
 
     await scrollToListEnd();
 
-    expect(screen.getByRole("button", { name: SHOW_OLDER })).toBeOnTheScreen();
+    expect(screen.getByLabelText(SHOW_OLDER)).toBeOnTheScreen();
     // Opinion's own first page, and three for the writer.
     expect(listColumnRequests(app.api)).toHaveLength(4);
   });
@@ -253,7 +288,7 @@ describe("a writer's chip on a spec-only server", () => {
     const app = await setUpArchive({ newerCount: 65, isSpecOnly: true });
     await selectHala(app);
 
-    await tap("button", SHOW_OLDER);
+    await tapLabel(SHOW_OLDER);
 
     await expectTitles(listTitlesBy(app.api, HALA));
   });
@@ -261,10 +296,10 @@ describe("a writer's chip on a spec-only server", () => {
   it("offers Retry when the older pages fail", async () => {
     const app = await setUpArchive({ newerCount: 65, isSpecOnly: true });
     await selectHala(app);
-    await screen.findByRole("button", { name: SHOW_OLDER });
+    await screen.findByLabelText(SHOW_OLDER);
     app.api.setFault({ type: "status", status: 503 }, "articles");
 
-    await tap("button", SHOW_OLDER);
+    await tapLabel(SHOW_OLDER);
 
     expect(await screen.findByText("تعذّر تحميل المزيد")).toBeOnTheScreen();
   });
@@ -274,7 +309,7 @@ describe("a writer's chip on a spec-only server", () => {
     app.api.content.writers = [{ id: "w-9", name: "سلمى" }];
     await app.launchScreen("Opinion");
 
-    await tap("tab", "سلمى");
+    await tapLabel("سلمى");
 
     expect(await screen.findByText(/منشورة بقلم سلمى/)).toBeOnTheScreen();
   });
@@ -319,9 +354,9 @@ describe("a writer's page", () => {
   it("follows the writer", async () => {
     await renderScreen("Writer", { params: HALA_PARAMS });
 
-    await tap("button", "تابِع");
+    await tapLabel("تابِع");
 
-    expect(screen.getByRole("button", { name: "تتابعه" })).toBeOnTheScreen();
+    expect(screen.getByLabelText("تتابعه")).toBeOnTheScreen();
   });
 
   it("lists the cached columns offline after a restart", async () => {
