@@ -26,6 +26,9 @@ const VIDEO_STYLE: ViewStyle = {
 
 // Limits the data that is downloaded and discarded when the reader leaves.
 const FORWARD_BUFFER_SEC = 15;
+// Android shows no progress until it has this much, so with the default of 2 s
+// a slow stream would time out.
+const MIN_PLAYBACK_BUFFER_SEC = 1;
 
 interface StreamPlayerProps {
   streamUrl: string;
@@ -44,6 +47,7 @@ export function StreamPlayer({
   const player = useVideoPlayer(streamUrl, (newPlayer) => {
     newPlayer.bufferOptions = {
       preferredForwardBufferDuration: FORWARD_BUFFER_SEC,
+      minBufferForPlayback: MIN_PLAYBACK_BUFFER_SEC,
     };
   });
   const isOnline = useIsOnline();

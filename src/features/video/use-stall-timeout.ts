@@ -7,9 +7,9 @@ const STALL_TIMEOUT_MS = 30 * SECOND_MS;
 const POLL_INTERVAL_MS = 2 * SECOND_MS;
 
 /**
- * Calls onTimeout when isBuffering has held for 30 s in which the buffer did
- * not grow. Android reports bufferedPosition as 0 while it buffers, so there
- * the only progress is the end of isBuffering.
+ * Calls onTimeout when isBuffering has held for 30 s without progress: the
+ * stream's metadata, or a longer buffer. Android reports bufferedPosition as 0
+ * while it buffers, so there only the metadata and the end of isBuffering count.
  */
 export function useStallTimeout(
   player: VideoPlayer,
@@ -23,6 +23,9 @@ export function useStallTimeout(
     let previousPosition = player.bufferedPosition;
     // Counting polls leaves out the time in which the app was suspended.
     let stalledMs = 0;
+    const subscription = player.addListener("sourceLoad", () => {
+      stalledMs = 0;
+    });
     const timer = setInterval(() => {
       const position = player.bufferedPosition;
       stalledMs =
@@ -30,6 +33,9 @@ export function useStallTimeout(
       previousPosition = position;
       if (stalledMs === STALL_TIMEOUT_MS) handleTimeout();
     }, POLL_INTERVAL_MS);
-    return () => clearInterval(timer);
+    return () => {
+      subscription.remove();
+      clearInterval(timer);
+    };
   }, [isBuffering, player]);
 }

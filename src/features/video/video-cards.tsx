@@ -10,6 +10,7 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useElapsedTime } from "@/hooks/use-current-time";
 import { useImageSource } from "@/hooks/use-image-source";
+import { translate } from "@/i18n/translate";
 import type { ColorToken } from "@/theme/colors";
 import { useIsLargeText } from "@/theme/theme-provider";
 
@@ -21,8 +22,12 @@ interface VideoCardProps {
   onOpen: (video: Video) => void;
 }
 
-function describeVideo({ title, durationSec }: Video): string {
-  return `${title}، ${describeDuration(durationSec)}`;
+/** The accessible name of a card. */
+function describeVideo(
+  { title, durationSec }: Video,
+  elapsedTime: string,
+): string {
+  return `${title}، ${describeDuration(durationSec)}، ${elapsedTime}`;
 }
 
 function DurationBadge({ video }: { video: Video }): ReactElement {
@@ -55,6 +60,7 @@ function PlayMark({
 
 interface VideoMetadataProps {
   video: Video;
+  elapsedTime: string;
   isOffline: boolean;
   /** Set where no thumbnail shows the duration. */
   hasDuration: boolean;
@@ -63,11 +69,11 @@ interface VideoMetadataProps {
 
 function VideoMetadata({
   video,
+  elapsedTime,
   isOffline,
   hasDuration,
   color = "muted",
 }: VideoMetadataProps): ReactElement {
-  const elapsedTime = useElapsedTime(video.publishedAt);
   return (
     <>
       <Text variant="caption" color={color}>
@@ -86,10 +92,12 @@ export const FeaturedVideoCard = memo(function FeaturedVideoCard({
   onOpen,
 }: VideoCardProps): ReactElement {
   const thumbnail = useImageSource(video.thumbnailUrl);
+  const elapsedTime = useElapsedTime(video.publishedAt);
   return (
     <Touchable
       role="link"
-      label={describeVideo(video)}
+      label={describeVideo(video, elapsedTime)}
+      aria-valuetext={isOffline ? translate("feed.unavailable") : undefined}
       onPress={() => onOpen(video)}
       className={cx(
         "overflow-hidden rounded-card",
@@ -116,6 +124,7 @@ export const FeaturedVideoCard = memo(function FeaturedVideoCard({
         </Text>
         <VideoMetadata
           video={video}
+          elapsedTime={elapsedTime}
           isOffline={isOffline}
           hasDuration={!thumbnail}
           color={thumbnail ? "muted" : "on-blue"}
@@ -131,11 +140,13 @@ export const VideoRow = memo(function VideoRow({
   onOpen,
 }: VideoCardProps): ReactElement {
   const thumbnail = useImageSource(video.thumbnailUrl);
+  const elapsedTime = useElapsedTime(video.publishedAt);
   const isStacked = useIsLargeText();
   return (
     <Touchable
       role="link"
-      label={describeVideo(video)}
+      label={describeVideo(video, elapsedTime)}
+      aria-valuetext={isOffline ? translate("feed.unavailable") : undefined}
       onPress={() => onOpen(video)}
       className={cx(
         "gap-3 rounded-card bg-surface p-2.5",
@@ -159,6 +170,7 @@ export const VideoRow = memo(function VideoRow({
         <Text variant="rowTitle">{video.title}</Text>
         <VideoMetadata
           video={video}
+          elapsedTime={elapsedTime}
           isOffline={isOffline}
           hasDuration={!thumbnail}
         />

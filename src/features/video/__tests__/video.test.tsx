@@ -1,16 +1,18 @@
 import { act, screen, waitFor, within } from "@testing-library/react-native";
 import { Image } from "expo-image";
 
-import { scrollToListEnd, tap } from "../../../../tests/support/reader-actions";
+import {
+  scrollToListEnd,
+  tapLabel,
+} from "../../../../tests/support/reader-actions";
 import {
   advanceTime,
-  renderScreen,
   setAppState,
   setUpApp,
 } from "../../../../tests/support/render-app";
 
 const FIRST_TITLE = "صباح في جزيرة توتي: المزارعون يعودون إلى الجروف";
-const FIRST_LABEL = `${FIRST_TITLE}، المدة 6:42`;
+const FIRST_LABEL = `${FIRST_TITLE}، المدة 6:42، قبل ساعة`;
 const SECOND_LABEL = /^جولة في سوق أم درمان/;
 const BUFFERING_TEXT = "جارٍ تحميل الفيديو";
 const FAILED_TEXT = "تعذّر تشغيل الفيديو";
@@ -31,14 +33,16 @@ async function emitStatus(status) {
 }
 
 async function openVideoList(options) {
-  const app = await renderScreen("Video", options);
-  await screen.findByRole("link", { name: FIRST_LABEL });
+  const app = await setUpApp(options);
+  app.api.content.videos.length = 2;
+  await app.launchScreen("Video");
+  await screen.findByLabelText(FIRST_LABEL);
   return app;
 }
 
 async function startPlayback() {
   const app = await openVideoList();
-  await tap("link", FIRST_LABEL);
+  await tapLabel(FIRST_LABEL);
   await emitStatus("readyToPlay");
   return app;
 }
@@ -55,13 +59,13 @@ async function openSecondPageVideo() {
   await app.launchScreen("Video");
   await screen.findByText("مقطع 120");
   await scrollToListEnd();
-  await tap("link", /^مقطع 100/);
+  await tapLabel(/^مقطع 100/);
   return app;
 }
 
 async function failAndRetry() {
   await emitStatus("error");
-  await tap("button", "إعادة المحاولة");
+  await tapLabel("إعادة المحاولة");
   await emitStatus("readyToPlay");
 }
 
@@ -127,7 +131,7 @@ describe("the player", () => {
   it("shares the title and the link", async () => {
     const { api, shareSheet } = await startPlayback();
 
-    await tap("button", "مشاركة");
+    await tapLabel("مشاركة");
 
     expect(shareSheet.shareText).toHaveBeenCalledWith(
       `${FIRST_TITLE}\n${api.baseUrl}/media/videos/nile.mp4`,
@@ -138,7 +142,7 @@ describe("the player", () => {
     await startPlayback();
     const firstPlayer = getPlayer();
 
-    await tap("link", SECOND_LABEL);
+    await tapLabel(SECOND_LABEL);
 
     expect(firstPlayer.playing).toBe(false);
     expect(listVideoViews().map(({ props }) => props.player.source)).toEqual([
@@ -148,9 +152,9 @@ describe("the player", () => {
 
   it("returns to the list with one Back after another video", async () => {
     await startPlayback();
-    await tap("link", SECOND_LABEL);
+    await tapLabel(SECOND_LABEL);
 
-    await tap("button", "رجوع");
+    await tapLabel("رجوع");
 
     expect(await screen.findByText("أحدث ما نشرته القناة")).toBeOnTheScreen();
   });
@@ -181,7 +185,7 @@ describe("a stalled stream", () => {
 
   it("fails when it never started", async () => {
     await openVideoList();
-    await tap("link", FIRST_LABEL);
+    await tapLabel(FIRST_LABEL);
 
     await advanceTime(30_000);
 
@@ -198,6 +202,23 @@ describe("a stalled stream", () => {
     expect(screen.getByText(BUFFERING_TEXT)).toBeOnTheScreen();
   });
 
+  it("gets another 30 s when its metadata arrives", async () => {
+    await openVideoList();
+    await tapLabel(FIRST_LABEL);
+    await advanceTime(20_000);
+
+    getPlayer().emitSourceLoad();
+    await advanceTime(20_000);
+
+    expect(screen.getByText(BUFFERING_TEXT)).toBeOnTheScreen();
+  });
+
+  it("resumes with one second of video, which Android reports as progress", async () => {
+    await stallPlayback();
+
+    expect(getPlayer().bufferOptions.minBufferForPlayback).toBe(1);
+  });
+
   it("stops downloading when it fails", async () => {
     await stallPlayback();
 
@@ -210,7 +231,7 @@ describe("a stalled stream", () => {
     await stallPlayback();
     await advanceTime(30_000);
 
-    await tap("button", "إعادة المحاولة");
+    await tapLabel("إعادة المحاولة");
     await emitStatus("readyToPlay");
 
     expect(getPlayer()).toMatchObject({ currentTime: 95, playing: true });
@@ -262,7 +283,7 @@ describe("playback", () => {
     await startPlayback();
     const player = getPlayer();
 
-    await tap("button", "رجوع");
+    await tapLabel("رجوع");
 
     await waitFor(() => expect(player.isReleased).toBe(true));
     expect(player.playing).toBe(false);
@@ -278,7 +299,7 @@ describe("playback", () => {
 
   it("does not start when the reader left during buffering", async () => {
     await openVideoList();
-    await tap("link", FIRST_LABEL);
+    await tapLabel(FIRST_LABEL);
     await setAppState("background");
 
     await emitStatus("readyToPlay");
@@ -301,7 +322,7 @@ describe("offline", () => {
     const app = await openVideoList();
     await app.setIsOnline(false);
 
-    await tap("link", FIRST_LABEL);
+    await tapLabel(FIRST_LABEL);
 
     expect(screen.getByText(OFFLINE_TEXT)).toBeOnTheScreen();
   });
@@ -309,11 +330,11 @@ describe("offline", () => {
   it("the download waits for a tap after reconnecting", async () => {
     const app = await openVideoList();
     await app.setIsOnline(false);
-    await tap("link", FIRST_LABEL);
+    await tapLabel(FIRST_LABEL);
 
     await app.setIsOnline(true);
     expect(listVideoViews()).toHaveLength(0);
-    await tap("button", "تشغيل");
+    await tapLabel("تشغيل");
 
     await waitFor(() => expect(listVideoViews()).toHaveLength(1));
   });
