@@ -61,3 +61,12 @@ defineScreenshots(
   },
   { settings: { isDataSaverEnabled: true } },
 );
+
+defineScreenshots("an article's section", async ({ page, capture }) => {
+  await page.goto("/article/a-1002");
+  await expectText(page, "استمع");
+  await tap(page, "link", /^رياضة$/);
+  await expect(page.getByTestId("paged-list").last()).toBeVisible();
+  await expect(page.getByLabel("جارٍ التحميل")).toBeHidden();
+  await capture("section-articles");
+});

@@ -17,7 +17,10 @@ export function Span({ variant, color, children }: SpanProps): ReactElement {
   const { fontFamily, fontSize } = getTypeStyle(variant, useTextScale());
   const colors = useThemeColors();
   return (
-    <NativeText style={{ fontFamily, fontSize, color: colors[color] }}>
+    <NativeText
+      cssInterop={false}
+      style={{ fontFamily, fontSize, color: colors[color] }}
+    >
       {children}
     </NativeText>
   );

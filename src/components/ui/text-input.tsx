@@ -9,7 +9,11 @@ import {
   useThemeColors,
   useThemeColorScheme,
 } from "@/theme/theme-provider";
-import { getTypeStyle, type TextVariant } from "@/theme/typography";
+import {
+  getTypeStyle,
+  MAX_SYSTEM_FONT_SCALE,
+  type TextVariant,
+} from "@/theme/typography";
 
 export interface TextInputProps extends Omit<NativeTextInputProps, "style"> {
   label: string;
@@ -35,6 +39,7 @@ export function TextInput({
   return (
     <NativeTextInput
       aria-label={label}
+      maxFontSizeMultiplier={MAX_SYSTEM_FONT_SCALE}
       keyboardAppearance={useThemeColorScheme()}
       placeholderTextColor={colors.muted}
       cursorColor={colors.primary}

@@ -3,6 +3,7 @@ import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
+import { Span } from "@/components/ui/span";
 import { Text } from "@/components/ui/text";
 import { formatDate, formatInstant } from "@/i18n/format-time";
 import { translate } from "@/i18n/translate";
@@ -31,9 +32,9 @@ export const DayHeading = memo(function DayHeading({
     <View className="-mb-1 flex-row items-center gap-2.5 px-0.5">
       <Text role="heading" variant="sectionTitle" className="shrink">
         {`${name}  `}
-        <Text variant="caption" color="muted">
+        <Span variant="caption" color="muted">
           {date}
-        </Text>
+        </Span>
       </Text>
       <View className="mt-1.5 h-px flex-1 bg-border" />
     </View>

@@ -24,6 +24,8 @@ interface FeedLayout {
   isFrontPage: boolean;
   /** Articles published after this time are new since the last visit. */
   previousNewestSeenAt?: number;
+  /** These were seen on that visit, although they are dated later. */
+  previousSeenPostdatedIds?: string[];
 }
 
 function hasImage({ thumbnailUrl, imageUrl }: ArticleSummary): boolean {
@@ -39,14 +41,17 @@ export function buildFeedEntries(
     canPairCards,
     isFrontPage,
     previousNewestSeenAt = Infinity,
+    previousSeenPostdatedIds = [],
   }: FeedLayout,
 ): FeedEntry[] {
   const times = articles.map(({ publishedAt }) => Date.parse(publishedAt));
   const days = times.map((time) =>
     time >= today ? today : startOfDay(time).getTime(),
   );
-  const isNew = (time: number): boolean => time > previousNewestSeenAt;
-  const dividerIndex = times.findLastIndex(isNew) + 1;
+  const isNew = ({ id }: ArticleSummary, index: number): boolean =>
+    times[index]! > previousNewestSeenAt &&
+    !previousSeenPostdatedIds.includes(id);
+  const dividerIndex = articles.findLastIndex(isNew) + 1;
 
   const entries: FeedEntry[] = [];
   const addOnce = (type: "download-offer" | "opinion-strip"): void => {
@@ -68,7 +73,7 @@ export function buildFeedEntries(
       day === today && headedDay === undefined && index < TOP_STORY_COUNT;
     const opensDay = day !== headedDay && !isTopStory;
     if (index === dividerIndex && index > 0) {
-      const newCount = times.filter(isNew).length;
+      const newCount = articles.filter(isNew).length;
       entries.push({
         type: "visit-divider",
         id: "visit-divider",

@@ -1,5 +1,6 @@
 import { type ReactElement, useCallback, useMemo } from "react";
 import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
 
 import type { ArticleSummary } from "@/api/resources/articles";
 import { ArticleListSkeleton } from "@/components/article/article-list-skeleton";
@@ -47,8 +48,13 @@ export function FeedList({
 }: FeedListProps): ReactElement {
   const { visit } = useRuntime();
   const today = useToday();
-  const previousNewestSeenAt = useStore(visit, (record) =>
-    isFrontPage ? record.previousNewestSeenAt : undefined,
+  const [previousNewestSeenAt, previousSeenPostdatedIds] = useStore(
+    visit,
+    useShallow((record): [number?, string[]?] =>
+      isFrontPage
+        ? [record.previousNewestSeenAt, record.previousSeenPostdatedIds]
+        : [],
+    ),
   );
   const isLargeText = useIsLargeText();
   const isDataSaverEnabled = useSetting("isDataSaverEnabled");
@@ -66,12 +72,14 @@ export function FeedList({
         canPairCards,
         isFrontPage,
         previousNewestSeenAt,
+        previousSeenPostdatedIds,
       }),
     [
       canPairCards,
       hasFeaturedCard,
       isFrontPage,
       previousNewestSeenAt,
+      previousSeenPostdatedIds,
       state.data,
       today,
     ],

@@ -1,7 +1,7 @@
 import { type ReactElement, useCallback, useMemo, useState } from "react";
 import { Animated, View } from "react-native";
 
-import { SECTION_OPTIONS } from "@/components/article/section-chips";
+import { SECTION_OPTIONS } from "@/components/article/section-options";
 import { CollapsibleHeader } from "@/components/layout/collapsible-header";
 import { ChipRow } from "@/components/ui/chip-row";
 import { useFollows } from "@/hooks/use-follows";

@@ -17,8 +17,10 @@ import { usePreviewResource } from "@/hooks/use-preview-resource";
 import { useResource } from "@/hooks/use-resource";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useSetting } from "@/hooks/use-settings";
+import { useWithdrawals } from "@/hooks/use-stored-articles";
 import { translate } from "@/i18n/translate";
 import { findWriter } from "@/lib/writer-identity";
+import { isStillWithdrawn } from "@/stores/articles/merge-list";
 import { useIsLargeText } from "@/theme/theme-provider";
 
 const COLUMN_COUNT = 4;
@@ -70,12 +72,18 @@ export const OpinionStrip = memo(function OpinionStrip({
   const { news } = useRuntime();
   const navigation = useNavigation();
   const isDataSaverEnabled = useSetting("isDataSaverEnabled");
-  const { data, failure } = useResource(
-    news.createArticleListResource({ section: "opinion" }),
-    { isEnabled: !isDataSaverEnabled },
-  );
+  const {
+    data,
+    failure,
+    fetchedAt = 0,
+  } = useResource(news.createArticleListResource({ section: "opinion" }), {
+    isEnabled: !isDataSaverEnabled,
+  });
   const writers = usePreviewResource(news.writersResource)?.items;
-  const columns = data?.items.slice(0, COLUMN_COUNT) ?? [];
+  const withdrawals = useWithdrawals();
+  const columns = (data?.items ?? [])
+    .filter(({ id }) => !isStillWithdrawn(withdrawals, id, fetchedAt))
+    .slice(0, COLUMN_COUNT);
   const isLoading = !data && !failure && !isDataSaverEnabled;
 
   if (!isLoading && columns.length === 0) return <EmptyCard />;

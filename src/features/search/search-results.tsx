@@ -8,9 +8,10 @@ import {
 } from "react";
 
 import type { SearchResult } from "@/api/resources/search";
-import { SectionChips } from "@/components/article/section-chips";
-import { ScreenScrollView } from "@/components/layout/screen-scroll-view";
+import { SECTION_OPTIONS } from "@/components/article/section-options";
 import { PagedList } from "@/components/layout/paged-list";
+import { ScreenScrollView } from "@/components/layout/screen-scroll-view";
+import { ChipRow } from "@/components/ui/chip-row";
 import { usePagedList } from "@/hooks/use-paged-list";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useWithdrawals } from "@/hooks/use-stored-articles";
@@ -79,7 +80,11 @@ export function SearchResults({
 
   return (
     <>
-      <SectionChips section={section} onSelect={setSection} />
+      <ChipRow
+        options={SECTION_OPTIONS}
+        selectedValue={section}
+        onSelect={setSection}
+      />
       {data === undefined ? (
         <StoredResults {...filterProps} index={searchIndex} archive={results} />
       ) : (

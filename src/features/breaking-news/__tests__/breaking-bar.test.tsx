@@ -2,7 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 
 import { listRequests } from "../../../../tests/support/api-requests";
-import { LEAD_TITLE, tap } from "../../../../tests/support/reader-actions";
+import { LEAD_TITLE, tapLabel } from "../../../../tests/support/reader-actions";
 import {
   advanceTime,
   setAppState,
@@ -28,6 +28,7 @@ const NEWER_ITEM = {
 
 async function launchWithItems(items, options) {
   const app = await setUpApp(options);
+  app.api.content.articles.length = 1;
   app.api.content.breakingItems = [...items];
   await app.launch();
   await screen.findByText(LEAD_TITLE);
@@ -103,7 +104,7 @@ it("does not poll in the background", async () => {
 
 it("shows neither a dismissed item nor an older one after a restart", async () => {
   const app = await launchWithItems([OLDER_ITEM, NEWER_ITEM]);
-  await tap("button", "إخفاء الخبر العاجل");
+  await tapLabel("إخفاء الخبر العاجل");
   await app.setIsOnline(false);
   await advanceTime(5 * MINUTE_MS);
 
@@ -115,7 +116,7 @@ it("shows neither a dismissed item nor an older one after a restart", async () =
 
 it("shows an item that is newer than the dismissed one", async () => {
   const { api } = await launchWithItems([OLDER_ITEM]);
-  await tap("button", "إخفاء الخبر العاجل");
+  await tapLabel("إخفاء الخبر العاجل");
   api.publishBreakingItem(NEWER_ITEM);
 
   await advanceTime(MINUTE_MS);
@@ -127,7 +128,7 @@ it("shows a new item after one dated two hours ahead is dismissed", async () => 
   const { api } = await launchWithItems([
     { ...OLDER_ITEM, createdAt: "2027-01-10T14:08:00Z" },
   ]);
-  await tap("button", "إخفاء الخبر العاجل");
+  await tapLabel("إخفاء الخبر العاجل");
   api.publishBreakingItem(NEWER_ITEM);
 
   await advanceTime(MINUTE_MS);
@@ -174,8 +175,8 @@ describe.each([
 
     await app.launch();
 
-    expect(
-      await screen.findByRole("link", { name: LEAD_TITLE }),
-    ).toHaveTextContent(/قبل 1[12] دقيقة/);
+    expect(await screen.findByLabelText(LEAD_TITLE)).toHaveTextContent(
+      /قبل 1[12] دقيقة/,
+    );
   });
 });

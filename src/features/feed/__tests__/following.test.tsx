@@ -45,6 +45,10 @@ function buildColumn(writerId, authorName) {
 
 async function openFollowedFeed(follows, prepareApi = (_api) => undefined) {
   const app = await setUpApp({ storedRecords: { follows: { follows } } });
+  // Home's own list is short, because every test renders it first.
+  app.api.content.articles = app.api.content.articles.filter(
+    ({ stateCode }) => stateCode === "KA",
+  );
   prepareApi(app.api);
   await app.launchScreen("Home");
   await tapLabel("أتابع");
@@ -127,7 +131,7 @@ describe("the merged list", () => {
       await waitForIds(BUSY_IDS.slice(0, 20));
     });
 
-    it("places that article by date on the next page", async () => {
+    it("inserts that article by date on the next page", async () => {
       await openFeed();
       await waitForIds(BUSY_IDS.slice(0, 20));
 
@@ -154,27 +158,37 @@ describe("the merged list", () => {
 
   describe("with a writer whose column is deep in an unfiltered list", () => {
     const openFeed = () =>
-      openFollowedFeed([HALA], (api) => {
+      openFollowedFeed([HALA, KASSALA], (api) => {
         api.setSpecOnly(true);
         replaceArticles(api, [
           ...buildRows(
             "c",
-            25,
+            65,
             (index) => index + 1,
             buildColumn("w-2", "الطيب إدريس"),
           ),
+          ["recent", 30, { stateCode: "KA" }],
           ["hala", 99, buildColumn("w-1", "هالة النور")],
+          ["old", 120, { stateCode: "KA" }],
         ]);
       });
 
-    it("requests no further page by itself", async () => {
+    it("requests three pages, and then waits for the reader", async () => {
       const { api } = await openFeed();
 
       await screen.findByLabelText("عرض ما هو أقدم");
 
       expect(
-        listRequests(api, "/articles").filter(({ query }) => query.cursor),
-      ).toEqual([]);
+        listRequests(api, "/articles").filter(({ query }) => query.writerId),
+      ).toHaveLength(3);
+    });
+
+    it("shows the other lists as far back as those pages reach", async () => {
+      await openFeed();
+
+      await screen.findByLabelText("عرض ما هو أقدم");
+
+      expect(getListedIds()).toEqual(["recent"]);
     });
 
     it("finds the column when the reader asks for older ones", async () => {
@@ -182,7 +196,7 @@ describe("the merged list", () => {
 
       await tapLabel("عرض ما هو أقدم");
 
-      await waitForIds(["hala"]);
+      await waitForIds(["recent", "hala", "old"]);
     });
   });
 
@@ -353,7 +367,7 @@ describe("the bulletin", () => {
         title: "بلا ملخص",
         excerpt: undefined,
         stateCode: "KA",
-        bodyHtml: "<p>الجملة الأولى. الجملة الثانية.</p>",
+        bodyHtml: "الجملة الأولى. الجملة الثانية.",
       }),
     );
     await screen.findByText(END_OF_LIST);

@@ -10,7 +10,7 @@ import {
   pullToRefresh,
   scrollTo,
   scrollToListEnd,
-  tap,
+  tapLabel,
 } from "../../../../tests/support/reader-actions";
 import {
   advanceTime,
@@ -57,7 +57,7 @@ describe("launch", () => {
     await app.setIsOnline(false);
     jest.setSystemTime(START_TIME + 365 * 24 * 60 * MINUTE_MS);
 
-    await app.launch();
+    await app.launchScreen("Home");
 
     expect(
       await screen.findByText("غير متصل – آخر تحديث 10 يناير 2027، 2:08 م"),
@@ -110,7 +110,7 @@ describe("paging", () => {
     expect(getListedIds()).toHaveLength(20);
     api.clearFaults();
 
-    await tap("button", "إعادة المحاولة");
+    await tapLabel("إعادة المحاولة");
 
     await waitFor(() => expect(getListedIds()).toHaveLength(40));
   });
@@ -167,13 +167,13 @@ describe("refresh", () => {
     await refreshInBackground(0);
 
     expect(await screen.findByText("خبر جديد")).toBeOnTheScreen();
-    expect(screen.queryByText("أخبار جديدة")).toBeNull();
+    expect(screen.queryByText("أخبار جديدة")).not.toBeOnTheScreen();
   });
 
   it("leaves a scrolled list in place, and offers the fresh articles", async () => {
     await refreshInBackground(100);
 
-    await screen.findByRole("button", { name: "أخبار جديدة" });
+    await screen.findByLabelText("أخبار جديدة");
 
     expect((await findListedTitles())[0]).toMatch(LEAD_TITLE);
   });
@@ -181,7 +181,7 @@ describe("refresh", () => {
   it("shows the new articles when their pill is tapped", async () => {
     await refreshInBackground(100);
 
-    await tap("button", "أخبار جديدة");
+    await tapLabel("أخبار جديدة");
 
     expect(await screen.findByText("خبر جديد")).toBeOnTheScreen();
   });
@@ -203,7 +203,7 @@ describe("the divider", () => {
   it("is absent on a first visit", async () => {
     await renderHome();
 
-    expect(screen.queryByText(DIVIDER)).toBeNull();
+    expect(screen.queryByText(DIVIDER)).not.toBeOnTheScreen();
   });
 
   it("counts what was published during ten minutes away", async () => {
@@ -217,7 +217,7 @@ describe("the divider", () => {
   it("is absent after nine minutes away, which is the same visit", async () => {
     await returnAfter(await renderHome(), 9);
 
-    expect(screen.queryByText(DIVIDER)).toBeNull();
+    expect(screen.queryByText(DIVIDER)).not.toBeOnTheScreen();
   });
 
   it("is absent on a later visit with nothing new", async () => {
@@ -227,7 +227,20 @@ describe("the divider", () => {
     jest.setSystemTime(Date.now() + 10 * MINUTE_MS);
     await setAppState("active");
 
-    expect(screen.queryByText(DIVIDER)).toBeNull();
+    expect(screen.queryByText(DIVIDER)).not.toBeOnTheScreen();
+  });
+
+  it("does not count again an article that is dated days ahead", async () => {
+    const app = await setUpApp();
+    app.api.publishArticle({ publishedAt: "2027-01-13T12:00:00Z" });
+    await app.launchScreen("Home");
+    await screen.findByText(LEAD_TITLE);
+
+    await returnAfter(app, 10);
+
+    expect(
+      screen.getByText("خبران جديدان منذ زيارتك الأخيرة"),
+    ).toBeOnTheScreen();
   });
 
   it("still counts what an offline visit could not show", async () => {
@@ -262,7 +275,7 @@ describe("the masthead", () => {
     expect(await screen.findByText(/2 شعبان 1448/)).toBeOnTheScreen();
   });
 
-  it("names the place of the weather", async () => {
+  it("names the state of the weather report", async () => {
     await renderHome();
 
     expect(await screen.findByLabelText(/^الخرطوم .31°/)).toBeOnTheScreen();
@@ -291,16 +304,37 @@ describe("the opinion strip", () => {
     expect(await screen.findByText(/^ماذا نقول لأطفال/)).toBeOnTheScreen();
   });
 
+  it("omits a column that the reader found withdrawn", async () => {
+    const { api } = await renderHome();
+    await scrollTo("paged-list", 1100, 4000);
+    await screen.findByText(/^ماذا نقول لأطفال/);
+    api.withdrawArticle("c-101");
+    await tapLabel(/^ماذا نقول لأطفال/);
+    await screen.findByText("لم يعد هذا الخبر متاحًا");
+
+    await tapLabel("رجوع");
+
+    await screen.findByLabelText("كل المقالات");
+    expect(screen.queryByText(/^ماذا نقول لأطفال/)).not.toBeOnTheScreen();
+  });
+
   it("is absent under a section", async () => {
     const app = await setUpApp();
     for (let count = 0; count < 20; count++)
       app.api.publishArticle({ section: "sports" });
-    await app.launchScreen("Home", { section: "sports" });
+    await app.launchScreen("Home");
+    await tapLabel("رياضة");
+    await waitFor(() =>
+      expect(listRequests(app.api, "/articles").at(-1)).toMatchObject({
+        query: { section: "sports" },
+        status: 200,
+      }),
+    );
     await screen.findByText("خبر تجريبي رقم 2020");
 
     await scrollToListEnd();
 
-    expect(screen.queryByLabelText("كل المقالات")).toBeNull();
+    expect(screen.queryByLabelText("كل المقالات")).not.toBeOnTheScreen();
   });
 });
 
@@ -353,8 +387,8 @@ describe("rows", () => {
     await screen.findByText(/31°/);
     const { props } = screen.getByLabelText(/^مستشفى كسلا/);
 
-    await tap("tab", "خدمات");
-    await tap("tab", "الرئيسية");
+    await tapLabel("رأي");
+    await tapLabel("الرئيسية");
 
     // React gives an element a new props object each time it renders.
     expect(screen.getByLabelText(/^مستشفى كسلا/).props === props).toBe(true);
@@ -366,9 +400,9 @@ describe("rows", () => {
       title: "عنوان",
       canonicalUrl: "https://mogran.example/a",
     });
-    await app.launch();
+    await app.launchScreen("Home");
 
-    fireEvent(await screen.findByRole("link", { name: /^عنوان/ }), "longPress");
+    fireEvent(await screen.findByLabelText(/^عنوان/), "longPress");
 
     expect(app.shareSheet.shareText).toHaveBeenCalledWith(
       "عنوان\nhttps://mogran.example/a",
@@ -379,7 +413,7 @@ describe("rows", () => {
     await renderHome();
     await openArticle(/^الجماهير/);
 
-    await tap("button", "رجوع");
+    await tapLabel("رجوع");
 
     await screen.findByText("مقروء");
     expect(screen.getByText(/^الجماهير/)).toHaveStyle({ color: "#4D4840" });
@@ -388,24 +422,24 @@ describe("rows", () => {
   it("marks, offline, the rows whose text is not on the phone", async () => {
     const app = await renderHome();
     await openArticle(LEAD_TITLE);
-    await tap("button", "رجوع");
+    await tapLabel("رجوع");
 
     await app.setIsOnline(false);
 
     await screen.findAllByText("يحتاج إلى اتصال");
-    expect(screen.getByRole("link", { name: /^الجماهير/ })).toHaveTextContent(
+    expect(screen.getByLabelText(/^الجماهير/)).toHaveTextContent(
       /يحتاج إلى اتصال/,
     );
-    expect(
-      screen.getByRole("link", { name: LEAD_TITLE }),
-    ).not.toHaveTextContent(/يحتاج إلى اتصال/);
+    expect(screen.getByLabelText(LEAD_TITLE)).not.toHaveTextContent(
+      /يحتاج إلى اتصال/,
+    );
   });
 
   it("logs a malformed record and lists the others", async () => {
     const app = await setUpApp();
     app.api.setFault({ type: "one-malformed" }, "articles");
 
-    await app.launch();
+    await app.launchScreen("Home");
 
     await screen.findByText(LEAD_TITLE);
     expect(await app.logger.readLines()).toEqual([
