@@ -6,6 +6,7 @@ import type { IconName } from "@/components/ui/icon";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Text } from "@/components/ui/text";
 import type { Accent } from "@/theme/accents";
+import { useIsLargeText } from "@/theme/theme-provider";
 
 import { useBottomPadding } from "./use-bottom-padding";
 
@@ -25,9 +26,14 @@ export function Message({
   message,
   action,
 }: MessageProps): ReactElement {
+  // With large text, the icon would push the action off a small screen.
+  const isLargeText = useIsLargeText();
+
   return (
-    <View className="grow items-center justify-center gap-2 px-6 py-8">
-      <IconTile icon={icon} accent={accent} size="large" />
+    <View
+      className={`grow items-center justify-center gap-2 px-6 ${isLargeText ? "pb-4" : "py-8"}`}
+    >
+      {!isLargeText && <IconTile icon={icon} accent={accent} size="large" />}
       <Text
         role="heading"
         variant="sectionTitle"

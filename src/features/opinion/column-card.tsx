@@ -10,8 +10,8 @@ import { Text } from "@/components/ui/text";
 import { useArticleStatus } from "@/hooks/use-article-status";
 import { useElapsedTime } from "@/hooks/use-current-time";
 import { translate } from "@/i18n/translate";
+import { useIsLargeText } from "@/theme/theme-provider";
 
-// A glyph costs one native view where an SVG icon costs four.
 const QUOTATION_MARK_STYLE: TextStyle = {
   position: "absolute",
   top: 0,
@@ -37,13 +37,14 @@ export const ColumnCard = memo(function ColumnCard({
 }: ColumnCardProps): ReactElement {
   const status = useArticleStatus(column.id, isOffline);
   const elapsedTime = useElapsedTime(column.publishedAt);
+  const separator = useIsLargeText() ? "\n" : " · ";
   const name =
     writer?.name ?? column.authorName ?? translate("article.newsroom");
 
   const caption = (
     <Text variant="caption" color="muted" className="shrink">
       {writer?.columnTitle
-        ? `${writer.columnTitle} · ${elapsedTime}`
+        ? `${writer.columnTitle}${separator}${elapsedTime}`
         : elapsedTime}
     </Text>
   );

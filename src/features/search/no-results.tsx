@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { View } from "react-native";
 
 import type { SearchFilter } from "@/api/resources/search";
 import { Message } from "@/components/layout/message-view";
@@ -36,7 +37,7 @@ export function NoResults({
   );
 
   return (
-    <>
+    <View className="gap-2.5">
       <Message
         icon="search-x"
         title={title}
@@ -62,6 +63,6 @@ export function NoResults({
         </ChipGroup>
       )}
       <SectionSuggestions />
-    </>
+    </View>
   );
 }

@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 
-import { ScreenScrollView } from "@/components/layout/screen-scroll-view";
 import { Message } from "@/components/layout/message-view";
+import { ScreenScrollView } from "@/components/layout/screen-scroll-view";
 import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
@@ -39,7 +39,7 @@ function RecentSearches({ onSelectQuery }: SearchStartViewProps): ReactElement {
     );
   }
   return (
-    <View>
+    <>
       <View className="flex-row items-center">
         <Text role="heading" variant="label" className="flex-1 px-1">
           {translate("search.recent")}
@@ -73,7 +73,7 @@ function RecentSearches({ onSelectQuery }: SearchStartViewProps): ReactElement {
           </View>
         ))}
       </RowGroup>
-    </View>
+    </>
   );
 }
 
@@ -83,7 +83,10 @@ export function SearchStartView(props: SearchStartViewProps): ReactElement {
   return (
     <ScreenScrollView>
       {!isOnline && <ArchiveFailureNotice failure="connection" />}
-      <RecentSearches {...props} />
+      {/* Stops the message from pushing the sections under the keyboard. */}
+      <View>
+        <RecentSearches {...props} />
+      </View>
       <SectionSuggestions />
     </ScreenScrollView>
   );

@@ -38,7 +38,12 @@ export function EmbedRenderer({ tnode }: { tnode: TNode }): ReactElement {
       <IconTile {...EMBED_TILES[kind]} size="medium" />
       <View className="flex-1">
         <Text variant="label">{title}</Text>
-        <Text variant="caption" color="muted">
+        <Text
+          variant="caption"
+          color="muted"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+        >
           {isolateLeftToRight(host)}
         </Text>
       </View>

@@ -1,4 +1,5 @@
 import { Image } from "expo-image";
+import { StatusBar } from "expo-status-bar";
 import { type ReactElement, useState } from "react";
 import { Modal, StyleSheet, useWindowDimensions, View } from "react-native";
 import {
@@ -102,6 +103,7 @@ export function ImageViewer({
       animationType={isMotionReduced ? "none" : "fade"}
       onRequestClose={onClose}
     >
+      <StatusBar style="light" />
       {/* A modal is a separate view root, for gestures and colour variables. */}
       <GestureHandlerRootView onAccessibilityEscape={onClose}>
         <ThemeProvider colorScheme="dark" textScale={textScale}>

@@ -286,7 +286,7 @@ describe("editing", () => {
     const app = await openFollowedFeed([KASSALA]);
     await screen.findByText(END_OF_LIST);
     await tapLabel("إضافة متابعة");
-    await typeText("ابحث عن ولاية أو بلد أو كاتب", "اوغندا");
+    await typeText("ولاية أو بلد أو كاتب", "اوغندا");
 
     await tapLabel("أوغندا");
     await app.launchScreen("Home");

@@ -11,6 +11,7 @@ import { useFollowActions } from "@/hooks/use-follows";
 import { useShareBulletin } from "@/hooks/use-share-bulletin";
 import { translate } from "@/i18n/translate";
 import type { Follow } from "@/stores/follow-store";
+import { useIsLargeText } from "@/theme/theme-provider";
 
 function FollowToken({ follow }: { follow: Follow }): ReactElement {
   const { stopFollowing } = useFollowActions();
@@ -48,6 +49,7 @@ export function FollowingCard({
   onAdd,
 }: FollowingCardProps): ReactElement {
   const shareBulletin = useShareBulletin();
+  const isLargeText = useIsLargeText();
 
   return (
     <View className="mx-4 mb-2.5 overflow-hidden rounded-card bg-surface pt-1.5">
@@ -79,9 +81,11 @@ export function FollowingCard({
           <Text role="heading" variant="sectionTitle">
             {translate("bulletin.title")}
           </Text>
-          <Text variant="caption" color="muted">
-            {translate("bulletin.description")}
-          </Text>
+          {!isLargeText && (
+            <Text variant="caption" color="muted">
+              {translate("bulletin.description")}
+            </Text>
+          )}
         </View>
         <Button
           size="compact"

@@ -369,3 +369,9 @@ describe("a writer's page", () => {
     await expectTitles(listTitlesBy(app.api, HALA));
   });
 });
+
+it("gives the subtitle's space to the columns with large text", async () => {
+  await openOpinion({ storedRecords: { settings: { textScale: 1.3 } } });
+
+  expect(screen.queryByText(/^أعمدة ومقالات/)).not.toBeOnTheScreen();
+});
