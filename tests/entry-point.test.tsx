@@ -3,6 +3,8 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { registerRootComponent } from "expo";
 import { Networking, Platform } from "react-native";
 
+import { createDeviceLogger } from "@/platform/device-logger";
+
 import { startFakeApi } from "../dev/fake-api/start-fake-api";
 import { LEAD_TITLE } from "./support/reader-actions";
 import { renderStrictly } from "./support/render-strictly";
@@ -77,7 +79,7 @@ it("logs no error while it starts", async () => {
   renderStrictly(<RootComponent />);
   await screen.findByText(LEAD_TITLE);
 
-  expect(await AsyncStorage.getItem("log")).toBeNull();
+  expect(await createDeviceLogger(AsyncStorage).readLines()).toEqual([]);
 });
 
 it("clears the cookies of earlier launches on iOS", () => {

@@ -1,15 +1,9 @@
-import { LEAD_TITLE, tapLabel, typeText } from "../support/reader-actions";
-
-async function openService(label) {
-  await tapLabel("خدمات");
-  await tapLabel(label);
-}
+import { LEAD_TITLE } from "../support/reader-actions";
 
 /**
- * Every screen that loads from the content API. `route` opens it alone and `open`
- * from Home. `call` names its fault switch, and `cacheKey` its storage key.
- * A screen with `isSingleRecord` is rejected
- * whole when any part of it is malformed.
+ * Every screen that loads from the content API. `route` holds the arguments of
+ * launchScreen, `call` names its fault switch, and `cacheKey` its storage key. A
+ * screen with `isSingleRecord` is rejected whole when any part of it is malformed.
  */
 export const DATA_SCREENS = [
   {
@@ -17,7 +11,6 @@ export const DATA_SCREENS = [
     route: ["Home"],
     call: "articles",
     cacheKey: "responses//articles",
-    open: async () => undefined,
     content: LEAD_TITLE,
     emptyTitle: "لا توجد أخبار هنا بعد",
   },
@@ -26,7 +19,6 @@ export const DATA_SCREENS = [
     route: ["Article", { articleId: "a-1001" }],
     call: "article",
     cacheKey: "articles/a-1001",
-    open: () => tapLabel(LEAD_TITLE),
     content: /^افتُتح صباح اليوم/,
     isSingleRecord: true,
   },
@@ -35,10 +27,6 @@ export const DATA_SCREENS = [
     route: ["RegionArticles", { kind: "state", code: "KH" }],
     call: "articles",
     cacheKey: "responses//articles?stateCode=KH",
-    async open() {
-      await tapLabel("الخريطة");
-      await tapLabel(/^الخرطوم/);
-    },
     content: /^التيار الكهربائي يعود/,
     emptyTitle: "لا توجد أخبار لهذه المنطقة بعد",
   },
@@ -47,10 +35,6 @@ export const DATA_SCREENS = [
     route: ["ControlMap"],
     call: "control-layer",
     cacheKey: "responses//control-layer",
-    async open() {
-      await tapLabel("الخريطة");
-      await tapLabel("خريطة السيطرة");
-    },
     content: "الطرف أ",
     emptyTitle: "لا توجد خريطة سيطرة منشورة",
     isSingleRecord: true,
@@ -60,7 +44,6 @@ export const DATA_SCREENS = [
     route: ["Opinion"],
     call: "articles",
     cacheKey: "responses//articles?section=opinion",
-    open: () => tapLabel("رأي"),
     content: /^ماذا نقول لأطفال/,
     emptyTitle: "لا توجد مقالات بعد",
   },
@@ -69,7 +52,6 @@ export const DATA_SCREENS = [
     route: ["Video"],
     call: "videos",
     cacheKey: "responses//videos",
-    open: () => tapLabel("فيديو"),
     content: /^صباح في جزيرة توتي/,
     emptyTitle: "لا توجد مقاطع بعد",
   },
@@ -78,10 +60,6 @@ export const DATA_SCREENS = [
     // A column, so that Home's cached headlines cannot supply the match.
     route: ["Search", { query: "لأطفال" }],
     call: "search",
-    async open() {
-      await tapLabel("بحث");
-      await typeText("ابحث في الأخبار", "لأطفال");
-    },
     content: /^ماذا نقول لأطفال/,
     emptyTitle: "لا توجد نتائج",
     connectionTitle: "البحث في الأرشيف يحتاج إلى اتصال",
@@ -91,7 +69,6 @@ export const DATA_SCREENS = [
     route: ["Currency"],
     call: "rates",
     cacheKey: "responses//rates",
-    open: () => openService(/^أسعار العملات/),
     content: "ريال سعودي",
     emptyTitle: "لم تُنشر أسعار العملات بعد",
   },
@@ -100,7 +77,6 @@ export const DATA_SCREENS = [
     route: ["Weather"],
     call: "weather",
     cacheKey: "responses//weather",
-    open: () => openService(/^الطقس/),
     content: "بقية الولايات",
     emptyTitle: "لم تُنشر حالة الطقس بعد",
   },
@@ -109,7 +85,6 @@ export const DATA_SCREENS = [
     route: ["Matches"],
     call: "matches",
     cacheKey: "responses//matches",
-    open: () => openService(/^المباريات/),
     content: "المواعيد بتوقيت هاتفك.",
     emptyTitle: "لا توجد مباريات قادمة",
   },
@@ -118,7 +93,6 @@ export const DATA_SCREENS = [
     route: ["Bban"],
     call: "bank-formats",
     cacheKey: "responses//bank-formats",
-    open: () => openService(/^رقم BBAN/),
     content: /^يُحسب الرقم على هاتفك/,
     emptyTitle: "لم تُنشر قائمة البنوك بعد",
   },

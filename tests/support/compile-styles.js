@@ -10,7 +10,6 @@ const OUTPUT_PATH = path.join(
 /** Compiles the Tailwind classes as Metro does, so tests see real styles. */
 module.exports = async function compileStyles() {
   process.env.NATIVEWIND_OS = "android";
-  process.env.TZ = "Africa/Khartoum";
   const postcss = require("postcss");
   const tailwindcss = require("tailwindcss");
   const {

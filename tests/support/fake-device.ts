@@ -1,7 +1,6 @@
 import { Agent } from "node:http";
 import { connect } from "node:net";
 
-import { act } from "@testing-library/react-native";
 import axios from "axios";
 
 /** In-memory AsyncStorage. Set isFull to make writes fail. */
@@ -37,11 +36,10 @@ export function createFakeNetworkMonitor(isInitiallyOnline = true) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    setIsOnline: (value) =>
-      act(async () => {
-        isOnline = value;
-        listeners.forEach((listener) => listener(value));
-      }),
+    setIsOnline(value) {
+      isOnline = value;
+      listeners.forEach((listener) => listener(value));
+    },
   };
 }
 

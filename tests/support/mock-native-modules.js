@@ -40,7 +40,4 @@ jest.mock("expo-linking", () => ({
   openURL: jest.fn(async () => true),
   openSettings: jest.fn(async () => undefined),
 }));
-jest.mock("expo-crypto", () => ({
-  randomUUID: require("node:crypto").randomUUID,
-}));
 jest.mock("expo-video", () => require("./expo-video-mock"));

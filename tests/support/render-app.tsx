@@ -127,7 +127,7 @@ export async function setUpApp({
     /** Switches airplane mode: both the link and the monitor's answer. */
     setIsOnline(value) {
       link.isUp = value;
-      return dependencies.networkMonitor.setIsOnline(value);
+      return act(async () => dependencies.networkMonitor.setIsOnline(value));
     },
   };
 }

@@ -1,0 +1,3 @@
+jest.mock("expo-crypto", () => ({
+  randomUUID: require("node:crypto").randomUUID,
+}));
