@@ -1,3 +1,4 @@
+import { cx } from "class-variance-authority";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -9,6 +10,7 @@ import { useCurrentTime } from "@/hooks/use-current-time";
 import { formatClockTime, formatInstant } from "@/i18n/format-time";
 import { translate } from "@/i18n/translate";
 import type { Accent } from "@/theme/accents";
+import { useIsLargeText } from "@/theme/theme-provider";
 
 import { getMatchPhase, type MatchPhase } from "./group-matches";
 
@@ -37,7 +39,10 @@ function Score({ match }: { match: Match }): ReactElement {
   const color = isLive ? "on-green" : "foreground";
   return (
     <View
-      className={`flex-row items-center gap-2 rounded-control px-3.5 py-1 ${isLive ? "bg-green-container" : "bg-inset"}`}
+      className={cx(
+        "flex-row items-center gap-2 rounded-control px-3.5 py-1",
+        isLive ? "bg-green-container" : "bg-inset",
+      )}
     >
       <Text variant="value" color={color}>
         {match.homeScore}
@@ -50,9 +55,50 @@ function Score({ match }: { match: Match }): ReactElement {
   );
 }
 
+function Kickoff({
+  time,
+  status,
+}: {
+  time: string;
+  status: Match["status"];
+}): ReactElement {
+  const isPostponed = status === "postponed";
+  return (
+    <View className="rounded-control bg-inset px-3 py-2">
+      <Text
+        variant="label"
+        color={isPostponed ? "muted" : "foreground"}
+        align="center"
+        style={{ textDecorationLine: isPostponed ? "line-through" : "none" }}
+      >
+        {time}
+      </Text>
+    </View>
+  );
+}
+
+/** With large text, a name beside the score would break inside a word. */
+function TeamLine({
+  name,
+  score,
+}: {
+  name: string;
+  score: number | undefined;
+}): ReactElement {
+  return (
+    <View className="flex-row items-center gap-2">
+      <Text variant="label" className="flex-1">
+        {name}
+      </Text>
+      {score !== undefined && <Text variant="value">{score}</Text>}
+    </View>
+  );
+}
+
 function MatchRow({ match }: { match: Match }): ReactElement {
   const { home, away, competition, status } = match;
   const phase = getMatchPhase(match, useCurrentTime());
+  const isLargeText = useIsLargeText();
   const isScoreShown = hasScore(match, phase);
   const statusLabel = translate(`services.matches.phases.${phase}`);
   const kickoffTime =
@@ -80,31 +126,33 @@ function MatchRow({ match }: { match: Match }): ReactElement {
         </Text>
         <Badge label={statusLabel} accent={PHASE_ACCENTS[phase]} />
       </View>
-      <View className="flex-row items-center gap-2">
-        <Text variant="label" align="center" className="flex-1">
-          {home}
-        </Text>
-        {isScoreShown ? (
-          <Score match={match} />
-        ) : (
-          <View className="rounded-control bg-inset px-3 py-2">
-            <Text
-              variant="label"
-              color={status === "postponed" ? "muted" : "foreground"}
-              align="center"
-              style={{
-                textDecorationLine:
-                  status === "postponed" ? "line-through" : "none",
-              }}
-            >
-              {kickoffTime}
-            </Text>
-          </View>
-        )}
-        <Text variant="label" align="center" className="flex-1">
-          {away}
-        </Text>
-      </View>
+      {isLargeText ? (
+        <>
+          <TeamLine
+            name={home}
+            score={isScoreShown ? match.homeScore : undefined}
+          />
+          <TeamLine
+            name={away}
+            score={isScoreShown ? match.awayScore : undefined}
+          />
+          {!isScoreShown && <Kickoff time={kickoffTime} status={status} />}
+        </>
+      ) : (
+        <View className="flex-row items-center gap-2">
+          <Text variant="label" align="center" className="flex-1">
+            {home}
+          </Text>
+          {isScoreShown ? (
+            <Score match={match} />
+          ) : (
+            <Kickoff time={kickoffTime} status={status} />
+          )}
+          <Text variant="label" align="center" className="flex-1">
+            {away}
+          </Text>
+        </View>
+      )}
     </View>
   );
 }

@@ -15,6 +15,7 @@ import {
   type UnsentRequest,
   type VerifyRequest,
 } from "@/stores/verify/verify-request";
+import { useIsLargeText } from "@/theme/theme-provider";
 
 import { useStatusDisplay } from "./request-status";
 import { RetryActions } from "./retry-actions";
@@ -58,6 +59,7 @@ function AcceptedCard({
   const elapsedTime = useElapsedTime(request.createdAt);
   const [isExpanded, setIsExpanded] = useState(false);
   const isDecided = hasVerdict(request);
+  const referenceSeparator = useIsLargeText() || isDecided ? "\n" : " ";
   const hasBanner = isDecided && isNew;
   const isCollapsed = isDecided && !isNew && !isExpanded;
 
@@ -92,7 +94,7 @@ function AcceptedCard({
           />
         )}
         <Text variant="caption" color="muted">
-          {`${translate("verify.reference.label")}${isDecided ? "\n" : " "}${isolateLeftToRight(request.serverRef)}`}
+          {`${translate("verify.reference.label")}${referenceSeparator}${isolateLeftToRight(request.serverRef)}`}
         </Text>
       </CardActions>
     </StatusCard>
@@ -126,7 +128,11 @@ function UnsentCard({
         onDelete={() => onDelete(request.localId)}
       >
         {isRetryable ? (
-          <RetryActions request={request} onOpenForm={onOpenForm} />
+          <RetryActions
+            size="compact"
+            request={request}
+            onOpenForm={onOpenForm}
+          />
         ) : (
           messageText
         )}

@@ -11,6 +11,7 @@ import { useReportFailure } from "./use-report-failure";
 
 interface RetryActionsProps {
   request: UnsentRequest;
+  size?: "compact";
   onOpenForm: () => void;
 }
 
@@ -20,6 +21,7 @@ interface RetryActionsProps {
  */
 export function RetryActions({
   request,
+  size,
   onOpenForm,
 }: RetryActionsProps): ReactElement {
   const { verify } = useRuntime();
@@ -44,7 +46,7 @@ export function RetryActions({
   return (
     <>
       <Button
-        size="compact"
+        size={size}
         variant="tonal"
         icon="rotate-cw"
         label={translate("common.retry")}
@@ -52,7 +54,7 @@ export function RetryActions({
       />
       {request.status === "failed" && (
         <Button
-          size="compact"
+          size={size}
           variant={request.isRejected ? "primary" : "plain"}
           label={translate("verify.edit.action")}
           onPress={confirmEdit}

@@ -57,6 +57,14 @@ describe("matches", () => {
     ).toHaveTextContent(/الهلال1–0الأهلي مدني$/);
   });
 
+  it("gives each team a line with its score when the text is large", async () => {
+    await openMatches({ storedRecords: { settings: { textScale: 1.5 } } });
+
+    expect(screen.getByLabelText(/^الهلال 1،/)).toHaveTextContent(
+      /الهلال1الأهلي مدني0$/,
+    );
+  });
+
   it("marks a postponed match", async () => {
     await openMatches();
 
