@@ -55,9 +55,7 @@ export const ServiceTile = memo(function ServiceTile({
       onPress={() => navigation.navigate(routeName)}
       className={cx(
         "overflow-hidden rounded-card px-3.5",
-        isWide
-          ? "w-full gap-2 py-2.5"
-          : "grow basis-2/5 items-start pb-4 pt-3.5",
+        isWide ? "w-full gap-2 py-2.5" : "grow basis-2/5 pb-4 pt-3.5",
         ACCENT_BACKGROUND_CLASSES[accent],
       )}
     >

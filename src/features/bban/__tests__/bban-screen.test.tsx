@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 
 import { selectOption } from "../../../../tests/support/open-service";
@@ -73,6 +73,15 @@ it("reports an account of zeros", async () => {
   );
 });
 
+it("does not report the leading zeros of an account that is being typed", async () => {
+  await enterAccount("بنك الخرطوم", "");
+  fireEvent(screen.getByLabelText("رقم الحساب"), "focus");
+
+  await typeText("رقم الحساب", "00");
+
+  expect(screen.queryByText(/أصفارًا/)).not.toBeOnTheScreen();
+});
+
 it("uses a format that was corrected since the last opening", async () => {
   const app = await enterAccount("بنك الخرطوم", "1234567");
   app.api.content.bankFormats[0].accountSuffix = "0002";
@@ -86,8 +95,10 @@ it("uses a format that was corrected since the last opening", async () => {
   ).toBeOnTheScreen();
 });
 
-it("works offline after a visit to the hub alone", async () => {
-  const app = await renderScreen("Services");
+it("works offline after a visit to the hub alone, under data saver", async () => {
+  const app = await renderScreen("Services", {
+    storedRecords: { settings: { isDataSaverEnabled: true } },
+  });
   await waitFor(() => expect(app.storage.dump()).toContain("بنك الخرطوم"));
   await app.setIsOnline(false);
 

@@ -110,6 +110,14 @@ it("warns once the rate is older than 24 hours", async () => {
   expect(await screen.findByText("الأسعار أقدم من 24 ساعة")).toBeOnTheScreen();
 });
 
+it("does not warn about an old rate that the converter does not use", async () => {
+  await openConverter(([, riyal]) => {
+    riyal.updatedAt = new Date(START_TIME - 2 * DAY_MS).toISOString();
+  });
+
+  expect(screen.queryByText("الأسعار أقدم من 24 ساعة")).not.toBeOnTheScreen();
+});
+
 it("converts offline after a restart, under the offline banner", async () => {
   const app = await openConverter();
   await app.setIsOnline(false);

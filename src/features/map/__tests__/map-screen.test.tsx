@@ -100,21 +100,24 @@ it("refreshes the counts on a pull", async () => {
   ).toBeOnTheScreen();
 });
 
-it("corrects a count that the state's list contradicts", async () => {
-  const app = await setUpApp();
-  setWeeklyCounts(app.api, { KA: 3 });
-  await app.launchScreen("Map");
-  await screen.findByLabelText("كسلا، 3 أخبار هذا الأسبوع");
-  setWeeklyCounts(app.api, { KA: 6 });
-  await tap("button", /^كسلا/);
-  await screen.findAllByRole("link");
+it.each([6, 4])(
+  "corrects a count of 5 when the state's list has %i",
+  async (count) => {
+    const app = await setUpApp();
+    setWeeklyCounts(app.api, { KA: 5 });
+    await app.launchScreen("Map");
+    await screen.findByLabelText("كسلا، 5 أخبار هذا الأسبوع");
+    setWeeklyCounts(app.api, { KA: count });
+    await tap("button", /^كسلا/);
+    await screen.findAllByRole("link");
 
-  await tap("button", "رجوع");
+    await tap("button", "رجوع");
 
-  expect(
-    await screen.findByLabelText("كسلا، 6 أخبار هذا الأسبوع"),
-  ).toBeOnTheScreen();
-});
+    expect(
+      await screen.findByLabelText(`كسلا، ${count} أخبار هذا الأسبوع`),
+    ).toBeOnTheScreen();
+  },
+);
 
 it("opens the state of a town that is found by search", async () => {
   await renderScreen("Map");
@@ -138,6 +141,20 @@ it("does not search the text of the counts", async () => {
   expect(
     within(screen.getByTestId("region-search")).queryAllByRole("button"),
   ).toEqual([]);
+});
+
+it("does not list Sudan among the communities abroad", async () => {
+  await renderScreen("Map");
+  await tap("tab", "العالم");
+  await tap("button", "كل الدول");
+
+  await typeText("ابحث عن دولة", "السودان");
+
+  expect(
+    within(screen.getByTestId("region-search"))
+      .getAllByLabelText(/السودان/)
+      .map(getLabel),
+  ).toEqual([expect.stringMatching(/^جنوب السودان/)]);
 });
 
 it("mounts only the first rows of the country list", async () => {

@@ -1,7 +1,9 @@
 import { screen } from "@testing-library/react-native";
+import axios from "axios";
 
 import { DAY_MS, MINUTE_MS } from "@/lib/durations";
 
+import { listRequests } from "../../../../tests/support/api-requests";
 import { tap } from "../../../../tests/support/reader-actions";
 import {
   advanceTime,
@@ -127,7 +129,19 @@ describe("matches", () => {
     });
   });
 
-  it("shows the age of a live score that data saver does not poll", async () => {
+  it("does not poll under data saver", async () => {
+    const { api } = await openMatches({
+      storedRecords: { settings: { isDataSaverEnabled: true } },
+    });
+
+    await advanceTime(2 * MINUTE_MS);
+    // A poll would reach the server before this request.
+    await axios.get(`${api.baseUrl}/rates`);
+
+    expect(listRequests(api, "/matches")).toHaveLength(1);
+  });
+
+  it("shows the age of a live score under data saver", async () => {
     await openMatches({
       storedRecords: { settings: { isDataSaverEnabled: true } },
     });

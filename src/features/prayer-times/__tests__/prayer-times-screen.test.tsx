@@ -80,6 +80,16 @@ describe("prayer times without a network", () => {
     expect(screen.getByLabelText("المكان: كسلا")).toBeOnTheScreen();
   });
 
+  it("keeps the reader's state when another location is picked", async () => {
+    const app = await openPrayerTimes(START_TIME, { stateCode: "KA" });
+    await pickLocation("الجزيرة", "الجزيرة، ولاية");
+    await app.setIsOnline(true);
+
+    await app.launchScreen("Weather");
+
+    expect(await screen.findByLabelText(/^الولاية:/)).toHaveTextContent(/كسلا/);
+  });
+
   it("shows sunrise under fajr", async () => {
     await openPrayerTimes();
 

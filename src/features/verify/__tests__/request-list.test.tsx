@@ -91,20 +91,34 @@ describe("a verdict that arrived while the app was closed", () => {
 });
 
 describe("a stored verdict", () => {
+  const VERDICT = {
+    localId: "id-1",
+    createdAt: "2027-01-09T10:00:00.000Z",
+    checkedAt: 0,
+    status: "verified_false",
+    submission: { claimText: CLAIM_TEXT },
+    serverRef: "P3HW-85ZC-6NEA",
+  };
+
   function openVerdict(verdictNote, isVerdictUnseen = true) {
     return openList({
-      "verify-accepted/id-1": {
-        localId: "id-1",
-        createdAt: "2027-01-09T10:00:00.000Z",
-        checkedAt: 0,
-        status: "verified_false",
-        submission: { claimText: CLAIM_TEXT },
-        serverRef: "P3HW-85ZC-6NEA",
-        verdictNote,
-        isVerdictUnseen,
-      },
+      "verify-accepted/id-1": { ...VERDICT, verdictNote, isVerdictUnseen },
     });
   }
+
+  it("precedes a newer request while it is new", async () => {
+    await openList({
+      "verify-accepted/id-1": { ...VERDICT, isVerdictUnseen: true },
+      "verify-accepted/id-2": {
+        ...VERDICT,
+        localId: "id-2",
+        createdAt: "2027-01-10T10:00:00.000Z",
+        status: "verified_true",
+      },
+    });
+    const labels = await screen.findAllByText(/^خبر (غير )?صحيح$/);
+    expect(labels[0]).toHaveTextContent("خبر غير صحيح");
+  });
 
   it("is collapsed once seen, until tapped", async () => {
     await openVerdict("ملاحظة المحرر", false);

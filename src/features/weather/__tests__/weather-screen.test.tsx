@@ -59,6 +59,19 @@ describe("weather", () => {
     expect(dayNames).toEqual(["اليوم", "غدًا"]);
   });
 
+  it("gives the age of a state's old temperature", async () => {
+    const { api, launchScreen } = await setUpApp();
+    api.content.weather[2].updatedAt = new Date(
+      START_TIME - 2.5 * DAY_MS,
+    ).toISOString();
+
+    await launchScreen("Weather");
+
+    expect(await screen.findByLabelText(/^نهر النيل،/)).toHaveTextContent(
+      /قبل يومين/,
+    );
+  });
+
   it("shows an unknown condition as given", async () => {
     const { api, launchScreen } = await setUpApp();
     api.content.weather[0].condition = "ضباب";

@@ -88,6 +88,14 @@ it("receives a verdict although the network monitor wrongly says offline", async
   expect(phone.getStatuses()).toEqual(["misleading"]);
 });
 
+it("keeps the time of a verdict that a later refresh confirms", async () => {
+  const { phone } = await receiveSeenVerdict();
+  const changedAt = Date.now();
+  await advanceTime(HOUR_MS);
+  await phone.verify.refreshStatuses();
+  expect(phone.getRequests()).toMatchObject([{ changedAt }]);
+});
+
 it("keeps the verdict and its note after an unknown status", async () => {
   const { phone } = await receiveSeenVerdict();
   phone.server.review = { verdictNote: "توضيح" };
