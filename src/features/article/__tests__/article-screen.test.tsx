@@ -201,6 +201,16 @@ describe("the lead image", () => {
     act(() => findImage(IMAGE_URL).props.onError());
   }
 
+  it("shows the caption of its copy in the body", async () => {
+    await renderArticle({
+      imageUrl: IMAGE_URL,
+      imageCaption: undefined,
+      bodyHtml: `<figure><img src="${IMAGE_URL}"><figcaption>الجسر ليلًا</figcaption></figure><p>نص</p>`,
+    });
+
+    expect(screen.getByText("الجسر ليلًا")).toBeOnTheScreen();
+  });
+
   it("says that it failed under data saver", async () => {
     await failUnderDataSaver();
 
@@ -306,6 +316,18 @@ describe("the text size", () => {
       y: 500 + 300 + 150 - 64,
       animated: false,
     });
+  });
+
+  it("no longer holds that line once its sheet is closed", async () => {
+    await renderArticle();
+    await layOutPage(400, 200);
+    await scrollTo("article-scroll", 600);
+    await tapLabel("حجم الخط");
+    await tapLabel("إغلاق");
+
+    await layOutPage(500, 300);
+
+    expect(ScrollView.prototype.scrollTo).not.toHaveBeenCalled();
   });
 });
 
@@ -432,6 +454,18 @@ describe("listening", () => {
     await layOutPage(400, 200);
 
     await finishUtterance(speechEngine);
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith(
+      expect.objectContaining({ y: 400 + 200 - 128 }),
+    );
+  });
+
+  it("follows again when the reader picks a paragraph after scrolling away", async () => {
+    await startListening();
+    await layOutPage(400, 200);
+    await scrollTo("article-scroll", 900);
+
+    await tapLabel("التالية");
 
     expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith(
       expect.objectContaining({ y: 400 + 200 - 128 }),

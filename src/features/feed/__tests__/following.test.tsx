@@ -349,6 +349,23 @@ describe("the bulletin", () => {
     expect((await shareBulletin(app)).includes("عاجل (")).toBe(isExpected);
   });
 
+  it("does not repeat the breaking item among the headlines", async () => {
+    const app = await setUpApp({
+      storedRecords: { follows: { follows: [KASSALA] } },
+    });
+    replaceArticles(app.api, [
+      ["other", 2, { stateCode: "KA" }],
+      ["urgent", 1, { title: "فيضان القاش", stateCode: "KA" }],
+    ]);
+    app.api.publishBreakingItem({ articleId: "urgent", title: "فيضان القاش" });
+    await app.launch();
+    await screen.findByText("عاجل");
+    await tapLabel("أتابع");
+    await screen.findByText(END_OF_LIST);
+
+    expect((await shareBulletin(app)).match(/فيضان القاش/g)).toHaveLength(1);
+  });
+
   it("ends with the dollar rate that the phone holds", async () => {
     const app = await openFollowedFeed([KASSALA]);
     await screen.findByText(END_OF_LIST);

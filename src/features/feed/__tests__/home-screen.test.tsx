@@ -243,6 +243,21 @@ describe("the divider", () => {
     ).toBeOnTheScreen();
   });
 
+  it("still counts an article that only a section showed", async () => {
+    const app = await renderHome();
+    app.api.publishArticle({ title: "هدف", section: "sports" });
+    await tapLabel("رياضة");
+    await screen.findByText("هدف");
+    screen.unmount();
+    jest.setSystemTime(START_TIME + 60 * MINUTE_MS);
+
+    await app.launchScreen("Home");
+
+    expect(
+      await screen.findByText("خبر جديد منذ زيارتك الأخيرة"),
+    ).toBeOnTheScreen();
+  });
+
   it("still counts what an offline visit could not show", async () => {
     const app = await renderHome();
     await app.setIsOnline(false);
@@ -366,6 +381,16 @@ describe("rows", () => {
     ]);
   });
 
+  it("puts the time under the section from 130%, beside the thumbnail", async () => {
+    await renderHome({ storedRecords: { settings: { textScale: 1.3 } } });
+
+    expect(
+      screen.getByText("صحة · كسلا\nقبل ساعتين", {
+        normalizer: (text) => text,
+      }),
+    ).toBeOnTheScreen();
+  });
+
   it.each([
     ["pairs a past day's first cards", { textScale: 1.2 }, "pair"],
     ["pairs no cards from 130%", { textScale: 1.3 }, "row"],
@@ -394,18 +419,18 @@ describe("rows", () => {
     expect(screen.getByLabelText(/^مستشفى كسلا/).props === props).toBe(true);
   });
 
-  it("shares the headline and link on a long press", async () => {
+  it("shares the headline and a readable link on a long press", async () => {
     const app = await setUpApp();
     app.api.publishArticle({
       title: "عنوان",
-      canonicalUrl: "https://mogran.example/a",
+      canonicalUrl: "https://mogran.example/%D8%AC%D8%B3%D8%B1",
     });
     await app.launchScreen("Home");
 
     fireEvent(await screen.findByLabelText(/^عنوان/), "longPress");
 
     expect(app.shareSheet.shareText).toHaveBeenCalledWith(
-      "عنوان\nhttps://mogran.example/a",
+      "عنوان\nhttps://mogran.example/جسر",
     );
   });
 

@@ -268,6 +268,19 @@ describe("Retry", () => {
     expect(getPlayer().source).toBe(FRESH_URL);
   });
 
+  it("reads no page older than a video that was removed", async () => {
+    const { api } = await startPlayback();
+    const olderVideo = api.content.videos[1];
+    api.content.videos = Array.from({ length: 21 }, (_, index) => ({
+      ...olderVideo,
+      id: `v-${100 + index}`,
+    }));
+
+    await failAndRetry();
+
+    expect(api.requests.filter(({ query }) => query.cursor)).toEqual([]);
+  });
+
   it("plays the known streamUrl when the list fails", async () => {
     const { api } = await startPlayback();
     api.setFault({ type: "status", status: 503 }, "videos");
