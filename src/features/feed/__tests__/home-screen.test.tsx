@@ -319,6 +319,18 @@ describe("the opinion strip", () => {
     expect(await screen.findByText(/^ماذا نقول لأطفال/)).toBeOnTheScreen();
   });
 
+  it("is not requested under data saver", async () => {
+    const { api } = await renderHome({
+      storedRecords: { settings: { isDataSaverEnabled: true } },
+    });
+    await scrollTo("paged-list", 1100, 4000);
+
+    await scrollToListEnd();
+
+    await waitFor(() => expect(getListedIds()).toHaveLength(40));
+    expect(listColumnRequests(api)).toEqual([]);
+  });
+
   it("omits a column that the reader found withdrawn", async () => {
     const { api } = await renderHome();
     await scrollTo("paged-list", 1100, 4000);
