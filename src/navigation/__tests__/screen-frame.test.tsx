@@ -10,7 +10,9 @@ jest.mock("expo-linear-gradient", () => ({ LinearGradient: jest.fn() }));
 async function renderFailingHome() {
   // React prints each error that a boundary catches.
   jest.spyOn(console, "error").mockImplementation(() => undefined);
-  LinearGradient.mockImplementation(() => {
+  LinearGradient.mockImplementation(({ locations }) => {
+    // The gradient with locations is the tab bar's, which is outside the screen.
+    if (locations) return null;
     throw new TypeError("نص كتبه القارئ");
   });
   const app = await renderApp();
