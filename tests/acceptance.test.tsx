@@ -194,11 +194,22 @@ describe("check 7: BBAN validation", () => {
 describe("check 8: an offline verify request", () => {
   const CLAIM_OF_20_CHARACTERS = "أغلق جسر النيل اليوم";
 
-  it("queues a claim in airplane mode and shows its reference code on reconnect", async () => {
+  async function submitInAirplaneMode() {
     const app = await renderApp({ isOnline: false });
     await openVerifyScreen();
     await submitClaim(CLAIM_OF_20_CHARACTERS);
+    return app;
+  }
+
+  it("queues a claim in airplane mode", async () => {
+    await submitInAirplaneMode();
+
     expect(await screen.findByText("في انتظار الاتصال")).toBeOnTheScreen();
+  });
+
+  it("shows the queued claim's reference code on reconnect", async () => {
+    const app = await submitInAirplaneMode();
+    await screen.findByText("في انتظار الاتصال");
 
     await app.setIsOnline(true);
 
