@@ -6,7 +6,7 @@ import { Networking, Platform } from "react-native";
 import { createDeviceLogger } from "@/platform/device-logger";
 
 import { startFakeApi } from "../dev/fake-api/start-fake-api";
-import { LEAD_TITLE } from "./support/reader-actions";
+import { LEAD_TITLE, waitForLaunch } from "./support/reader-actions";
 import { renderStrictly } from "./support/render-strictly";
 
 jest.mock("expo", () => ({
@@ -58,14 +58,19 @@ afterAll(() => {
   return api.close();
 });
 
-it("shows the headlines of the server in EXPO_PUBLIC_CONTENT_API_URL", async () => {
+function launchApp() {
   renderStrictly(<RootComponent />);
+  return waitForLaunch();
+}
+
+it("shows the headlines of the server in EXPO_PUBLIC_CONTENT_API_URL", async () => {
+  await launchApp();
 
   expect(await screen.findByText(LEAD_TITLE)).toBeOnTheScreen();
 });
 
 it("stores the headlines in AsyncStorage", async () => {
-  renderStrictly(<RootComponent />);
+  await launchApp();
 
   await waitFor(async () => {
     const entries = await AsyncStorage.multiGet(
@@ -76,7 +81,7 @@ it("stores the headlines in AsyncStorage", async () => {
 });
 
 it("logs no error while it starts", async () => {
-  renderStrictly(<RootComponent />);
+  await launchApp();
   await screen.findByText(LEAD_TITLE);
 
   expect(await createDeviceLogger(AsyncStorage).readLines()).toEqual([]);

@@ -2,6 +2,18 @@ import { act, fireEvent, screen, within } from "@testing-library/react-native";
 
 export const LEAD_TITLE = /^افتتاح جسر جديد/;
 
+// With an empty transform cache, a file's first launch also compiles the app.
+const LAUNCH_TIMEOUT_MS = 90_000;
+
+/** Waits for the tab bar, which a sheet may hide from screen readers. */
+export async function waitForLaunch() {
+  await screen.findByLabelText(
+    "الرئيسية",
+    { includeHiddenElements: true },
+    { timeout: LAUNCH_TIMEOUT_MS },
+  );
+}
+
 /** Waits for the control with this role and label, then taps it. */
 export async function tap(role, name) {
   const control = await screen.findByRole(role, { name });

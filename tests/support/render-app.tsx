@@ -17,6 +17,7 @@ import {
   createFakeNetworkMonitor,
   createMemoryStorage,
 } from "./fake-device";
+import { waitForLaunch } from "./reader-actions";
 import { renderStrictly } from "./render-strictly";
 
 /** 14:08 in Khartoum, which is the time zone of every test. */
@@ -87,9 +88,7 @@ export async function setUpApp({
   async function launch() {
     if (!screen.isDetached) screen.unmount();
     renderStrictly(<App dependencies={dependencies} />);
-    await screen.findByLabelText("الرئيسية", {
-      includeHiddenElements: true,
-    });
+    await waitForLaunch();
   }
 
   /** Like launch, but opens one screen, without Home, the breaking bar or push. */
