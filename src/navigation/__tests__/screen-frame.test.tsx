@@ -7,6 +7,7 @@ import { renderApp } from "../../../tests/support/render-app";
 // Home's featured card uses this native view.
 jest.mock("expo-linear-gradient", () => ({ LinearGradient: jest.fn() }));
 
+/** Home fails once, and renders from then on. */
 async function renderFailingHome() {
   // React prints each error that a boundary catches.
   jest.spyOn(console, "error").mockImplementation(() => undefined);
@@ -17,6 +18,7 @@ async function renderFailingHome() {
   });
   const app = await renderApp();
   await screen.findByText("تعذّر عرض هذه الصفحة");
+  LinearGradient.mockReturnValue(null);
   return app;
 }
 
@@ -41,7 +43,6 @@ it("keeps the other tabs working after a render error", async () => {
 
 it("renders the screen again on Retry", async () => {
   await renderFailingHome();
-  LinearGradient.mockReturnValue(null);
 
   await tap("button", "إعادة المحاولة");
 
