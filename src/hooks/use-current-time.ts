@@ -1,3 +1,4 @@
+import { startOfDay } from "date-fns/startOfDay";
 import { useStore } from "zustand";
 
 import { formatElapsedTime } from "@/i18n/format-time";
@@ -7,6 +8,13 @@ import { useRuntime } from "./use-runtime";
 /** The server-corrected time. It changes each minute and on resuming. */
 export function useCurrentTime(): number {
   return useStore(useRuntime().clock.displayTime);
+}
+
+/** The start of the current day on the phone. It renders the caller at midnight. */
+export function useToday(): number {
+  return useStore(useRuntime().clock.displayTime, (now) =>
+    startOfDay(now).getTime(),
+  );
 }
 
 // A row asks for its time several times in each render, so each minute's texts are kept.

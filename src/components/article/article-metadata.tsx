@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import type { ArticleSummary } from "@/api/resources/articles";
+import { Span } from "@/components/ui/span";
 import { Text } from "@/components/ui/text";
 import type { ArticleStatus } from "@/hooks/use-article-status";
 import { useElapsedTime } from "@/hooks/use-current-time";
@@ -39,16 +40,18 @@ export function ArticleMetadata({
   const line = (
     <Text variant="caption" color={color ?? "muted"}>
       {section && (
-        <Text
+        <Span
           variant="captionBold"
           color={color ?? `on-${SECTION_ACCENTS[section]}`}
         >
-          {getSectionName(article)}
-        </Text>
+          {getSectionName(article)!}
+        </Span>
       )}
       {section && originName && SEPARATOR}
       {followName ? (
-        <Text variant="captionBold">{followName}</Text>
+        <Span variant="captionBold" color="foreground">
+          {followName}
+        </Span>
       ) : (
         originName
       )}

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { describeCondition } from "@/components/weather/describe-condition";
+import { useToday } from "@/hooks/use-current-time";
 import { useReaderWeather } from "@/hooks/use-reader-weather";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useSelectedSudanState } from "@/hooks/use-selected-sudan-state";
@@ -12,8 +13,6 @@ import { formatTemperature } from "@/i18n/format-number";
 import { formatInstant } from "@/i18n/format-time";
 import { getDateFields } from "@/lib/calendar-date";
 import { convertGregorianToHijri } from "@/lib/hijri-date";
-
-import { useToday } from "./use-today";
 
 function WeatherSummary(): ReactElement | null {
   const { nameAr } = useSelectedSudanState();

@@ -9,6 +9,7 @@ import { FeaturedArticleCard } from "@/components/article/featured-article-card"
 import type { HeaderCollapse } from "@/components/layout/collapsible-header";
 import { MessageView } from "@/components/layout/message-view";
 import { PagedList } from "@/components/layout/paged-list";
+import { useToday } from "@/hooks/use-current-time";
 import type { PagedListState } from "@/hooks/use-paged-list";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useSetting } from "@/hooks/use-settings";
@@ -21,7 +22,6 @@ import { DownloadOffer } from "./download-offer";
 import { DayHeading, VisitDivider } from "./feed-dividers";
 import { buildFeedEntries, type FeedEntry } from "./feed-entries";
 import { OpinionStrip } from "./opinion-strip";
-import { useToday } from "./use-today";
 
 interface FeedListProps {
   state: PagedListState<ArticleSummary>;
