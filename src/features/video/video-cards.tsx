@@ -1,5 +1,5 @@
 import { cx } from "class-variance-authority";
-import { memo, type ReactElement } from "react";
+import { type ComponentProps, memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import type { Video } from "@/api/resources/videos";
@@ -22,12 +22,17 @@ interface VideoCardProps {
   onOpen: (video: Video) => void;
 }
 
-/** The accessible name of a card. */
-function describeVideo(
-  { title, durationSec }: Video,
+/** The touch behaviour and accessible name of both kinds of card. */
+function createLinkProps(
+  { video, isOffline, onOpen }: VideoCardProps,
   elapsedTime: string,
-): string {
-  return `${title}، ${describeDuration(durationSec)}، ${elapsedTime}`;
+): ComponentProps<typeof Touchable> {
+  return {
+    role: "link",
+    label: `${video.title}، ${describeDuration(video.durationSec)}، ${elapsedTime}`,
+    "aria-valuetext": isOffline ? translate("feed.unavailable") : undefined,
+    onPress: () => onOpen(video),
+  };
 }
 
 function DurationBadge({ video }: { video: Video }): ReactElement {
@@ -86,19 +91,15 @@ function VideoMetadata({
   );
 }
 
-export const FeaturedVideoCard = memo(function FeaturedVideoCard({
-  video,
-  isOffline,
-  onOpen,
-}: VideoCardProps): ReactElement {
+export const FeaturedVideoCard = memo(function FeaturedVideoCard(
+  props: VideoCardProps,
+): ReactElement {
+  const { video, isOffline } = props;
   const thumbnail = useImageSource(video.thumbnailUrl);
   const elapsedTime = useElapsedTime(video.publishedAt);
   return (
     <Touchable
-      role="link"
-      label={describeVideo(video, elapsedTime)}
-      aria-valuetext={isOffline ? translate("feed.unavailable") : undefined}
-      onPress={() => onOpen(video)}
+      {...createLinkProps(props, elapsedTime)}
       className={cx(
         "overflow-hidden rounded-card",
         thumbnail ? "bg-surface" : "bg-blue-container",
@@ -134,20 +135,16 @@ export const FeaturedVideoCard = memo(function FeaturedVideoCard({
   );
 });
 
-export const VideoRow = memo(function VideoRow({
-  video,
-  isOffline,
-  onOpen,
-}: VideoCardProps): ReactElement {
+export const VideoRow = memo(function VideoRow(
+  props: VideoCardProps,
+): ReactElement {
+  const { video, isOffline } = props;
   const thumbnail = useImageSource(video.thumbnailUrl);
   const elapsedTime = useElapsedTime(video.publishedAt);
   const isStacked = useIsLargeText();
   return (
     <Touchable
-      role="link"
-      label={describeVideo(video, elapsedTime)}
-      aria-valuetext={isOffline ? translate("feed.unavailable") : undefined}
-      onPress={() => onOpen(video)}
+      {...createLinkProps(props, elapsedTime)}
       className={cx(
         "gap-3 rounded-card bg-surface p-2.5",
         isStacked ? "flex-col" : "flex-row items-center",
