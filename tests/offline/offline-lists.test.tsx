@@ -1,6 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { MINUTE_MS } from "@/lib/durations";
+import { MINUTE_MS, SECOND_MS } from "@/lib/durations";
 import { startDownload } from "@/stores/offline-download/start-download";
 
 import {
@@ -8,6 +8,7 @@ import {
   LEAD_TITLE,
   scrollToListEnd,
 } from "../support/reader-actions";
+import { advanceTime } from "../support/render-app";
 import {
   correctLead,
   launchOffline,
@@ -79,6 +80,18 @@ describe("a list offline", () => {
     await launchOffline(app, "SectionArticles", { section: "sports" });
 
     await waitFor(() => expect(getListedIds()).toEqual(["a-1002"]));
+  });
+
+  it("shows no error while the saved articles are being read", async () => {
+    const app = await setUpPhone((runtime) => readArticle(runtime, "a-1001"));
+    // Only the scope that includes the saved articles lists the keys.
+    app.storage.getAllKeys = jest.fn(() => new Promise(() => undefined));
+
+    await launchOffline(app, "SectionArticles", { section: "sports" });
+
+    await waitFor(() => expect(app.storage.getAllKeys).toHaveBeenCalled());
+    await advanceTime(SECOND_MS);
+    expect(screen.queryByText(/^لا يوجد اتصال/)).toBeNull();
   });
 
   it("does not call the stored articles the end of the list", async () => {

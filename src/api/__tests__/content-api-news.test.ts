@@ -16,12 +16,16 @@ function buildSummary(id, day, fields = {}) {
   };
 }
 
-async function listOutdatedIds(listedArticles, storedArticles) {
+async function listOutdatedIds(
+  listedArticles,
+  storedArticles,
+  nextCursor = "next",
+) {
   const changes = await news
     .createChangesResource({ filter: {}, count: 20, storedArticles })
     .load({
       contentApiUrl: BASE_URL,
-      fetchJson: async () => ({ items: listedArticles, nextCursor: "next" }),
+      fetchJson: async () => ({ items: listedArticles, nextCursor }),
     });
   return changes.outdatedIds;
 }
@@ -51,6 +55,28 @@ it("reports a stored article whose title changed", async () => {
   const listed = [buildSummary("a", 20, { title: "تصحيح" })];
 
   expect(await listOutdatedIds(listed, [buildSummary("a", 20)])).toEqual(["a"]);
+});
+
+it("does not report a listed text that is older than the stored one", async () => {
+  const listed = [
+    buildSummary("a", 20, { updatedAt: "2027-01-21T00:00:00.000Z" }),
+  ];
+  const stored = [
+    buildSummary("a", 20, {
+      title: "تصحيح",
+      updatedAt: "2027-01-22T00:00:00.000Z",
+    }),
+  ];
+
+  expect(await listOutdatedIds(listed, stored)).toEqual([]);
+});
+
+it("reports an unlisted older article once the list has ended", async () => {
+  const listed = [buildSummary("last", 20)];
+
+  expect(
+    await listOutdatedIds(listed, [buildSummary("older", 15)], null),
+  ).toEqual(["older"]);
 });
 
 it("reports an unlisted article only within the list's range, pinned items aside", async () => {

@@ -47,6 +47,16 @@ describe("the segments", () => {
     expect(screen.getByRole("tab", { name: "المنزّلة" })).toBeSelected();
   });
 
+  it("list the download by publication", async () => {
+    const storedRecords = buildStoredArticles("downloaded-articles", 2);
+    const [first] = Object.values(storedRecords);
+    first.value.publishedAt = "2027-01-01T00:00:00.000Z";
+
+    await renderScreen("SavedArticles", { storedRecords });
+
+    await expectRows(["downloaded-articles-0", "downloaded-articles-1"]);
+  });
+
   it("name only themselves when they are empty", async () => {
     await renderPhoneScreen("downloaded-articles", 2);
 

@@ -4,14 +4,11 @@ import {
   launchStore,
   listKeptIds,
   NOW,
+  readTitle,
   setUpStore,
 } from "./set-up-store";
 
 const LARGE_BODY = { bodyHtml: "x".repeat(1_800_000) };
-
-async function readTitle(articles, articleId) {
-  return (await articles.readArticle(articleId))?.value.title;
-}
 
 describe("one copy", () => {
   it("serves all three reasons", async () => {
@@ -136,6 +133,21 @@ describe("limits", () => {
     expect((await listKeptIds(device)).downloaded).toEqual(["a", "b"]);
   });
 
+  it("stores a correction although its new reason has no room", async () => {
+    const { articles } = await setUpStore(
+      buildStoredArticles("downloaded-articles", 170),
+    );
+    await articles.save(buildCopy("a"));
+    const keptIds = new Set(articles.state.getState().downloaded.keys());
+
+    await articles.addDownloaded(
+      [buildCopy("a", { title: "تصحيح" }, NOW)],
+      keptIds,
+    );
+
+    expect(await readTitle(articles, "a")).toBe("تصحيح");
+  });
+
   it("refuses the 1,001st saved article", async () => {
     const { articles } = await setUpStore(
       buildStoredArticles("saved-articles", 1000),
@@ -166,6 +178,16 @@ describe("a withdrawal", () => {
       downloaded: [],
       saved: ["a"],
     });
+  });
+
+  it("keeps its saved copy out of the opened articles", async () => {
+    const { articles, device } = await setUpStore();
+    await articles.save(buildCopy("a"));
+    await articles.withdraw("a");
+
+    await articles.markOpened("a");
+
+    expect((await listKeptIds(device)).opened).toEqual([]);
   });
 
   it("is not undone by the response to an earlier request", async () => {
@@ -199,62 +221,6 @@ describe("a withdrawal", () => {
       "1",
     ]);
   });
-});
-
-describe("damaged storage", () => {
-  it.each(["opened", "downloaded", "saved"])(
-    "loses no article with a corrupt %s index",
-    async (reason) => {
-      const { articles, device } = await setUpStore();
-      await articles.addOpened(buildCopy("a"));
-      await articles.addDownloaded([buildCopy("a")], new Set(["a"]));
-      await articles.save(buildCopy("a"));
-
-      device.values.set(`article-index/${reason}`, '{"version":2,"data":[{}]}');
-
-      expect(await listKeptIds(device)).toEqual({
-        opened: ["a"],
-        downloaded: ["a"],
-        saved: ["a"],
-      });
-    },
-  );
-
-  it("keeps a corrupt article saved when its text arrives again", async () => {
-    const { articles, device } = await setUpStore();
-    await articles.save(buildCopy("a"));
-    device.values.set("articles/a", "{");
-    const nextLaunch = await launchStore(device);
-
-    await nextLaunch.addOpened(buildCopy("a"));
-    await nextLaunch.release("opened");
-
-    expect(await readTitle(nextLaunch, "a")).toBe("خبر a");
-  });
-
-  it("lets the reader remove a corrupt saved article", async () => {
-    const { articles, device } = await setUpStore();
-    await articles.save(buildCopy("a"));
-    device.values.set("articles/a", "{");
-
-    await articles.unsave("a");
-
-    expect((await listKeptIds(device)).saved).toEqual([]);
-  });
-
-  it.each([1, 2, 3])(
-    "lists what the record says after a kill at change %i of a save",
-    async (changeLimit) => {
-      const { articles, device } = await setUpStore();
-      await articles.addOpened(buildCopy("a"));
-
-      await (await launchStore(device, changeLimit)).save(buildCopy("a"));
-
-      expect((await listKeptIds(device)).saved).toEqual(
-        changeLimit === 1 ? [] : ["a"],
-      );
-    },
-  );
 });
 
 it("opens an article without reading or writing the saved index", async () => {

@@ -48,3 +48,7 @@ export async function listKeptIds(device, idNamespace = "") {
     saved: [...saved.keys()].sort(),
   };
 }
+
+export async function readTitle(articles, articleId) {
+  return (await articles.readArticle(articleId))?.value.title;
+}

@@ -4,6 +4,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/lib/durations";
 
 import { resumeAt, setAppState } from "../../../../tests/support/render-app";
 import { startRuntime } from "../../../../tests/support/start-runtime";
+import { startDownload } from "../start-download";
 import {
   getStatus,
   listBodyRequests,
@@ -87,6 +88,18 @@ describe("automatic updates", () => {
 
   it("wait for a first manual download", async () => {
     const { runtime } = await setUp();
+
+    showHeadlines(runtime);
+
+    expectNoUpdate(runtime);
+  });
+
+  it("do not follow a first download that the reader cancelled", async () => {
+    const phone = await setUp();
+    const download = startDownload(phone.runtime);
+    phone.runtime.offlineDownload.run.getState().cancel();
+    await download;
+    const { runtime } = await relaunch(phone.app, DAY_MS);
 
     showHeadlines(runtime);
 

@@ -1,4 +1,4 @@
-import { DAY_MS } from "@/lib/durations";
+import { DAY_MS, MINUTE_MS } from "@/lib/durations";
 
 import { listRequests } from "../../../../tests/support/api-requests";
 import { START_TIME } from "../../../../tests/support/render-app";
@@ -124,6 +124,14 @@ describe("an update", () => {
     expect(listBodyRequests(api)).toEqual([]);
   });
 
+  it("does not request a service whose response is fresh", async () => {
+    const { api, runtime } = await setUpDownloaded();
+
+    await startDownload(runtime);
+
+    expect(listRequests(api, "/writers")).toEqual([]);
+  });
+
   it("requests only the new article's body", async () => {
     const { api, runtime } = await setUpDownloaded();
     const { id } = api.publishArticle();
@@ -194,43 +202,48 @@ describe("an update", () => {
 });
 
 describe("an update of an article that is only saved", () => {
+  /** The saved column is the 11th, so the download does not hold it. */
   async function setUpSaved() {
     const phone = await setUp();
+    const { id } = phone.api.publishArticle({ section: "opinion" });
+    jest.setSystemTime(Date.now() + MINUTE_MS);
+    for (let count = 0; count < 10; count++)
+      phone.api.publishArticle({ section: "opinion" });
     const { articles, news, resourceLoader } = phone.runtime;
     await articles.save(
-      await resourceLoader.fetchResource(news.createArticleResource("a-1002")),
+      await resourceLoader.fetchResource(news.createArticleResource(id)),
     );
-    return phone;
+    return { ...phone, id };
   }
 
   it("keeps its correction", async () => {
-    const { api, runtime } = await setUpSaved();
-    correctArticle(api, "a-1002", { title: "عنوان مصحّح" });
+    const { api, id, runtime } = await setUpSaved();
+    correctArticle(api, id, { title: "عنوان مصحّح" });
 
     await startDownload(runtime);
 
-    expect((await runtime.articles.readArticle("a-1002")).value.title).toBe(
+    expect((await runtime.articles.readArticle(id)).value.title).toBe(
       "عنوان مصحّح",
     );
   });
 
   it("learns of its withdrawal", async () => {
-    const { api, runtime } = await setUpSaved();
-    api.withdrawArticle("a-1002");
+    const { api, id, runtime } = await setUpSaved();
+    api.withdrawArticle(id);
 
     await startDownload(runtime);
 
-    expect(runtime.articles.withdrawals.getState().has("a-1002")).toBe(true);
+    expect(runtime.articles.withdrawals.getState().has(id)).toBe(true);
   });
 
   it("asks about its withdrawal only once", async () => {
-    const { api, runtime } = await setUpSaved();
-    api.withdrawArticle("a-1002");
+    const { api, id, runtime } = await setUpSaved();
+    api.withdrawArticle(id);
     await startDownload(runtime);
     api.requests.length = 0;
 
     await startDownload(runtime);
 
-    expect(listRequests(api, "/articles/a-1002")).toHaveLength(0);
+    expect(listRequests(api, `/articles/${id}`)).toHaveLength(0);
   });
 });
