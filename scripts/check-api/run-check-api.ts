@@ -39,7 +39,7 @@ async function isWordPressSite(url: string): Promise<boolean> {
 }
 
 /** Resolves to the exit code. */
-async function runCheck(commandArguments: string[]): Promise<number> {
+export async function runCheck(commandArguments: string[]): Promise<number> {
   const hasNews = !commandArguments.includes(WITHOUT_NEWS_FLAG);
   const [url = "", serverRef] = commandArguments.filter(
     (argument) => argument !== WITHOUT_NEWS_FLAG,
@@ -59,6 +59,8 @@ async function runCheck(commandArguments: string[]): Promise<number> {
   return countFailedCalls(report) > 0 ? 1 : 0;
 }
 
-void runCheck(process.argv.slice(2)).then((exitCode) => {
-  process.exitCode = exitCode;
-});
+if (require.main === module) {
+  void runCheck(process.argv.slice(2)).then((exitCode) => {
+    process.exitCode = exitCode;
+  });
+}

@@ -1,6 +1,8 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
+import { createWordPressNews } from "@/api/wordpress/wordpress-news";
 import { MINUTE_MS, SECOND_MS } from "@/lib/durations";
+import { listKnownSummaries } from "@/stores/articles/known-summaries";
 import { startDownload } from "@/stores/offline-download/start-download";
 
 import {
@@ -9,6 +11,7 @@ import {
   scrollToListEnd,
 } from "../support/reader-actions";
 import { advanceTime } from "../support/render-app";
+import { startRuntime } from "../support/start-runtime";
 import {
   correctLead,
   launchOffline,
@@ -184,4 +187,11 @@ it("replaces the stored rows with page 1 once the server answers", async () => {
   app.api.clearFaults();
 
   await expectRowCount(20);
+});
+
+it("knows no headline from the cached lists of a former source", async () => {
+  const app = await setUpPhone((runtime) => loadList(runtime));
+  app.sources.news = createWordPressNews("https://paper.example", {});
+
+  expect(await listKnownSummaries(await startRuntime(app))).toEqual([]);
 });

@@ -1,5 +1,9 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
+import { createCategoriesResource } from "@/api/wordpress/categories";
+import { createCommonTagsResource } from "@/api/wordpress/tags";
+import { createWordPressNews } from "@/api/wordpress/wordpress-news";
+
 import { DATA_SCREENS } from "../faults/data-screens";
 import { getListedIds, LEAD_TITLE, tapLabel } from "../support/reader-actions";
 import { startRuntime } from "../support/start-runtime";
@@ -115,6 +119,35 @@ describe("what format 2 added", () => {
     await openScreen(2, "Article", { articleId: "a-900" });
 
     expect(await screen.findByText(/هذه نسختك المحفوظة/)).toBeOnTheScreen();
+  });
+
+  const SITE = "https://paper.example";
+
+  it.each([
+    ["categories", createCategoriesResource(SITE), [{ name: "اقتصاد" }]],
+    ["tags", createCommonTagsResource(SITE), [{ name: "ولاية الجزيرة" }]],
+    [
+      "region search",
+      createWordPressNews(SITE, {}).createArticleListResource({
+        countryCode: "MX",
+      }),
+      { items: [{ id: "7" }], isRegionSearch: true },
+    ],
+  ])("keeps a WordPress site's %s", async (_, resource, expectedValue) => {
+    const { resourceLoader } = await startFromSnapshot();
+
+    const { value } = await resourceLoader.readCachedResource(resource);
+
+    expect(value).toMatchObject(expectedValue);
+  });
+
+  it("keeps the progress of a cut update", async () => {
+    const { offlineDownload } = await startFromSnapshot();
+
+    expect(offlineDownload.record.getState().progress).toEqual({
+      storedCount: 3,
+      totalCount: 60,
+    });
   });
 
   it("keeps the follows", async () => {

@@ -1,21 +1,18 @@
-import { execFile } from "node:child_process";
+import { spawnSync } from "node:child_process";
 import path from "node:path";
 
 import { startFakeApi } from "../../../dev/fake-api/start-fake-api";
 import { PUBLISHER } from "../../../publisher.config";
 import { checkWordPress } from "../check-wordpress";
+import { runCheck } from "../run-check-api";
 import { formatHttpDate, startStubServer } from "./start-stub-server";
 
-function runCommand(...commandArguments) {
-  return new Promise((resolve) => {
-    const child = execFile(
-      "npm",
-      ["run", "--silent", "check:api", "--", ...commandArguments],
-      { cwd: path.join(__dirname, "../../..") },
-      (_, stdout, stderr) =>
-        resolve({ exitCode: child.exitCode, stdout, stderr }),
-    );
-  });
+async function runCommand(...commandArguments) {
+  const log = jest.spyOn(console, "log").mockImplementation();
+  const exitCode = await runCheck(commandArguments);
+  const stdout = log.mock.calls.join("\n");
+  log.mockRestore();
+  return { exitCode, stdout };
 }
 
 describe("a WordPress site", () => {
@@ -101,9 +98,14 @@ describe("the command", () => {
     });
   });
 
-  it("exits with 2 and prints the usage without a url", async () => {
-    expect(await runCommand()).toMatchObject({
-      exitCode: 2,
+  it("exits with 2 and prints the usage without a url", () => {
+    const result = spawnSync("npm", ["run", "--silent", "check:api"], {
+      cwd: path.join(__dirname, "../../.."),
+      encoding: "utf8",
+    });
+
+    expect(result).toMatchObject({
+      status: 2,
       stderr: expect.stringContaining("Usage:"),
     });
   });

@@ -75,7 +75,11 @@ export function SettingsScreen(): ReactElement {
       {openSheet === "erase" && (
         <ConfirmationSheet
           title={translate("settings.erase.question")}
-          message={translate("settings.erase.message")}
+          message={translate(
+            offers.verify
+              ? "settings.erase.message"
+              : "settings.erase.newsOnlyMessage",
+          )}
           confirmLabel={translate("settings.erase.confirm")}
           onConfirm={eraseData}
           onClose={closeSheet}

@@ -251,6 +251,14 @@ describe("without the content API", () => {
     expect(screen.queryByText(/^إشعارات/)).not.toBeOnTheScreen();
   });
 
+  it("names no verify request in the erase warning", async () => {
+    await launchWithoutContentApi("Settings");
+
+    await tapLabel("محو كل بياناتي");
+
+    expect(screen.getByText(/^يُمحى/)).not.toHaveTextContent(/التحقق/);
+  });
+
   it("lists neither verify requests nor a push token as sent data", async () => {
     await launchWithoutContentApi("About");
 
