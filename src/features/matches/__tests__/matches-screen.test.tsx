@@ -134,7 +134,7 @@ describe("matches", () => {
       storedRecords: { settings: { isDataSaverEnabled: true } },
     });
 
-    await advanceTime(2 * MINUTE_MS);
+    await advanceTime(MINUTE_MS);
     // A poll would reach the server before this request.
     await axios.get(`${api.baseUrl}/rates`);
 
