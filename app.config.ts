@@ -8,7 +8,7 @@ import { PUBLISHER } from "./publisher.config";
 import { THEME_COLORS } from "./src/theme/colors";
 
 /** Both stores reject an upload whose build number is not higher than the last. */
-const BUILD_NUMBER = 1;
+const BUILD_NUMBER = 2;
 const ASYNC_STORAGE_SIZE_MB = 64;
 
 const SOURCE_URL_VARIABLES = [

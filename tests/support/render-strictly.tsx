@@ -1,6 +1,13 @@
 import { render } from "@testing-library/react-native";
 import { Profiler } from "react";
 
+let commitCount = 0;
+
+/** The number of React commits since the last renderStrictly. */
+export function getCommitCount() {
+  return commitCount;
+}
+
 function assertTextPlacement(node) {
   if (node.type === "Text") return;
   for (const child of node.children ?? []) {
@@ -16,9 +23,15 @@ export function renderStrictly(element) {
   const checkTree = () =>
     assertTextPlacement({ children: [result?.toJSON() ?? []].flat() });
 
+  function handleCommit() {
+    commitCount += 1;
+    checkTree();
+  }
+
+  commitCount = 0;
   result = render(element, {
     wrapper: ({ children }) => (
-      <Profiler id="root" onRender={checkTree}>
+      <Profiler id="root" onRender={handleCommit}>
         {children}
       </Profiler>
     ),
