@@ -54,16 +54,16 @@ defineScreenshots("saved articles", async ({ page, api, capture }) => {
   await capture("on-phone-undo");
 });
 
-defineScreenshots("download offer", async ({ page, capture }) => {
+defineScreenshots("download prompt", async ({ page, capture }) => {
   await page.goto("/");
   await expectText(page, /^افتتاح جسر جديد/);
-  const offer = page.getByText("للقراءة دون إنترنت");
-  while ((await offer.count()) === 0)
+  const prompt = page.getByText("للقراءة دون إنترنت");
+  while ((await prompt.count()) === 0)
     await page
       .getByTestId("paged-list")
       .evaluate((list) => (list.scrollTop += 100));
-  await offer.evaluate((text) => text.scrollIntoView({ block: "center" }));
-  await capture("home-download-offer");
+  await prompt.evaluate((text) => text.scrollIntoView({ block: "center" }));
+  await capture("home-download-prompt");
 
   await tap(page, "button", "تنزيل");
   await expectText(page, "جاهز للقراءة دون إنترنت");

@@ -18,9 +18,9 @@ type OptionalFeature =
   | "controlMap";
 
 /** A feature that is false has no tab, tile, button, switch, sheet or request. */
-export type OfferedFeatures = Record<OptionalFeature, boolean>;
+export type AvailableFeatures = Record<OptionalFeature, boolean>;
 
-export function getOfferedFeatures(sources: Sources): OfferedFeatures {
+export function getAvailableFeatures(sources: Sources): AvailableFeatures {
   const hasContentApi = sources.contentApiUrl !== undefined;
   return {
     video: hasContentApi,

@@ -25,11 +25,13 @@ async function addExcerpt(
 
 /** Requests nothing. Resolves to undefined when the phone holds no news. */
 async function readBulletin(runtime: Runtime): Promise<string | undefined> {
-  const { clock, follows, news, offers, resourceLoader } = runtime;
+  const { clock, follows, news, availableFeatures, resourceLoader } = runtime;
   const [known, breaking, rates] = await Promise.all([
     listKnownSummaries(runtime),
     resourceLoader.readCachedResource(news.breakingResource),
-    offers.rates ? resourceLoader.readCachedResource(ratesResource) : null,
+    availableFeatures.rates
+      ? resourceLoader.readCachedResource(ratesResource)
+      : null,
   ]);
   const now = clock.getCurrentTime();
   const [breakingItem] = listLiveItems(breaking?.value.items ?? [], now);

@@ -50,14 +50,14 @@ function TopArea(): ReactElement {
 }
 
 export function AppShell(): ReactElement {
-  const { offers } = useRuntime();
+  const { availableFeatures } = useRuntime();
 
   return (
     <View className="flex-1 bg-background">
       <TopArea />
       <StackNavigator />
       <ToastHost />
-      {offers.push && <PushHost />}
+      {availableFeatures.push && <PushHost />}
       <ArticlePreloader />
     </View>
   );

@@ -12,8 +12,10 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 const TAB_NAMES = Object.keys(TAB_SCREEN_LOADERS) as (keyof TabRoutes)[];
 
 export function TabNavigator(): ReactElement {
-  const { offers } = useRuntime();
-  const tabNames = TAB_NAMES.filter((name) => name !== "Video" || offers.video);
+  const { availableFeatures } = useRuntime();
+  const tabNames = TAB_NAMES.filter(
+    (name) => name !== "Video" || availableFeatures.video,
+  );
 
   return (
     <Tabs.Navigator

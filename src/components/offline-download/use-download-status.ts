@@ -21,7 +21,7 @@ export interface DownloadStatus {
 
 export function useDownloadStatus(): DownloadStatus {
   const runtime = useRuntime();
-  const { articles, offers, offlineDownload } = runtime;
+  const { articles, availableFeatures, offlineDownload } = runtime;
   useLoadArticleIndexes("recent");
   const articleCount = useStore(
     articles.state,
@@ -81,7 +81,7 @@ export function useDownloadStatus(): DownloadStatus {
       },
     };
   }
-  const descriptionKey = offers.rates
+  const descriptionKey = availableFeatures.rates
     ? "download.descriptionWithServices"
     : "download.description";
   return {

@@ -47,7 +47,7 @@ export function DateWeatherLine({
 }: {
   hasTwoLines: boolean;
 }): ReactElement {
-  const { offers } = useRuntime();
+  const { availableFeatures } = useRuntime();
   const today = useToday();
   const hijriDate = convertGregorianToHijri(getDateFields(today));
 
@@ -62,7 +62,7 @@ export function DateWeatherLine({
         <Text variant="captionBold">{formatInstant(today, "EEEE d MMMM")}</Text>
         {hijriDate && (hasTwoLines ? "\n" : " · ") + formatHijriDate(hijriDate)}
       </Text>
-      {offers.weather && <WeatherSummary />}
+      {availableFeatures.weather && <WeatherSummary />}
     </View>
   );
 }

@@ -10,7 +10,7 @@ const MAX_STRIP_INDEX = 16;
 
 /** One cell of a feed. articles is empty for a cell between the articles. */
 export type FeedEntry = { id: string; articles: ArticleSummary[] } & (
-  | { type: "featured" | "row" | "pair" | "download-offer" | "opinion-strip" }
+  | { type: "featured" | "row" | "pair" | "download-prompt" | "opinion-strip" }
   | { type: "day-heading"; day: number }
   | { type: "visit-divider"; newCount: number }
 );
@@ -20,7 +20,7 @@ interface FeedLayout {
   today: number;
   hasFeaturedCard: boolean;
   canPairCards: boolean;
-  /** Adds the download offer and the opinion strip. */
+  /** Adds the download prompt and the opinion strip. */
   isFrontPage: boolean;
   /** Articles published after this time are new since the last visit. */
   previousNewestSeenAt?: number;
@@ -54,7 +54,7 @@ export function buildFeedEntries(
   const dividerIndex = articles.findLastIndex(isNew) + 1;
 
   const entries: FeedEntry[] = [];
-  const addOnce = (type: "download-offer" | "opinion-strip"): void => {
+  const addOnce = (type: "download-prompt" | "opinion-strip"): void => {
     if (isFrontPage && !entries.some((entry) => entry.type === type))
       entries.push({ type, id: type, articles: [] });
   };
@@ -81,7 +81,7 @@ export function buildFeedEntries(
         newCount,
       });
     }
-    if (index >= TOP_STORY_COUNT) addOnce("download-offer");
+    if (index >= TOP_STORY_COUNT) addOnce("download-prompt");
     if (index >= (opensDay ? MIN_STRIP_INDEX : MAX_STRIP_INDEX))
       addOnce("opinion-strip");
     if (opensDay) {

@@ -18,7 +18,7 @@ import { type Follow, matchesFollow } from "@/stores/follow-store";
 import { useIsLargeText } from "@/theme/theme-provider";
 
 import { ArticlePair } from "./article-pair";
-import { DownloadOffer } from "./download-offer";
+import { DownloadPrompt } from "./download-prompt";
 import { DayHeading, VisitDivider } from "./feed-dividers";
 import { buildFeedEntries, type FeedEntry } from "./feed-entries";
 import { OpinionStrip } from "./opinion-strip";
@@ -26,7 +26,7 @@ import { OpinionStrip } from "./opinion-strip";
 interface FeedListProps {
   state: PagedListState<ArticleSummary>;
   headerCollapse?: HeaderCollapse;
-  /** "All", which also has the divider, the download offer and the opinion strip. */
+  /** "All", which also has the divider, the download prompt and the opinion strip. */
   isFrontPage?: boolean;
   /** Set for the followed feed, which has rows only and names each one's follow. */
   follows?: Follow[];
@@ -109,8 +109,8 @@ export function FeedList({
           return <DayHeading day={entry.day} today={today} />;
         case "visit-divider":
           return <VisitDivider newCount={entry.newCount} />;
-        case "download-offer":
-          return <DownloadOffer isOffline={isOffline} />;
+        case "download-prompt":
+          return <DownloadPrompt isOffline={isOffline} />;
         case "opinion-strip":
           return <OpinionStrip isOffline={isOffline} />;
       }

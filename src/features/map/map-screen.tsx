@@ -70,7 +70,7 @@ const Toolbar = memo(function Toolbar({
 /** It renders for each state of the counts' request, so its children are memoised. */
 function MapContent({ kind, onKindChange }: KindProps): ReactElement {
   const navigation = useNavigation();
-  const hasControlMap = useRuntime().offers.controlMap;
+  const hasControlMap = useRuntime().availableFeatures.controlMap;
   const { width, height } = useWindowDimensions();
   // In a short window the tab bar would cover a button under the map.
   const isCompact = height - width < MIN_SPARE_HEIGHT;

@@ -26,7 +26,7 @@ function describeDownloadDay(downloadedAt: number, now: number): string {
 
 /** The number, time and size of a complete download. */
 export function DownloadFigures(): ReactElement {
-  const { articles, offers, offlineDownload } = useRuntime();
+  const { articles, availableFeatures, offlineDownload } = useRuntime();
   const index = useStore(articles.state, ({ downloaded }) => downloaded);
   const { downloadedAt = 0 } = useStore(offlineDownload.record);
   const now = useCurrentTime();
@@ -36,7 +36,9 @@ export function DownloadFigures(): ReactElement {
     [
       translate("download.articleCount", { count: index?.size ?? 0 }),
       translate(
-        offers.rates ? "download.withServices" : "download.withColumns",
+        availableFeatures.rates
+          ? "download.withServices"
+          : "download.withColumns",
       ),
     ],
     [formatClockTime(downloadedAt), describeDownloadDay(downloadedAt, now)],

@@ -18,12 +18,15 @@ import {
 import { VerifyCard } from "./verify-card";
 
 export function ServicesScreen(): ReactElement {
-  const { offers } = useRuntime();
+  const { availableFeatures } = useRuntime();
   const { verdictCount, failureCount } = useVerifyAlerts();
   // A small phone shows the last card only after scrolling.
   const isVerifyFirst = verdictCount + failureCount > 0;
   const hasServerTiles =
-    offers.rates || offers.weather || offers.matches || offers.bban;
+    availableFeatures.rates ||
+    availableFeatures.weather ||
+    availableFeatures.matches ||
+    availableFeatures.bban;
 
   return (
     <Screen>
@@ -34,14 +37,14 @@ export function ServicesScreen(): ReactElement {
       <ScreenScrollView>
         {isVerifyFirst && <VerifyCard />}
         <View className="flex-row flex-wrap gap-2.5">
-          {offers.rates && <CurrencyTile />}
+          {availableFeatures.rates && <CurrencyTile />}
           <PrayerTile isDetailed={!hasServerTiles} />
-          {offers.weather && <WeatherTile />}
-          {offers.matches && <MatchesTile />}
+          {availableFeatures.weather && <WeatherTile />}
+          {availableFeatures.matches && <MatchesTile />}
           <DateTile isDetailed={!hasServerTiles} />
-          {offers.bban && <BbanTile />}
+          {availableFeatures.bban && <BbanTile />}
         </View>
-        {offers.verify && !isVerifyFirst && <VerifyCard />}
+        {availableFeatures.verify && !isVerifyFirst && <VerifyCard />}
       </ScreenScrollView>
     </Screen>
   );

@@ -139,9 +139,9 @@ function ShareLogRow(): ReactElement {
 }
 
 export function AboutScreen(): ReactElement {
-  const { offers } = useRuntime();
+  const { availableFeatures } = useRuntime();
   const sentData = SENT_DATA.filter(
-    (entry) => !("feature" in entry) || offers[entry.feature],
+    (entry) => !("feature" in entry) || availableFeatures[entry.feature],
   );
 
   return (

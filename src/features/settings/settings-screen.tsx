@@ -21,7 +21,7 @@ import { useEraseData } from "./use-erase-data";
 
 export function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
-  const { offers } = useRuntime();
+  const { availableFeatures } = useRuntime();
   const isDataSaverEnabled = useSetting("isDataSaverEnabled");
   const updateSettings = useUpdateSettings();
   const selectedState = useSelectedSudanState();
@@ -36,7 +36,7 @@ export function SettingsScreen(): ReactElement {
         <ThemeCard />
         <TextSizeCard />
         <RowGroup>
-          {offers.push && <NotificationsRow />}
+          {availableFeatures.push && <NotificationsRow />}
           <ListRow
             icon="image-off"
             accent="green"
@@ -76,7 +76,7 @@ export function SettingsScreen(): ReactElement {
         <ConfirmationSheet
           title={translate("settings.erase.question")}
           message={translate(
-            offers.verify
+            availableFeatures.verify
               ? "settings.erase.message"
               : "settings.erase.newsOnlyMessage",
           )}

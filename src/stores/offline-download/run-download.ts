@@ -21,14 +21,17 @@ const NEWS_COUNT = 60;
 const COLUMN_COUNT = 10;
 
 /** What the screens need besides articles, as far as the sources offer it. */
-function listExtraResources({ news, offers }: Runtime): Resource<unknown>[] {
+function listExtraResources({
+  news,
+  availableFeatures,
+}: Runtime): Resource<unknown>[] {
   return [
-    offers.rates && ratesResource,
-    offers.weather && weatherResource,
-    offers.matches && matchesResource,
-    offers.bban && bankFormatsResource,
+    availableFeatures.rates && ratesResource,
+    availableFeatures.weather && weatherResource,
+    availableFeatures.matches && matchesResource,
+    availableFeatures.bban && bankFormatsResource,
     news.writersResource,
-    offers.controlMap && controlLayerResource,
+    availableFeatures.controlMap && controlLayerResource,
   ].filter((resource) => resource !== false);
 }
 

@@ -8,8 +8,8 @@ import {
   type ResourceLoader,
 } from "@/api/resource-loader";
 import {
-  getOfferedFeatures,
-  type OfferedFeatures,
+  getAvailableFeatures,
+  type AvailableFeatures,
   type Sources,
 } from "@/api/sources";
 import type { Dependencies } from "@/platform/dependencies";
@@ -43,7 +43,7 @@ export interface RuntimeCore {
   httpClient: HttpClient;
   resourceLoader: ResourceLoader;
   news: NewsSource;
-  offers: OfferedFeatures;
+  availableFeatures: AvailableFeatures;
   queryClient: QueryClient;
 }
 
@@ -93,7 +93,7 @@ export async function loadRuntimeCore(
     httpClient,
     resourceLoader,
     news: sources.news,
-    offers: getOfferedFeatures(sources),
+    availableFeatures: getAvailableFeatures(sources),
     queryClient,
   };
 }

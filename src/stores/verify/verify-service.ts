@@ -108,7 +108,7 @@ export function createVerifyService(core: RuntimeCore): VerifyService {
   }
 
   function startVerdictChecks(): void {
-    if (hasStartedChecks || !core.offers.verify) return;
+    if (hasStartedChecks || !core.availableFeatures.verify) return;
     hasStartedChecks = true;
     const poll = (): void =>
       void enqueuePoll(() => pollVerdicts(core, requestStore));
@@ -116,7 +116,7 @@ export function createVerifyService(core: RuntimeCore): VerifyService {
     subscribeToRecovery(core.deviceStatus, poll);
   }
 
-  if (core.offers.verify) void restoreState();
+  if (core.availableFeatures.verify) void restoreState();
 
   return {
     draftState: draftStore.state,

@@ -54,7 +54,8 @@ describe("a first download", () => {
 
   it("requests nothing that no source offers", async () => {
     const { api, runtime } = await setUp();
-    for (const feature in runtime.offers) runtime.offers[feature] = false;
+    for (const feature in runtime.availableFeatures)
+      runtime.availableFeatures[feature] = false;
 
     await startDownload(runtime);
 

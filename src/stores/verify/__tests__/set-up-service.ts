@@ -96,7 +96,7 @@ export async function setUpService({ isOnline = true } = {}) {
             return server.fetchResource(resource);
           },
         },
-        offers: { verify: true },
+        availableFeatures: { verify: true },
         dependencies: { logger },
         clock: { getCurrentTime: () => Date.now() },
         storage: createRecordStorage({ keyValueStorage, logger, signal }),

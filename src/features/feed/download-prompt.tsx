@@ -58,7 +58,7 @@ function DownloadCard(): ReactElement {
 }
 
 /** Offers the offline download, unless it is recent or updates by itself. */
-export function DownloadOffer({
+export function DownloadPrompt({
   isOffline,
 }: {
   isOffline: boolean;
