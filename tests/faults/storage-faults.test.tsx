@@ -11,10 +11,13 @@ const DERIVED_KEY = /^(log$|visit$|index\/|article-index\/)/;
 // A launch does not read these. The tests below damage them on their screens.
 const OTHER_SCREEN_KEY = /^(articles\/|responses\/\/(?!articles$|breaking$))/;
 
-function listReaderData(values, corruptKey) {
-  return [...values]
-    .filter(([key]) => key !== corruptKey && !DERIVED_KEY.test(key))
-    .sort();
+/** Parsed, because a launch may store a record again with its fields reordered. */
+function parseReaderData(values, corruptKey) {
+  return Object.fromEntries(
+    [...values]
+      .filter(([key]) => key !== corruptKey && !DERIVED_KEY.test(key))
+      .map(([key, text]) => [key, JSON.parse(text)]),
+  );
 }
 
 it.each(
@@ -29,8 +32,8 @@ it.each(
     0,
   );
 
-  expect(listReaderData(app.storage.values, key)).toEqual(
-    listReaderData(SNAPSHOT_VALUES, key),
+  expect(parseReaderData(app.storage.values, key)).toEqual(
+    parseReaderData(SNAPSHOT_VALUES, key),
   );
 });
 
