@@ -9,27 +9,17 @@ import {
   tapLabel,
   typeText,
 } from "../../../../tests/support/reader-actions";
+import { setUpApp } from "../../../../tests/support/render-app";
 import {
-  resumeAt,
-  setUpApp,
-  START_TIME,
-} from "../../../../tests/support/render-app";
+  END_OF_LIST,
+  KASSALA,
+  openFollowedFeed,
+  replaceArticles,
+} from "./following-actions";
 
-const HOUR_MS = 3_600_000;
-const END_OF_LIST = "وصلت إلى نهاية القائمة";
-const KASSALA = { kind: "state", code: "KA", name: "كسلا" };
 const JAZIRAH = { kind: "state", code: "GZ", name: "الجزيرة" };
 const EGYPT = { kind: "country", code: "EG", name: "مصر" };
 const HALA = { kind: "writer", id: "w-1", name: "هالة النور" };
-
-/** Replaces the server's articles with [id, age in hours, fields] rows. */
-function replaceArticles(api, rows) {
-  api.content.articles = [];
-  for (const [id, ageHours, fields] of rows) {
-    const publishedAt = new Date(START_TIME - ageHours * HOUR_MS).toISOString();
-    api.publishArticle({ id, publishedAt, ...fields });
-  }
-}
 
 function buildRows(prefix, count, getAge, fields) {
   return Array.from({ length: count }, (_, index) => [
@@ -41,18 +31,6 @@ function buildRows(prefix, count, getAge, fields) {
 
 function buildColumn(writerId, authorName) {
   return { section: "opinion", writerId, authorName };
-}
-
-async function openFollowedFeed(follows, prepareApi = (_api) => undefined) {
-  const app = await setUpApp({ storedRecords: { follows: { follows } } });
-  // Home's own list is short, because every test renders it first.
-  app.api.content.articles = app.api.content.articles.filter(
-    ({ stateCode }) => stateCode === "KA",
-  );
-  prepareApi(app.api);
-  await app.launchScreen("Home");
-  await tapLabel("أتابع");
-  return app;
 }
 
 function waitForIds(expectedIds) {
@@ -314,95 +292,5 @@ describe("editing", () => {
     await openFollowedFeed([{ kind: "planet" }, KASSALA]);
 
     expect(listFollowedNames()).toEqual(["كسلا"]);
-  });
-});
-
-describe("the bulletin", () => {
-  async function shareBulletin(app) {
-    await tapLabel("مشاركة نشرة اليوم");
-    await waitFor(() => expect(app.shareSheet.shareText).toHaveBeenCalled());
-    return app.shareSheet.shareText.mock.calls[0][0];
-  }
-
-  it("is made offline, with the followed headlines first", async () => {
-    const app = await openFollowedFeed([KASSALA]);
-    await screen.findByText(END_OF_LIST);
-    await app.setIsOnline(false);
-
-    expect(await shareBulletin(app)).toMatch(/\n1\. مستشفى كسلا/);
-  });
-
-  it.each([
-    ["has the breaking item while it is live", 0, true],
-    ["leaves out a breaking item that has expired", 24, false],
-  ])("%s", async (_, elapsedHours, isExpected) => {
-    const app = await setUpApp({
-      storedRecords: { follows: { follows: [KASSALA] } },
-    });
-    await app.launch();
-    await screen.findByText("عاجل");
-    await tapLabel("أتابع");
-    await screen.findByText(END_OF_LIST);
-    await app.setIsOnline(false);
-    await resumeAt(START_TIME + elapsedHours * HOUR_MS);
-
-    expect((await shareBulletin(app)).includes("عاجل (")).toBe(isExpected);
-  });
-
-  it("does not repeat the breaking item among the headlines", async () => {
-    const app = await setUpApp({
-      storedRecords: { follows: { follows: [KASSALA] } },
-    });
-    replaceArticles(app.api, [
-      ["other", 2, { stateCode: "KA" }],
-      ["urgent", 1, { title: "فيضان القاش", stateCode: "KA" }],
-    ]);
-    app.api.publishBreakingItem({ articleId: "urgent", title: "فيضان القاش" });
-    await app.launch();
-    await screen.findByText("عاجل");
-    await tapLabel("أتابع");
-    await screen.findByText(END_OF_LIST);
-
-    expect((await shareBulletin(app)).match(/فيضان القاش/g)).toHaveLength(1);
-  });
-
-  it("ends with the dollar rate that the phone holds", async () => {
-    const app = await openFollowedFeed([KASSALA]);
-    await screen.findByText(END_OF_LIST);
-    await tapLabel("خدمات");
-    await screen.findByText(/2,000/);
-    await tapLabel("الرئيسية");
-
-    expect(await shareBulletin(app)).toMatch(
-      /الدولار \(الأحد 10 يناير.*بيع 2,000 جنيه$/,
-    );
-  });
-
-  it("takes a sentence from the stored article when its list has no excerpt", async () => {
-    const app = await openFollowedFeed([KASSALA], (api) =>
-      api.publishArticle({
-        title: "بلا ملخص",
-        excerpt: undefined,
-        stateCode: "KA",
-        bodyHtml: "الجملة الأولى. الجملة الثانية.",
-      }),
-    );
-    await screen.findByText(END_OF_LIST);
-    await tapLabel(/^بلا ملخص/);
-    await screen.findByText(/قراءة في/);
-    await tapLabel("رجوع");
-
-    expect(await shareBulletin(app)).toContain("1. بلا ملخص\nالجملة الأولى.\n");
-  });
-
-  it("explains that the phone holds no news", async () => {
-    await openFollowedFeed([KASSALA], (api) => replaceArticles(api, []));
-    await screen.findByText("لا أخبار بعد عمّا تتابعه");
-
-    await tapLabel("مشاركة نشرة اليوم");
-
-    expect(
-      await screen.findByText(/^لا توجد أخبار على هاتفك/),
-    ).toBeOnTheScreen();
   });
 });
