@@ -1,8 +1,8 @@
 import { type Platform, readBundle } from "./read-bundle";
 
 const BYTE_BUDGETS: Record<Platform, number> = {
-  android: 5_190_000,
-  ios: 5_180_000,
+  android: 4_970_000,
+  ios: 4_960_000,
 };
 const DEVELOPMENT_MODULE = /^\/(dev|e2e|scripts|tests)\//;
 

@@ -26,7 +26,9 @@ function createScreenOptions(durationMs: number): StackNavigationOptions {
   } as const;
   return {
     headerShown: false,
-    cardStyle: { flex: 1 },
+    // Each screen paints its own background. A card with one is drawn twice, and
+    // evaluates a colour library at launch.
+    cardStyle: { flex: 1, backgroundColor: undefined },
     animation: "fade",
     // The fade preset would otherwise go back on a downward swipe.
     gestureDirection: "horizontal",

@@ -107,7 +107,7 @@ export function FloatingBarItem({
         align="center"
         numberOfLines={1}
         maxFontSizeMultiplier={MAX_LABEL_SCALE}
-        className="self-stretch"
+        style={{ alignSelf: "stretch" }}
       >
         {label}
       </Text>

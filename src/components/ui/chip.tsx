@@ -1,7 +1,6 @@
-import { cx } from "class-variance-authority";
 import type { ReactElement } from "react";
 
-import { useIsLargeText } from "@/theme/theme-provider";
+import { useIsLargeText, useThemeColors } from "@/theme/theme-provider";
 
 import { Text } from "./text";
 import { Touchable } from "./touchable";
@@ -22,8 +21,8 @@ export function Chip({
   fill = "surface",
 }: ChipProps): ReactElement {
   const isLargeText = useIsLargeText();
-  const unselectedClass =
-    fill === "surface" ? "bg-surface" : "bg-surface-muted";
+  const colors = useThemeColors();
+  const unselectedFill = fill === "surface" ? "surface" : "surface-muted";
   return (
     <Touchable
       label={label}
@@ -37,11 +36,14 @@ export function Chip({
         color={isSelected ? "on-primary" : "foreground"}
         align="center"
         numberOfLines={1}
-        className={cx(
-          "overflow-hidden rounded-full py-[7px]",
-          isLargeText ? "px-[18px]" : "px-3.5",
-          isSelected ? "bg-primary" : unselectedClass,
-        )}
+        // A style, because resolving classes for a row of chips delays the launch.
+        style={{
+          overflow: "hidden",
+          borderRadius: 9999,
+          paddingVertical: 7,
+          paddingHorizontal: isLargeText ? 18 : 14,
+          backgroundColor: colors[isSelected ? "primary" : unselectedFill],
+        }}
       >
         {label}
       </Text>
