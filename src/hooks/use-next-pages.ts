@@ -9,6 +9,7 @@ import {
   type Resource,
 } from "@/api/resource";
 import { subscribeToSuccess } from "@/stores/runtime/device-status-store";
+import { scheduleRetry } from "@/stores/runtime/schedule-retry";
 
 import { useRuntime } from "./use-runtime";
 
@@ -29,26 +30,32 @@ export function useNextPages<Item>(
 ): NextPagesState<Item> {
   const { deviceStatus, resourceLoader } = useRuntime();
   const navigation = useNavigation();
-  const { data, fetchNextPage, hasNextPage, isError, isFetching } =
-    useInfiniteQuery({
-      queryKey: queryKeys.nextPages(resource, startedAt),
-      async queryFn({ pageParam, signal }) {
-        const nextPage = createNextPageResource(resource, pageParam);
-        return (await resourceLoader.fetchResource(nextPage, { signal })).value;
-      },
-      initialPageParam: firstCursor ?? "",
-      // A server that repeats a cursor has no further page.
-      getNextPageParam: ({ nextCursor }, _pages, _cursor, cursors) =>
-        nextCursor && !cursors.includes(nextCursor) ? nextCursor : undefined,
-      // Only loadNextPage requests these, because a refetch downloads every page.
-      enabled: false,
-      gcTime: 0,
-      structuralSharing: false,
-    });
+  const {
+    data,
+    error,
+    errorUpdatedAt,
+    fetchNextPage,
+    hasNextPage,
+    isFetching,
+  } = useInfiniteQuery({
+    queryKey: queryKeys.nextPages(resource, startedAt),
+    async queryFn({ pageParam, signal }) {
+      const nextPage = createNextPageResource(resource, pageParam);
+      return (await resourceLoader.fetchResource(nextPage, { signal })).value;
+    },
+    initialPageParam: firstCursor ?? "",
+    // A server that repeats a cursor has no further page.
+    getNextPageParam: ({ nextCursor }, _pages, _cursor, cursors) =>
+      nextCursor && !cursors.includes(nextCursor) ? nextCursor : undefined,
+    // Only loadNextPage requests these, because a refetch downloads every page.
+    enabled: false,
+    gcTime: 0,
+    structuralSharing: false,
+  });
 
   function getNextPageStatus(): NextPageStatus {
     if (isFetching) return "loading";
-    if (isError) return "failed";
+    if (error) return "failed";
     return (data ? hasNextPage : firstCursor) ? "available" : "ended";
   }
   const nextPageStatus = getNextPageStatus();
@@ -57,10 +64,26 @@ export function useNextPages<Item>(
   const shouldRetry = nextPageStatus === "failed";
   useEffect(() => {
     if (!shouldRetry) return;
-    return subscribeToSuccess(deviceStatus, () => {
-      if (navigation.isFocused()) void fetchNextPage({ cancelRefetch: false });
+    let retryTimer: ReturnType<typeof scheduleRetry>;
+    const unsubscribe = subscribeToSuccess(deviceStatus, () => {
+      clearTimeout(retryTimer);
+      retryTimer = scheduleRetry({ error, errorUpdatedAt }, () => {
+        if (navigation.isFocused())
+          void fetchNextPage({ cancelRefetch: false });
+      });
     });
-  }, [deviceStatus, fetchNextPage, navigation, shouldRetry]);
+    return () => {
+      clearTimeout(retryTimer);
+      unsubscribe();
+    };
+  }, [
+    deviceStatus,
+    error,
+    errorUpdatedAt,
+    fetchNextPage,
+    navigation,
+    shouldRetry,
+  ]);
 
   return {
     nextPages: data?.pages,

@@ -5,27 +5,19 @@ import {
 } from "@tanstack/react-query";
 import type { StoreApi } from "zustand/vanilla";
 
-import { ApiError } from "@/api/api-error";
-import { MINUTE_MS, SECOND_MS } from "@/lib/durations";
+import { MINUTE_MS } from "@/lib/durations";
 
 import {
   type DeviceStatus,
   subscribeToRecovery,
   subscribeToSuccess,
 } from "./device-status-store";
+import { scheduleRetry } from "./schedule-retry";
 
 const VISIBLE_QUERIES: QueryFilters = {
   queryKey: ["resource"],
   type: "active",
 };
-// Bounds the retries of a call that keeps failing while others succeed.
-const MIN_RETRY_INTERVAL_MS = 10 * SECOND_MS;
-
-function isWaitingForRetryAfter({ state }: Query): boolean {
-  const retryAfterMs =
-    state.error instanceof ApiError ? (state.error.retryAfterMs ?? 0) : 0;
-  return Date.now() < state.errorUpdatedAt + retryAfterMs;
-}
 
 /** query.isStale() waits for a timer, which does not run while the app is suspended. */
 function isExpired(query: Query): boolean {
@@ -50,25 +42,24 @@ export function createQueryClient(
       },
     },
   });
-  const retriedAt = new WeakMap<Query, number>();
 
   function refetchVisibleQueries(predicate: (query: Query) => boolean): void {
     if (!deviceStatus.getState().isForeground) return;
     void queryClient.refetchQueries({ ...VISIBLE_QUERIES, predicate });
   }
 
-  function claimRetry(query: Query): boolean {
-    const { status, fetchStatus } = query.state;
-    const isDue =
-      status === "error" &&
-      fetchStatus === "idle" &&
-      !isWaitingForRetryAfter(query) &&
-      Date.now() - (retriedAt.get(query) ?? 0) >= MIN_RETRY_INTERVAL_MS;
-    if (isDue) retriedAt.set(query, Date.now());
-    return isDue;
-  }
-
-  subscribeToSuccess(deviceStatus, () => refetchVisibleQueries(claimRetry));
+  subscribeToSuccess(deviceStatus, () => {
+    const failedQueries = queryClient.getQueryCache().findAll({
+      ...VISIBLE_QUERIES,
+      fetchStatus: "idle",
+      predicate: ({ state }) => state.status === "error",
+    });
+    // Any request in the meantime replaces the state, which cancels the retry.
+    for (const { state: failedState } of failedQueries)
+      scheduleRetry(failedState, () =>
+        refetchVisibleQueries(({ state }) => state === failedState),
+      );
+  });
   subscribeToRecovery(deviceStatus, ({ hasReconnected, hasResponded }) => {
     // Refetching would cancel the request that has just proved the connection.
     if (hasResponded) return;
