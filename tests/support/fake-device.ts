@@ -45,12 +45,17 @@ export function createFakeNetworkMonitor(isInitiallyOnline = true) {
 
 /** The phone's data link. While isUp is false, no new request reaches a server. */
 export function createFakeLink(isUp = true) {
-  const link = { isUp };
+  const link = { isUp, pendingRequestCount: 0 };
   axios.defaults.httpAgent = Object.assign(new Agent(), {
     createConnection: (options, onError) =>
       link.isUp
         ? connect(options)
         : onError(new Error("network is unreachable")),
   });
+  const sendRequest = axios.getAdapter("http");
+  axios.defaults.adapter = (config) => {
+    link.pendingRequestCount++;
+    return sendRequest(config).finally(() => link.pendingRequestCount--);
+  };
   return link;
 }

@@ -1,6 +1,9 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { listRequests } from "../../../../tests/support/api-requests";
+import {
+  listRequests,
+  waitForResponses,
+} from "../../../../tests/support/api-requests";
 import {
   getListedIds,
   LEAD_TITLE,
@@ -269,6 +272,22 @@ describe("editing", () => {
     await tapLabel("أوغندا");
     await app.launchScreen("Home");
     await tapLabel("أتابع");
+
+    expect(listFollowedNames()).toEqual(["كسلا", "أوغندا"]);
+  });
+
+  it("completes a tap on a country that began before the writers loaded", async () => {
+    const { api, link } = await openFollowedFeed([KASSALA], (api) =>
+      api.setFault({ type: "hang" }, "writers"),
+    );
+    await screen.findByText(END_OF_LIST);
+    await tapLabel("إضافة متابعة");
+    await typeText("ولاية أو بلد أو كاتب", "اوغندا");
+    const row = await screen.findByLabelText("أوغندا");
+    api.clearFaults();
+    await waitForResponses(link);
+
+    fireEvent.press(row);
 
     expect(listFollowedNames()).toEqual(["كسلا", "أوغندا"]);
   });

@@ -17,6 +17,13 @@ const COUNTRIES = Object.entries(COUNTRY_NAMES)
   .filter(([code]) => code !== "SD")
   .map(([code, name]): Follow => ({ kind: "country", code, name }));
 
+/** Unlike an index, it keeps a row mounted when the writers load above it. */
+function getOptionValue(follow: Follow): string {
+  const id =
+    follow.kind === "writer" ? (follow.id ?? follow.name) : follow.code;
+  return `${follow.kind}/${id}`;
+}
+
 /** Lists the states and writers that are not followed yet. A search adds countries. */
 export function FollowPickerSheet({
   onClose,
@@ -41,13 +48,17 @@ export function FollowPickerSheet({
     <OptionSheet
       title={translate("following.add")}
       searchLabel={translate("following.searchLabel")}
-      options={candidates.map(({ kind, name }, index) => ({
-        value: index,
-        label: name,
-        detail: translate(`following.kinds.${kind}`),
-        isSearchOnly: kind === "country",
+      options={candidates.map((follow) => ({
+        value: getOptionValue(follow),
+        label: follow.name,
+        detail: translate(`following.kinds.${follow.kind}`),
+        isSearchOnly: follow.kind === "country",
       }))}
-      onSelect={(index) => startFollowing(candidates[index]!)}
+      onSelect={(value) =>
+        startFollowing(
+          candidates.find((follow) => getOptionValue(follow) === value)!,
+        )
+      }
       onClose={onClose}
     />
   );
