@@ -22,8 +22,9 @@ export async function tap(role, name) {
 
 /** Like tap, and several times faster, for tests that run in large tables. */
 export async function tapLabel(label) {
-  const control = await screen.findByLabelText(label);
-  await act(async () => fireEvent.press(control));
+  await screen.findByLabelText(label);
+  // A response may have replaced the element since findByLabelText returned it.
+  await act(async () => fireEvent.press(screen.getByLabelText(label)));
 }
 
 export async function typeText(label, text) {

@@ -1,7 +1,10 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 
-import { listRequests } from "../../../../tests/support/api-requests";
+import {
+  listRequests,
+  waitForResponses,
+} from "../../../../tests/support/api-requests";
 import { LEAD_TITLE, tapLabel } from "../../../../tests/support/reader-actions";
 import {
   advanceTime,
@@ -33,8 +36,9 @@ async function launchWithItems(items, options) {
   await app.launch();
   await screen.findByText(LEAD_TITLE);
   await waitFor(() =>
-    expect(listRequests(app.api, "/breaking")).toMatchObject([{ status: 200 }]),
+    expect(listRequests(app.api, "/breaking")).toHaveLength(1),
   );
+  await waitForResponses(app.link);
   return app;
 }
 

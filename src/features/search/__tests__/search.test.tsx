@@ -205,7 +205,8 @@ describe("the results", () => {
 
   it("leave the query out of storage and the log", async () => {
     const { api, storage } = await openSearch();
-    api.publishArticle({ title: "زرافة" });
+    // Too old for Home's first page, whose headlines are stored.
+    api.publishArticle({ title: "زرافة", publishedAt: "2026-01-01T00:00:00Z" });
     api.setFault({ type: "one-malformed" }, "search");
 
     await typeQuery("زرافة");
