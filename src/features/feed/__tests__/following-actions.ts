@@ -1,9 +1,15 @@
-import { tapLabel } from "../../../../tests/support/reader-actions";
+import { waitFor } from "@testing-library/react-native";
+
+import {
+  getListedIds,
+  tapLabel,
+} from "../../../../tests/support/reader-actions";
 import { setUpApp, START_TIME } from "../../../../tests/support/render-app";
 
 export const HOUR_MS = 3_600_000;
 export const END_OF_LIST = "وصلت إلى نهاية القائمة";
 export const KASSALA = { kind: "state", code: "KA", name: "كسلا" };
+export const EGYPT = { kind: "country", code: "EG", name: "مصر" };
 
 /** Replaces the server's articles with [id, age in hours, fields] rows. */
 export function replaceArticles(api, rows) {
@@ -27,4 +33,8 @@ export async function openFollowedFeed(
   await app.launchScreen("Home");
   await tapLabel("أتابع");
   return app;
+}
+
+export function waitForIds(expectedIds) {
+  return waitFor(() => expect(getListedIds()).toEqual(expectedIds));
 }

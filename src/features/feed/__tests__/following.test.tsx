@@ -1,27 +1,24 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
-import {
-  listRequests,
-  waitForResponses,
-} from "../../../../tests/support/api-requests";
+import { listRequests } from "../../../../tests/support/api-requests";
 import {
   getListedIds,
   LEAD_TITLE,
   pullToRefresh,
   scrollToListEnd,
   tapLabel,
-  typeText,
 } from "../../../../tests/support/reader-actions";
 import { setUpApp } from "../../../../tests/support/render-app";
 import {
+  EGYPT,
   END_OF_LIST,
   KASSALA,
   openFollowedFeed,
   replaceArticles,
+  waitForIds,
 } from "./following-actions";
 
 const JAZIRAH = { kind: "state", code: "GZ", name: "الجزيرة" };
-const EGYPT = { kind: "country", code: "EG", name: "مصر" };
 const HALA = { kind: "writer", id: "w-1", name: "هالة النور" };
 
 function buildRows(prefix, count, getAge, fields) {
@@ -34,10 +31,6 @@ function buildRows(prefix, count, getAge, fields) {
 
 function buildColumn(writerId, authorName) {
   return { section: "opinion", writerId, authorName };
-}
-
-function waitForIds(expectedIds) {
-  return waitFor(() => expect(getListedIds()).toEqual(expectedIds));
 }
 
 function listFollowedNames() {
@@ -226,90 +219,5 @@ describe("the merged list", () => {
     expect(
       await screen.findByText("لا أخبار بعد عمّا تتابعه"),
     ).toBeOnTheScreen();
-  });
-});
-
-describe("editing", () => {
-  it("removes an unfollowed region's articles", async () => {
-    await openFollowedFeed([EGYPT, KASSALA], (api) =>
-      replaceArticles(api, [
-        ["egypt", 1, { countryCode: "EG" }],
-        ["kassala", 2, { stateCode: "KA" }],
-      ]),
-    );
-    await waitForIds(["egypt", "kassala"]);
-
-    await tapLabel("إلغاء متابعة مصر");
-
-    await waitForIds(["kassala"]);
-  });
-
-  it("restores a follow at its index on undo", async () => {
-    await openFollowedFeed([EGYPT, KASSALA]);
-    await screen.findByText(END_OF_LIST);
-    await tapLabel("إلغاء متابعة مصر");
-
-    await tapLabel("تراجع");
-
-    expect(listFollowedNames()).toEqual(["مصر", "كسلا"]);
-  });
-
-  it("returns to «الكل» when the last follow is removed", async () => {
-    await openFollowedFeed([KASSALA]);
-    await screen.findByText(END_OF_LIST);
-
-    await tapLabel("إلغاء متابعة كسلا");
-
-    expect(screen.getByRole("tab", { name: "الكل" })).toBeSelected();
-  });
-
-  it("keeps a country that was found by search for the next launch", async () => {
-    const app = await openFollowedFeed([KASSALA]);
-    await screen.findByText(END_OF_LIST);
-    await tapLabel("إضافة متابعة");
-    await typeText("ولاية أو بلد أو كاتب", "اوغندا");
-
-    await tapLabel("أوغندا");
-    await app.launchScreen("Home");
-    await tapLabel("أتابع");
-
-    expect(listFollowedNames()).toEqual(["كسلا", "أوغندا"]);
-  });
-
-  it("completes a tap on a country that began before the writers loaded", async () => {
-    const { api, link } = await openFollowedFeed([KASSALA], (api) =>
-      api.setFault({ type: "hang" }, "writers"),
-    );
-    await screen.findByText(END_OF_LIST);
-    await tapLabel("إضافة متابعة");
-    await typeText("ولاية أو بلد أو كاتب", "اوغندا");
-    const row = await screen.findByLabelText("أوغندا");
-    api.clearFaults();
-    await waitForResponses(link);
-
-    fireEvent.press(row);
-
-    expect(listFollowedNames()).toEqual(["كسلا", "أوغندا"]);
-  });
-
-  it("refuses an eleventh follow, and names the limit", async () => {
-    const codes = ["EG", "SA", "AE", "QA", "KE", "UG", "TD", "LY", "ET", "ER"];
-    await openFollowedFeed(
-      codes.map((code) => ({ kind: "country", code, name: code })),
-      (api) => replaceArticles(api, []),
-    );
-    await screen.findByText("لا أخبار بعد عمّا تتابعه");
-    await tapLabel("إضافة متابعة");
-
-    await tapLabel("كسلا");
-
-    expect(screen.getByText(/^يمكنك متابعة 10 /)).toBeOnTheScreen();
-    expect(listFollowedNames()).toEqual(codes);
-  });
-
-  it("drops only the invalid entry of the stored follows", async () => {
-    await openFollowedFeed([{ kind: "planet" }, KASSALA]);
-
-    expect(listFollowedNames()).toEqual(["كسلا"]);
   });
 });
