@@ -65,7 +65,10 @@ export function BottomSheet({
             style={[
               { marginTop: insets.top + 40, flexGrow: isExpanded ? 1 : 0 },
               // The dark sheet has the colour of a card, so its cards are raised.
-              vars({ "--color-surface": colors["surface-raised"] }),
+              vars({
+                "--color-surface": colors["surface-raised"],
+                "--color-border": colors["border-raised"],
+              }),
             ]}
           >
             <View className="mt-2 h-1 w-9 self-center rounded-full bg-control-border" />

@@ -42,6 +42,15 @@ describe.each(["light", "dark"])("%s theme", (colorScheme) => {
     expect(failingPairs).toEqual([]);
   });
 
+  it.each([
+    ["border", "surface"],
+    ["border-raised", "surface-raised"],
+  ])("gives %s a contrast of at least 1.3:1 on %s", (border, surface) => {
+    expect(
+      calculateContrast(colors[border], colors[surface]),
+    ).toBeGreaterThanOrEqual(1.3);
+  });
+
   it("gives control borders a contrast of at least 3:1", () => {
     expect(
       calculateContrast(colors["control-border"], colors.surface),
