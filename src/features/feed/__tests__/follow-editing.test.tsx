@@ -6,18 +6,11 @@ import {
   EGYPT,
   END_OF_LIST,
   KASSALA,
+  listFollowedNames,
   openFollowedFeed,
   replaceArticles,
   waitForIds,
 } from "./following-actions";
-
-function listFollowedNames() {
-  return screen
-    .getAllByLabelText(/^إلغاء متابعة/)
-    .map((token) =>
-      token.props.accessibilityLabel.replace("إلغاء متابعة ", ""),
-    );
-}
 
 describe("editing", () => {
   it("removes an unfollowed region's articles", async () => {

@@ -1,4 +1,4 @@
-import { waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import {
   getListedIds,
@@ -37,4 +37,12 @@ export async function openFollowedFeed(
 
 export function waitForIds(expectedIds) {
   return waitFor(() => expect(getListedIds()).toEqual(expectedIds));
+}
+
+export function listFollowedNames() {
+  return screen
+    .getAllByLabelText(/^إلغاء متابعة/)
+    .map((token) =>
+      token.props.accessibilityLabel.replace("إلغاء متابعة ", ""),
+    );
 }

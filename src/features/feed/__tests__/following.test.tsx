@@ -13,6 +13,7 @@ import {
   EGYPT,
   END_OF_LIST,
   KASSALA,
+  listFollowedNames,
   openFollowedFeed,
   replaceArticles,
   waitForIds,
@@ -31,14 +32,6 @@ function buildRows(prefix, count, getAge, fields) {
 
 function buildColumn(writerId, authorName) {
   return { section: "opinion", writerId, authorName };
-}
-
-function listFollowedNames() {
-  return screen
-    .getAllByLabelText(/^إلغاء متابعة/)
-    .map((token) =>
-      token.props.accessibilityLabel.replace("إلغاء متابعة ", ""),
-    );
 }
 
 describe("the chip", () => {
