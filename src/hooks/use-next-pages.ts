@@ -8,7 +8,10 @@ import {
   type Page,
   type Resource,
 } from "@/api/resource";
-import { subscribeToSuccess } from "@/stores/runtime/device-status-store";
+import {
+  subscribeToRecovery,
+  subscribeToSuccess,
+} from "@/stores/runtime/device-status-store";
 import { scheduleRetry } from "@/stores/runtime/schedule-retry";
 
 import { useRuntime } from "./use-runtime";
@@ -60,21 +63,30 @@ export function useNextPages<Item>(
   }
   const nextPageStatus = getNextPageStatus();
 
-  // Any successful response shows that the failed page may load now.
+  // A reconnection or any successful response shows that the page may load now.
   const shouldRetry = nextPageStatus === "failed";
   useEffect(() => {
     if (!shouldRetry) return;
     let retryTimer: ReturnType<typeof scheduleRetry>;
-    const unsubscribe = subscribeToSuccess(deviceStatus, () => {
+
+    function retryPage(): void {
+      if (navigation.isFocused()) void fetchNextPage({ cancelRefetch: false });
+    }
+
+    const unsubscribeFromRecovery = subscribeToRecovery(
+      deviceStatus,
+      ({ hasReconnected }) => {
+        if (hasReconnected && deviceStatus.getState().isForeground) retryPage();
+      },
+    );
+    const unsubscribeFromSuccess = subscribeToSuccess(deviceStatus, () => {
       clearTimeout(retryTimer);
-      retryTimer = scheduleRetry({ error, errorUpdatedAt }, () => {
-        if (navigation.isFocused())
-          void fetchNextPage({ cancelRefetch: false });
-      });
+      retryTimer = scheduleRetry({ error, errorUpdatedAt }, retryPage);
     });
     return () => {
       clearTimeout(retryTimer);
-      unsubscribe();
+      unsubscribeFromRecovery();
+      unsubscribeFromSuccess();
     };
   }, [
     deviceStatus,

@@ -98,3 +98,15 @@ it("does not retry a request because of its own malformed response", async () =>
 
   expect(screen.getByText("تعذّر التحميل")).toBeOnTheScreen();
 });
+
+it("retries the next page without the retry delay when the phone reconnects", async () => {
+  const app = await launchWithPendingWeather();
+  await app.setIsOnline(false);
+  await scrollToListEnd();
+  await screen.findByText("تعذّر تحميل المزيد");
+
+  await app.setIsOnline(true);
+  await advanceTime(1);
+
+  expect(screen.queryByText("تعذّر تحميل المزيد")).not.toBeOnTheScreen();
+});
